@@ -1,0 +1,80 @@
+import { type } from 'arktype';
+import { defineEndpoints } from './endpoint';
+import { Child, Id, Language, LinkToken, Name, Role } from './fields';
+import { limits } from './limits';
+
+/** An email address, or a username of three or more characters with no `@` or space. */
+export const Identifier = type(/^\s*([^\s@]+@[^\s@]+\.[^\s@]+|[^\s@]{3,})\s*$/)
+  .atMostLength(254)
+  .pipe((typed) => typed.trim().toLowerCase().normalize());
+
+export const NewPassword = type('string').atLeastLength(limits.passwordMin).atMostLength(limits.passwordMax);
+const TypedPassword = type('string > 0').atMostLength(limits.passwordMax);
+
+export const NewAccount = type({ name: Name, identifier: Identifier, password: NewPassword, 'language?': Language });
+export type NewAccount = typeof NewAccount.infer;
+
+/** Browsers also get the token as an HttpOnly cookie, and need not keep it. */
+export const Session = type({ token: 'string' });
+
+export const MyClass = type({
+  id: Id,
+  name: 'string',
+  schoolName: 'string',
+  timeZone: 'string',
+  /** A parent's own children in this class. */
+  children: Child.array(),
+});
+export type MyClass = typeof MyClass.infer;
+
+export const Me = type({
+  id: Id,
+  name: 'string',
+  email: 'string | null',
+  username: 'string | null',
+  language: 'string',
+  role: Role,
+  roles: Role.array(),
+  /** The classes whose content the active role may read. */
+  classes: MyClass.array(),
+  /** Requests to join that wait for a teacher, or were turned down. They show the class's name and no more. */
+  requests: type({ id: Id, className: 'string', childName: 'string', status: "'pending' | 'rejected'" }).array(),
+  /** The schools where the active role may create classes. */
+  schools: type({ id: Id, name: 'string' }).array(),
+  can: { post: 'boolean', message: 'boolean', createClass: 'boolean', joinClass: 'boolean', inviteStaff: 'boolean' },
+});
+export type Me = typeof Me.infer;
+
+export const accountEndpoints = defineEndpoints({
+  'POST /api/accounts': { summary: 'Sign up as a parent', public: true, body: NewAccount, reply: Session },
+  'POST /api/sessions': {
+    summary: 'Sign in with an email address or username',
+    public: true,
+    body: type({ identifier: type(/\S/).atMostLength(254), password: TypedPassword }),
+    reply: Session,
+  },
+  'DELETE /api/sessions/current': { summary: 'Sign out' },
+  'PUT /api/sessions/current/role': {
+    summary: 'Act in another role that this account holds',
+    body: type({ role: Role }),
+    reply: Session,
+  },
+  'GET /api/me': { summary: 'The account, its classes and what it may do', reply: Me },
+  'PATCH /api/me': { summary: 'Change the profile', body: type({ 'name?': Name, 'language?': Language }), reply: Me },
+  'PUT /api/me/password': {
+    summary: 'Change the password, and sign out every other device',
+    body: type({ currentPassword: TypedPassword, newPassword: NewPassword }),
+  },
+  'POST /api/password-resets/preview': {
+    summary: 'Whose password a reset link would change',
+    public: true,
+    body: type({ token: LinkToken }),
+    reply: type({ name: 'string', identifier: 'string' }),
+  },
+  'POST /api/password-resets/complete': {
+    summary: 'Set a new password with a reset link, and sign out everywhere else',
+    public: true,
+    body: type({ token: LinkToken, password: NewPassword }),
+    reply: Session,
+  },
+});

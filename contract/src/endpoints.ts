@@ -1,0 +1,19 @@
+import { accountEndpoints } from './accounts';
+import { joiningEndpoints } from './joining';
+import { messageEndpoints } from './messages';
+import { photoEndpoints } from './photos';
+import { setupEndpoints } from './setup';
+import { staffEndpoints } from './staff';
+import { storyEndpoints } from './stories';
+import { systemEndpoints } from './system';
+
+export const endpoints = {
+  ...systemEndpoints,
+  ...accountEndpoints,
+  ...setupEndpoints,
+  ...staffEndpoints,
+  ...joiningEndpoints,
+  ...photoEndpoints,
+  ...storyEndpoints,
+  ...messageEndpoints,
+};

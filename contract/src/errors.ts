@@ -1,0 +1,69 @@
+/** Every refusal, with its HTTP status. The client words each code in the reader's language. */
+export const errorStatus = {
+  invalid: 400,
+  signed_out: 401,
+  cross_site: 403,
+  /** Also for what exists but is forbidden: an id must reveal nothing. */
+  not_found: 404,
+  too_large: 413,
+  too_many_attempts: 429,
+  server_error: 500,
+
+  // Accounts
+  wrong_credentials: 401,
+  wrong_password: 403,
+  identifier_taken: 409,
+  link_invalid: 410,
+  last_admin: 409,
+
+  // Joining
+  code_unknown: 404,
+  already_decided: 409,
+  own_link: 403,
+  too_many_requests_pending: 409,
+
+  // Photos
+  not_a_picture: 415,
+  too_many_pixels: 413,
+
+  // Messages
+  thread_closed: 409,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatus;
+
+export interface FieldProblem {
+  /** A field's own refusal, such as `identifier_taken`, stands here too. */
+  problem: 'required' | 'too_short' | 'too_long' | 'too_small' | 'too_big' | 'too_many' | 'malformed' | ErrorCode;
+  limit?: number;
+}
+
+/** Keyed by the field's path, such as `password` or `child.firstName`. */
+export type FieldProblems = Record<string, FieldProblem>;
+
+export interface ErrorBody {
+  error: ErrorCode;
+  fields?: FieldProblems;
+  /** The limit that was passed, in the limit's own unit. */
+  limit?: number;
+  retryAfterSeconds?: number;
+}
+
+/** The server answered, and refused. A request that got no answer fails with another error. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly details: Omit<ErrorBody, 'error'>;
+
+  constructor(code: ErrorCode, details: Omit<ErrorBody, 'error'> = {}) {
+    super(code);
+    this.code = code;
+    this.status = errorStatus[code];
+    this.details = details;
+  }
+}
+
+/** A refusal that a form shows beside one field. */
+export function fieldError(field: string, code: ErrorCode): ApiError {
+  return new ApiError(code, { fields: { [field]: { problem: code } } });
+}

@@ -1,0 +1,46 @@
+import { type Out, type Type, type } from 'arktype';
+import { limits } from './limits';
+import { roles } from './roles';
+
+export const Id = type('string.uuid');
+
+/** An instant as the server writes it: ISO 8601, in UTC. */
+export const Instant = type('string').describe('an ISO 8601 instant');
+
+export const Role = type.enumerated(...roles);
+
+/** A BCP 47 tag such as `es` or `zh-Hans`. */
+export const Language = type(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
+
+type Trimmed = Type<(In: string) => Out<string>>;
+
+export function optionalText(maxLength: number): Trimmed {
+  return type('string')
+    .atMostLength(maxLength)
+    .pipe((text) => text.trim());
+}
+
+export function requiredText(maxLength: number): Trimmed {
+  return type(/\S/)
+    .atMostLength(maxLength)
+    .pipe((text) => text.trim());
+}
+
+export const Name = requiredText(limits.name);
+
+export const Search = optionalText(100);
+
+/** A whole number in a query string, small enough for the database. */
+export const QueryNumber = type(/^\d{1,9}$/).pipe(Number);
+
+/** Where the next page starts: the instant and id of the last row seen. */
+export const Cursor = type(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+
+/** The secret in a one-time link. */
+export const LinkToken = type('0 < string <= 100');
+
+export const Person = type({ id: Id, name: 'string' });
+export type Person = typeof Person.infer;
+
+export const Child = type({ id: Id, firstName: 'string', lastInitial: 'string' });
+export type Child = typeof Child.infer;

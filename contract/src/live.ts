@@ -1,0 +1,29 @@
+import type { Message } from './messages';
+
+export const LIVE_PATH = '/api/live';
+
+/** The server closes a socket with this code when its login ends. */
+export const CLOSE_SIGNED_OUT = 4401;
+
+/** What changed. But for messages, an event only names it, and the client reads it again. */
+export type LiveEvent =
+  /** The reader's own roles, classes or requests. What is no longer theirs must leave the device. */
+  | { channel: 'access' }
+  | { channel: 'roster'; classId: string }
+  | { channel: 'stories'; storyId: string }
+  /** Without `message`, fetch what follows the last one held. */
+  | { channel: 'messages'; threadId: string; seq: number; message?: Message }
+  /** Read status, or anything else about a thread but a new message. */
+  | { channel: 'threads'; threadId: string }
+  | { channel: 'notifications' };
+
+export type Channel = LiveEvent['channel'];
+
+/** `ready` follows connecting and each `subscribe`: from then on nothing is missed. */
+export type ServerFrame = LiveEvent | { channel: 'ready' } | { channel: 'pong' };
+
+/**
+ * A socket starts with every event that its user may see. `subscribe` narrows that, and never widens it.
+ * `ping` is for browsers, which cannot see the protocol's own.
+ */
+export type ClientFrame = { type: 'ping' } | { type: 'subscribe'; to: { channel: string; threadId?: string }[] };

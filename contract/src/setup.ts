@@ -1,0 +1,29 @@
+import { type } from 'arktype';
+import { NewAccount, Session } from './accounts';
+import { defineEndpoints } from './endpoint';
+import { Id, LinkToken, Name } from './fields';
+
+export const TimeZone = type(/^[A-Za-z][\w+-]*(\/[\w+-]+){0,2}$/).atMostLength(64);
+
+export const setupEndpoints = defineEndpoints({
+  'POST /api/setup/preview': {
+    summary: 'Whether a set-up link still works',
+    public: true,
+    body: type({ token: LinkToken }),
+    /** Phones cannot list time zones themselves. */
+    reply: type({ timeZones: 'string[]' }),
+  },
+  'POST /api/setup': {
+    summary: 'Create the first admin, the district and its first school',
+    public: true,
+    body: NewAccount.merge({
+      token: LinkToken,
+      districtName: Name,
+      schoolName: Name,
+      timeZone: TimeZone,
+      /** Given by an admin who also teaches. */
+      'className?': Name,
+    }),
+    reply: Session.merge({ classId: Id.or('null') }),
+  },
+});

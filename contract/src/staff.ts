@@ -1,0 +1,51 @@
+import { type } from 'arktype';
+import { NewAccount, Session } from './accounts';
+import { defineEndpoints } from './endpoint';
+import { Id, Instant, LinkToken, Name, QueryNumber, Search } from './fields';
+import { staffRoles } from './roles';
+
+export const StaffRole = type.enumerated(...staffRoles);
+
+const Position = type({ role: StaffRole, schoolId: Id.or('null'), schoolName: 'string | null' });
+
+export const StaffMember = Position.merge({ id: Id, name: 'string', identifier: 'string' });
+export type StaffMember = typeof StaffMember.infer;
+
+export const StaffInvitation = Position.merge({ id: Id, name: 'string', expiresAt: Instant });
+export type StaffInvitation = typeof StaffInvitation.infer;
+
+export const staffEndpoints = defineEndpoints({
+  'GET /api/staff': {
+    summary: "The staff within the viewer's scope, a row for each position",
+    query: type({ 'search?': Search, 'offset?': QueryNumber }),
+    reply: type({ items: StaffMember.array(), total: 'number' }),
+  },
+  'GET /api/staff/invitations': {
+    summary: 'Open invitations, and the positions that the viewer may fill',
+    reply: type({ items: StaffInvitation.array(), grantable: Position.array() }),
+  },
+  'POST /api/staff/invitations': {
+    summary: 'Invite someone to a position. The link is shown once',
+    /** A district admin has no school. */
+    body: type({ name: Name, role: StaffRole, 'schoolId?': Id }),
+    reply: StaffInvitation.merge({ link: 'string' }),
+  },
+  'DELETE /api/staff/invitations/:invitationId': { summary: 'Withdraw an invitation' },
+  'POST /api/invitations/preview': {
+    summary: 'What an invitation link offers',
+    public: true,
+    body: type({ token: LinkToken }),
+    reply: type({ name: 'string', role: StaffRole, placeName: 'string', invitedBy: 'string' }),
+  },
+  'POST /api/invitations/sign-up': {
+    summary: 'Accept an invitation with a new account',
+    public: true,
+    body: NewAccount.merge({ token: LinkToken }),
+    reply: Session,
+  },
+  'POST /api/invitations/accept': {
+    summary: 'Add the invited position to the signed-in account, and act in it',
+    body: type({ token: LinkToken }),
+    reply: Session,
+  },
+});

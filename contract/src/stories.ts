@@ -1,0 +1,83 @@
+import { type } from 'arktype';
+import { defineEndpoints } from './endpoint';
+import { Child, Cursor, Id, Instant, optionalText, Person, requiredText } from './fields';
+import { limits } from './limits';
+import { Photo } from './photos';
+
+export const Story = type({
+  id: Id,
+  author: Person,
+  text: 'string',
+  photos: Photo.array(),
+  postedAt: Instant,
+  edited: 'boolean',
+  /** Of the classes that it went to, those that the viewer is in. */
+  classes: type({ id: Id, name: 'string' }).array(),
+  /** A parent's own children in those classes. */
+  children: Child.array(),
+  likeCount: 'number',
+  liked: 'boolean',
+  /** Only the comments that the viewer may read. */
+  commentCount: 'number',
+  /** Whether new comments are shown to the class, or to its teachers only. */
+  commentsOpen: 'boolean',
+  can: { react: 'boolean', edit: 'boolean' },
+});
+export type Story = typeof Story.infer;
+
+export const Comment = type({
+  id: Id,
+  /** Null for another family's comment: families do not learn of each other. */
+  authorName: 'string | null',
+  fromTeacher: 'boolean',
+  mine: 'boolean',
+  text: 'string',
+  createdAt: Instant,
+  /** Seen by the class's teachers and one family only. */
+  private: 'boolean',
+  replyToId: Id.or('null'),
+  can: { reply: 'boolean', delete: 'boolean' },
+});
+export type Comment = typeof Comment.infer;
+
+const StoryContent = type({
+  /** May be empty when there are photos. */
+  text: optionalText(limits.text),
+  photos: type({ id: Id, 'description?': optionalText(limits.photoDescription) })
+    .array()
+    .atMostLength(limits.photosPerStory),
+  'commentsOpen?': 'boolean',
+});
+export type StoryContent = typeof StoryContent.infer;
+
+export const storyEndpoints = defineEndpoints({
+  'GET /api/stories': {
+    summary: "The feed, newest first: all of the viewer's classes, one class, or one child's classes",
+    query: type({ 'classId?': Id, 'studentId?': Id, 'before?': Cursor }),
+    reply: type({ items: Story.array(), next: 'string | null' }),
+  },
+  'POST /api/stories': {
+    summary: 'Post a story to one or more classes, under an id made by the caller. A repeat returns the first',
+    body: StoryContent.merge({ id: Id, classIds: Id.array().atLeastLength(1).atMostLength(limits.classesPerStory) }),
+    reply: Story,
+  },
+  'GET /api/stories/:storyId': { summary: 'One story', reply: Story },
+  'PUT /api/stories/:storyId': { summary: 'Edit a story', body: StoryContent, reply: Story },
+  'DELETE /api/stories/:storyId': { summary: 'Delete a story' },
+  'PUT /api/stories/:storyId/like': {
+    summary: 'Like a story, or take the like back',
+    body: type({ liked: 'boolean' }),
+    reply: Story,
+  },
+  'GET /api/stories/:storyId/comments': {
+    summary: 'The comments that the viewer may read, oldest first',
+    query: type({ 'after?': Cursor }),
+    reply: type({ items: Comment.array(), next: 'string | null' }),
+  },
+  'POST /api/stories/:storyId/comments': {
+    summary: "Comment, under an id made by the caller. A teacher's reply is as private as the comment it answers",
+    body: type({ id: Id, text: requiredText(limits.comment), 'replyToId?': Id }),
+    reply: Comment,
+  },
+  'DELETE /api/comments/:commentId': { summary: 'Delete a comment, as its author or a teacher of the class' },
+});
