@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+
+export type Direction = 'ltr' | 'rtl';
+
+export const DirectionContext = createContext<Direction>('ltr');
+
+export function useDirection(): Direction {
+  return use(DirectionContext);
+}
+
+const rightToLeftLetters = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/g;
+const leftToRightLetters = /[A-Za-z\u00C0-\u02AF\u0370-\u058F\u0900-\u1FFF\u3040-\uD7FF]/g;
+
+/** The direction of most of a text's letters, since its first may belong to a name in another script. */
+export function directionOfText(text: string): Direction | undefined {
+  const words = text.replace(/https?:\/\/\S+/g, '');
+  const rtl = words.match(rightToLeftLetters)?.length ?? 0;
+  const ltr = words.match(leftToRightLetters)?.length ?? 0;
+  if (rtl + ltr === 0) return undefined;
+  return rtl >= ltr ? 'rtl' : 'ltr';
+}

@@ -1,0 +1,56 @@
+/** Dates and numbers in the reader's locale, with only the parts of Intl that Hermes has. */
+import { i18n } from '@lingui/core';
+import { plural, t } from '@lingui/core/macro';
+
+type Instant = string | number | Date;
+
+const minute = 60_000;
+const day = 24 * 60 * minute;
+
+function format(instant: Instant, options: Intl.DateTimeFormatOptions): string {
+  return i18n.date(new Date(instant), options);
+}
+
+/** Midnights between the two, on this device's calendar. A day with a clock change still counts as one. */
+function daysAgo(instant: Instant, now: Instant): number {
+  const midnight = (value: Instant) => new Date(value).setHours(0, 0, 0, 0);
+  return Math.round((midnight(now) - midnight(instant)) / day);
+}
+
+export function formatNumber(value: number): string {
+  return i18n.number(value);
+}
+
+/** "3:05 PM" */
+export function formatTime(instant: Instant): string {
+  return format(instant, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** "May 12", with the year when it is not this one. */
+export function formatDate(instant: Instant, now: Instant = Date.now()): string {
+  const thisYear = new Date(instant).getFullYear() === new Date(now).getFullYear();
+  return format(instant, { month: 'short', day: 'numeric', ...(!thisYear && { year: 'numeric' }) });
+}
+
+/** "Today", "Yesterday", a weekday within the past week, else the date. */
+export function formatDay(instant: Instant, now: Instant = Date.now()): string {
+  const days = daysAgo(instant, now);
+  if (days === 0) return t`Today`;
+  if (days === 1) return t`Yesterday`;
+  return days > 1 && days < 7 ? format(instant, { weekday: 'long' }) : formatDate(instant, now);
+}
+
+/** "Yesterday, 3:05 PM" */
+export function formatDateTime(instant: Instant, now: Instant = Date.now()): string {
+  const date = formatDay(instant, now);
+  const time = formatTime(instant);
+  return t`${date}, ${time}`;
+}
+
+/** The shortest useful "when", for a list: "Just now", "5 min ago", today's time, else the day. */
+export function formatAgo(instant: Instant, now: Instant = Date.now()): string {
+  const minutes = Math.floor((new Date(now).getTime() - new Date(instant).getTime()) / minute);
+  if (minutes < 1) return t`Just now`;
+  if (minutes < 60) return plural(minutes, { one: '# min ago', other: '# min ago' });
+  return daysAgo(instant, now) === 0 ? formatTime(instant) : formatDay(instant, now);
+}

@@ -1,0 +1,73 @@
+import { useRef, useState } from 'react';
+import { Platform, ScrollView, useWindowDimensions, type View, type ViewStyle } from 'react-native';
+import { IconButton } from './Button';
+import type { IconName } from './icons/Icon';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+import { Ruled } from './Sheet';
+import { space } from './theme/metrics';
+
+export type MenuItem = { label: string; icon?: IconName; danger?: boolean; onPress: () => unknown };
+
+type Props = {
+  /** Names the button and what it is for, such as "Options for Ana R." */
+  label: string;
+  icon?: IconName;
+  /** False entries are skipped, so an item can be written as `can.edit && { … }`. */
+  items: readonly (MenuItem | false | null | undefined)[];
+};
+
+const menuWidth = 280;
+
+/** A button that opens a short list of actions: beside it on wide screens, from the bottom on phones. */
+export function Menu({ label, icon = 'dots-vertical', items }: Props) {
+  const window = useWindowDimensions();
+  const button = useRef<View>(null);
+  const chosen = useRef<MenuItem>(undefined);
+  const [open, setOpen] = useState(false);
+  const [anchor, setAnchor] = useState<ViewStyle>();
+  const shown = items.filter((item) => !!item);
+  if (shown.length === 0) return null;
+
+  function show() {
+    button.current?.measureInWindow((x, y, width, height) => {
+      const left = Math.max(space.s, x + width - menuWidth);
+      const edge = y < window.height / 2 ? { top: y + height } : { bottom: window.height - y };
+      setAnchor({ position: 'absolute', width: menuWidth, left, ...edge });
+    });
+    setOpen(true);
+  }
+
+  function runChosen() {
+    chosen.current?.onPress();
+    chosen.current = undefined;
+  }
+
+  function choose(item: MenuItem) {
+    chosen.current = item;
+    setOpen(false);
+    // iOS cannot present a dialog or a picker until this one has gone.
+    if (Platform.OS !== 'ios') runChosen();
+  }
+
+  return (
+    <>
+      <IconButton ref={button} icon={icon} label={label} aria-expanded={open} onPress={show} />
+      <Overlay label={label} open={open} onClose={() => setOpen(false)} onClosed={runChosen} anchor={anchor}>
+        <ScrollView>
+          <Ruled>
+            {shown.map((item) => (
+              <Row
+                key={item.label}
+                title={item.label}
+                icon={item.icon}
+                danger={item.danger}
+                onPress={() => choose(item)}
+              />
+            ))}
+          </Ruled>
+        </ScrollView>
+      </Overlay>
+    </>
+  );
+}

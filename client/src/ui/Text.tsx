@@ -1,0 +1,64 @@
+import { Text as NativeText, type TextProps as NativeTextProps, Platform, StyleSheet } from 'react-native';
+import { directionOfText, useDirection } from '@/i18n/direction';
+import type { ColorName } from './theme/palettes';
+import { useColors } from './theme/theme';
+
+const slab = Platform.select({ web: 'Bitter-SemiBold, Georgia, serif', default: 'Bitter-SemiBold' });
+
+export const typeScale = StyleSheet.create({
+  display: { fontFamily: slab, fontSize: 32, lineHeight: 38 },
+  title: { fontFamily: slab, fontSize: 24, lineHeight: 30 },
+  heading: { fontFamily: slab, fontSize: 20, lineHeight: 26 },
+  body: { fontSize: 17, lineHeight: 24 },
+  strong: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
+  detail: { fontSize: 15, lineHeight: 21 },
+  label: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18 },
+});
+
+export type TextProps = NativeTextProps & {
+  variant?: keyof typeof typeScale;
+  /** Defaults to pencil for `detail` and `caption`, and to ink for the rest. */
+  color?: ColorName;
+  /** Makes this a heading of that level for screen readers. The top bar holds level 1. */
+  level?: 1 | 2 | 3;
+  centered?: boolean;
+};
+
+export function Text({ variant = 'body', color, level, centered, style, ...props }: TextProps) {
+  const colors = useColors();
+  const direction = useDirection();
+  const quiet = variant === 'detail' || variant === 'caption';
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...(Platform.OS === 'web' && { dir: direction })}
+      style={[
+        typeScale[variant],
+        { color: colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** What a person wrote. It runs in its own direction, whatever the interface's language is. */
+export function UserText({ children, style, ...props }: Omit<TextProps, 'children'> & { children: string }) {
+  const interfaceDirection = useDirection();
+  const direction = directionOfText(children) ?? interfaceDirection;
+  if (Platform.OS === 'web') {
+    return (
+      <Text {...{ dir: direction }} style={style} {...props}>
+        {children}
+      </Text>
+    );
+  }
+  // Phones go by the first letter, so a mark leads. There, "left" means the layout's start.
+  return (
+    <Text style={[{ textAlign: direction === interfaceDirection ? 'left' : 'right' }, style]} {...props}>
+      {direction === 'rtl' ? `\u200F${children}` : children}
+    </Text>
+  );
+}

@@ -1,0 +1,66 @@
+import { ApiError, type ErrorBody, type ErrorCode, type FieldProblem } from '@classroom/contract/errors';
+import { plural, t } from '@lingui/core/macro';
+
+type Wording = (details: Omit<ErrorBody, 'error'>) => string;
+
+/** Every refusal in the reader's language. Each says what happened and what to do next. */
+const refusals: Record<ErrorCode, Wording> = {
+  invalid: () => t`Something here isn't right. Check it and try again.`,
+  signed_out: () => t`You've been signed out. Sign in again.`,
+  cross_site: () => t`This request came from another site. Open the app at your school's own address.`,
+  not_found: () => t`This is gone, or you no longer have access to it.`,
+  too_large: ({ limit }) => {
+    const megabytes = Math.round((limit ?? 0) / 1024 / 1024);
+    return megabytes > 0 ? t`That's too large. The limit is ${megabytes} MB.` : t`That's too large to send.`;
+  },
+  too_many_attempts: ({ retryAfterSeconds = 60 }) => {
+    const minutes = Math.ceil(retryAfterSeconds / 60);
+    return plural(minutes, {
+      one: 'Too many tries. Wait a minute, then try again.',
+      other: 'Too many tries. Wait # minutes, then try again.',
+    });
+  },
+  server_error: () => t`The school's server had a problem. Try again in a moment.`,
+
+  // Accounts
+  wrong_credentials: () => t`That email, username or password isn't right.`,
+  wrong_password: () => t`That isn't your current password.`,
+  identifier_taken: () => t`An account already uses this. Sign in, or choose another.`,
+  link_invalid: () => t`This link has expired or was already used. Ask for a new one.`,
+  last_admin: () => t`The district needs at least one admin. Invite another first.`,
+
+  // Joining
+  code_unknown: () => t`No class has this code. Check it, or ask the teacher for a new one.`,
+  already_decided: () => t`Someone has already answered this request.`,
+  own_link: () => t`Another teacher or the principal has to approve your own request.`,
+  too_many_requests_pending: () => t`You have several requests waiting in this class. Wait for the teacher's answer.`,
+
+  // Photos
+  not_a_picture: () => t`This file isn't a picture.`,
+  too_many_pixels: () => t`This picture has too many pixels. Choose a smaller one.`,
+
+  // Messages
+  thread_closed: () => t`This conversation is closed, because you no longer share a class.`,
+};
+
+const fieldWordings: Record<FieldProblem['problem'], Wording> = {
+  ...refusals,
+  required: () => t`Fill this in.`,
+  too_short: ({ limit = 0 }) =>
+    plural(limit, { one: 'Use at least # character.', other: 'Use at least # characters.' }),
+  too_long: ({ limit = 0 }) => plural(limit, { one: 'Use at most # character.', other: 'Use at most # characters.' }),
+  too_small: ({ limit = 0 }) => t`Use ${limit} or more.`,
+  too_big: ({ limit = 0 }) => t`Use ${limit} or less.`,
+  too_many: ({ limit = 0 }) => t`That's too many. The limit is ${limit}.`,
+  malformed: () => t`This doesn't look right. Check it.`,
+};
+
+/** Words a failed request. One that the server did not refuse never reached it. */
+export function errorMessage(error: unknown): string {
+  if (error instanceof ApiError) return refusals[error.code](error.details);
+  return t`Can't reach the school's server. Check your connection and try again.`;
+}
+
+export function fieldMessage({ problem, limit }: FieldProblem): string {
+  return fieldWordings[problem]({ limit });
+}
