@@ -1,0 +1,6 @@
+import type { Server } from './types';
+
+export const server: Server = {
+  url: () => location.origin,
+  openSocket: (path) => new WebSocket(location.origin.replace(/^http/, 'ws') + path),
+};

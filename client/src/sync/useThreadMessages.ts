@@ -1,0 +1,107 @@
+import type { Message } from '@classroom/contract/messages';
+import { useEffect, useMemo, useRef } from 'react';
+import { useStore } from 'zustand';
+import { type Account, useAccount } from './account';
+import { api } from './api';
+import { inBackground } from './failures';
+import { catchUps, useEmitted, useLiveEvent } from './liveEvents';
+import { accessChanges } from './lostAccess';
+import { enqueue, settleUnsent, type Unsent, useOutbox } from './outbox';
+import { refusedLinks } from './photoCache';
+import { notYetIn } from './threads/log';
+import { ThreadReader } from './threads/ThreadReader';
+
+const MAX_THREADS_ON_DISK = 100;
+const REREAD_EVERY_MS = 60_000;
+
+export interface ThreadMessages {
+  /** Oldest first. */
+  messages: Message[];
+  /** This thread's outbox items, to show below `messages`. Each keeps its id when it moves there. */
+  unsent: Unsent<'message'>[];
+  /** There is nothing to show yet, and no error. */
+  isLoading: boolean;
+  /** Why the last read failed. What was cached stays readable beside it, except after `not_found`. */
+  error: unknown;
+  /** Nothing up to this `seq` is missing, so it is safe to mark as read. */
+  completeThrough: number;
+  hasOlder: boolean;
+  isLoadingOlder: boolean;
+  olderError: unknown;
+  loadOlder(): void;
+  refresh(): Promise<void>;
+  /** Resolves once the message is on disk. `photoId` comes from `keepPhoto`. */
+  send(body: string, photoId?: string): Promise<void>;
+}
+
+const storageKey = (account: Account, name: string): string => `cache/${account.role}/thread/${name}`;
+
+async function noteOpened(account: Account, threadId: string): Promise<void> {
+  let evicted: string[] = [];
+  await account.storage.update<string[]>(storageKey(account, 'recent'), (before = []) => {
+    const recent = [threadId, ...before.filter((id) => id !== threadId)];
+    evicted = recent.splice(MAX_THREADS_ON_DISK);
+    return recent;
+  });
+  for (const id of evicted) await account.storage.remove(storageKey(account, id));
+}
+
+function readerFor(account: Account, threadId: string): ThreadReader {
+  return new ThreadReader({
+    storage: account.storage,
+    storageKey: storageKey(account, threadId),
+    readPage: (query) => api('GET /api/threads/:threadId/messages', { params: { threadId }, query }),
+    onMessages(messages) {
+      const ids = messages.map(({ id }) => id);
+      inBackground(settleUnsent(ids, account));
+    },
+  });
+}
+
+/** One thread's messages, kept live and complete, each once however it arrived. */
+export function useThreadMessages(threadId: string): ThreadMessages {
+  const account = useAccount();
+  const reader = useMemo(() => readerFor(account, threadId), [account, threadId]);
+  const { log, error, isLoadingOlder, olderError, reachedStart } = useStore(reader.state);
+  const outbox = useOutbox('message');
+
+  useEffect(() => {
+    inBackground(reader.catchUp());
+    inBackground(noteOpened(account, threadId));
+  }, [reader, account, threadId]);
+
+  useLiveEvent('messages', (event) => {
+    if (event.threadId === threadId) reader.receive(event.seq, event.message);
+  });
+  useEmitted(catchUps, () => inBackground(reader.catchUp()));
+  useEmitted(accessChanges, () => inBackground(reader.catchUp()));
+
+  const rereadAt = useRef(new Map<string, number>());
+  useEmitted(refusedLinks, (photoId) => {
+    const message = log.messages.find(({ photo }) => photo?.id === photoId);
+    if (!message || Date.now() - (rereadAt.current.get(photoId) ?? 0) < REREAD_EVERY_MS) return;
+    rereadAt.current.set(photoId, Date.now());
+    inBackground(reader.reread(message.seq));
+  });
+
+  const unsent = useMemo(() => {
+    const ofThread = outbox.filter(({ content }) => content.threadId === threadId);
+    return notYetIn(log, ofThread);
+  }, [log, outbox, threadId]);
+
+  return {
+    messages: log.messages,
+    unsent,
+    isLoading: log.through === null && !error,
+    error,
+    completeThrough: log.through ?? 0,
+    hasOlder: !reachedStart && (log.messages[0]?.seq ?? 1) > 1,
+    isLoadingOlder,
+    olderError,
+    loadOlder: () => inBackground(reader.loadOlder()),
+    refresh: reader.catchUp,
+    async send(body, photoId) {
+      await enqueue('message', { threadId, body }, photoId ? [{ id: photoId }] : []);
+    },
+  };
+}
