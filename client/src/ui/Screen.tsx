@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { PaneContext, TabsContext } from './frame';
 import type { IconName } from './icons/Icon';
 import { AvoidKeyboard, FormScrollView } from './keyboard/keyboard';
+import { OfflineNotice } from './OfflineNotice';
 import { useIsFlush } from './Sheet';
 import { TopBar, type TopBarProps } from './TopBar';
 import type { Action } from './Touchable';
@@ -82,6 +83,7 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
   return (
     <View {...(pane === 'list' ? { role: 'region', 'aria-label': bar.title } : { role: 'main' })} style={styles.screen}>
       <TopBar {...bar} />
+      {pane !== 'list' && <OfflineNotice />}
       {hasFooter || layout === 'fill' ? <AvoidKeyboard>{body}</AvoidKeyboard> : body}
     </View>
   );

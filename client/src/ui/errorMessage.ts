@@ -1,5 +1,6 @@
 import { ApiError, type ErrorBody, type ErrorCode, type FieldProblem } from '@classroom/contract/errors';
 import { plural, t } from '@lingui/core/macro';
+import { isNoAnswer } from '@/sync/failures';
 
 type Wording = (details: Omit<ErrorBody, 'error'>) => string;
 
@@ -55,10 +56,10 @@ const fieldWordings: Record<FieldProblem['problem'], Wording> = {
   malformed: () => t`This doesn't look right. Check it.`,
 };
 
-/** Words a failed request. One that the server did not refuse never reached it. */
 export function errorMessage(error: unknown): string {
   if (error instanceof ApiError) return refusals[error.code](error.details);
-  return t`Can't reach the school's server. Check your connection and try again.`;
+  if (isNoAnswer(error)) return t`Can't reach the school's server. Check your connection and try again.`;
+  return t`Something went wrong on this device. Try again.`;
 }
 
 export function fieldMessage({ problem, limit }: FieldProblem): string {

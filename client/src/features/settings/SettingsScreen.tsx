@@ -1,0 +1,35 @@
+import { useLingui } from '@lingui/react/macro';
+import { RoleSwitcher } from '@/features/accounts/RoleSwitcher';
+import { roleName } from '@/features/accounts/roleNames';
+import { useMe } from '@/sync/session';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Sheet';
+import { DarkModeRow } from './DarkModeRow';
+import { LanguageRow } from './LanguageRow';
+import { PasswordRow } from './PasswordRow';
+import { ProfileRow } from './ProfileRow';
+import { SignOutRow } from './SignOutRow';
+
+/** A feature adds its setting here, as one row that holds its own state and dialog. */
+export function SettingsScreen() {
+  const { t } = useLingui();
+  const { role, roles } = useMe();
+  return (
+    <Screen title={t`Settings`}>
+      <Section>
+        <ProfileRow />
+        {roles.length > 1 && (
+          <RoleSwitcher icon="account-switch-outline" title={t`Switch role`} detail={roleName(role)} />
+        )}
+      </Section>
+      <Section title={t`Preferences`}>
+        <LanguageRow />
+        <DarkModeRow />
+      </Section>
+      <Section title={t`Account`}>
+        <PasswordRow />
+        <SignOutRow />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { signOut, useUnsentCount } from '@/sync/session';
+import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/Row';
+import { toastError } from '@/ui/toast';
+
+export function SignOutRow() {
+  const { t } = useLingui();
+  const unsent = useUnsentCount();
+
+  async function leave() {
+    const message = plural(unsent, {
+      one: "# story or message hasn't been sent yet. Signing out deletes it.",
+      other: "# stories or messages haven't been sent yet. Signing out deletes them.",
+    });
+    const warning = { title: t`Sign out and lose what's unsent?`, message, action: t`Sign out anyway`, danger: true };
+    if (unsent === 0 || (await confirm(warning))) await signOut();
+  }
+
+  return <Row icon="logout" title={t`Sign out`} danger onPress={() => leave().catch(toastError)} />;
+}

@@ -1,0 +1,70 @@
+import type { Reply } from '@classroom/contract/api';
+import { staffRoles } from '@classroom/contract/roles';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { roleName } from '@/features/accounts/roleNames';
+import { formatDate } from '@/i18n/format';
+import { CopyButton } from '@/ui/CopyButton';
+import { Dialog } from '@/ui/Dialog';
+import { FormDialog } from '@/ui/form/FormDialog';
+import { useForm } from '@/ui/form/useForm';
+import { Select } from '@/ui/Select';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+
+type Props = {
+  grantable: Reply<'GET /api/staff/invitations'>['grantable'];
+  onInvited: () => unknown;
+  onClose: () => void;
+};
+
+export function InviteDialog({ grantable, onInvited, onClose }: Props) {
+  const { t } = useLingui();
+  const [made, setMade] = useState<Reply<'POST /api/staff/invitations'>>();
+  const roles = staffRoles.filter((role) => grantable.some((position) => position.role === role));
+  const schoolsFor = (role: string) =>
+    grantable.flatMap(({ schoolId, schoolName, ...position }) =>
+      position.role === role && schoolId ? [{ value: schoolId, label: schoolName ?? '' }] : [],
+    );
+
+  const form = useForm('POST /api/staff/invitations', {
+    initial: { name: '', role: roles[0] ?? 'teacher' },
+    prepare({ schoolId, ...values }) {
+      const schools = schoolsFor(values.role);
+      if (schools.length === 0) return values;
+      return { ...values, schoolId: (schools.length === 1 ? schools[0]?.value : schoolId) ?? '' };
+    },
+    onDone(invitation) {
+      setMade(invitation);
+      onInvited();
+    },
+  });
+
+  if (made) {
+    const { name, link } = made;
+    const date = formatDate(made.expiresAt);
+    return (
+      <Dialog
+        title={t`Send this link to ${name}`}
+        onClose={onClose}
+        actions={<CopyButton label={t`Copy link`} text={link} />}
+      >
+        <TextField label={t`Invitation link`} hideLabel readOnly selectTextOnFocus value={link} onChange={() => {}} />
+        <Text variant="detail">{t`It works once, until ${date}, for whoever opens it. Send it privately. It is shown only now.`}</Text>
+      </Dialog>
+    );
+  }
+
+  const schools = schoolsFor(form.values.role);
+  return (
+    <FormDialog title={t`Invite staff`} action={t`Create link`} form={form} onClose={onClose}>
+      <TextField label={t`Their name`} kind="name" autoComplete="off" autoFocus {...form.text('name')} />
+      <Select
+        label={t`Role`}
+        options={roles.map((role) => ({ value: role, label: roleName(role) }))}
+        {...form.field('role')}
+      />
+      {schools.length > 1 && <Select label={t`School`} options={schools} {...form.field('schoolId')} />}
+    </FormDialog>
+  );
+}

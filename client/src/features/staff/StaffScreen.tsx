@@ -1,0 +1,64 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { useMe } from '@/sync/session';
+import { useQuery } from '@/sync/useQuery';
+import { EmptyState } from '@/ui/EmptyState';
+import { Loaded } from '@/ui/Loaded';
+import { Pager } from '@/ui/Pager';
+import { Screen } from '@/ui/Screen';
+import { SearchBar } from '@/ui/SearchBar';
+import { useDebounced } from '@/ui/useDebounced';
+import { InviteDialog } from './InviteDialog';
+import { OpenInvitations } from './OpenInvitations';
+import { StaffTable } from './StaffTable';
+
+export function StaffScreen() {
+  const { t } = useLingui();
+  const { can } = useMe();
+  const [asked, setAsked] = useState({ search: '', offset: 0 });
+  const [inviting, setInviting] = useState(false);
+  const query = useDebounced(asked);
+  const staff = useQuery('GET /api/staff', { query }, { keepPrevious: true });
+  const invitations = useQuery('GET /api/staff/invitations', can.inviteStaff ? {} : null);
+  const { items: invited = [], grantable = [] } = invitations.data ?? {};
+
+  return (
+    <Screen
+      title={t`Staff`}
+      wide
+      toolbar={
+        <SearchBar
+          label={t`Search staff`}
+          value={asked.search}
+          onChange={(search) => setAsked({ search, offset: 0 })}
+        />
+      }
+      mainAction={
+        grantable.length > 0
+          ? { label: t`Invite staff`, icon: 'account-plus-outline', onPress: () => setInviting(true) }
+          : undefined
+      }
+    >
+      {!query.search && <OpenInvitations items={invited} onWithdrawn={invitations.refresh} />}
+      <Loaded query={staff}>
+        {({ items, total }) => (
+          <>
+            {items.length > 0 ? (
+              <StaffTable staff={items} />
+            ) : (
+              <EmptyState
+                doodle="magnifier"
+                title={t`Nobody found`}
+                text={t`Try part of a name or an email address.`}
+              />
+            )}
+            <Pager offset={asked.offset} total={total} onChange={(offset) => setAsked({ ...asked, offset })} />
+          </>
+        )}
+      </Loaded>
+      {inviting && (
+        <InviteDialog grantable={grantable} onInvited={invitations.refresh} onClose={() => setInviting(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { LanguageProvider } from '@/i18n/LanguageProvider';
+import { deviceLanguage } from '@/i18n/languages';
+import { SyncProvider } from '@/sync/SyncProvider';
+import { useSession } from '@/sync/session';
+import { ConfirmHost } from '@/ui/confirm';
+import { KeyboardProvider } from '@/ui/keyboard/keyboard';
+import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+import { ToastHost } from '@/ui/toast';
+import { ScreenStack } from './ScreenStack';
+
+export function Root() {
+  return (
+    <KeyboardProvider>
+      <StatusBar style="light" />
+      <ThemeProvider>
+        <SyncProvider>
+          <InReadersLanguage>
+            <ScreenStack />
+            <ConfirmHost />
+            <ToastHost />
+          </InReadersLanguage>
+        </SyncProvider>
+      </ThemeProvider>
+    </KeyboardProvider>
+  );
+}
+
+function InReadersLanguage({ children }: { children: ReactNode }) {
+  const { me, status } = useSession();
+  return (
+    <LanguageProvider language={me?.language ?? deviceLanguage()}>{status !== 'loading' && children}</LanguageProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { type Role, roles } from '@classroom/contract/roles';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { IconName } from '@/ui/icons/Icon';
+
+export type Destination = {
+  href: `/${string}`;
+  label: MessageDescriptor;
+  icon: IconName;
+  roles: readonly Role[];
+  /** A hook that counts what waits there. */
+  useBadge?: () => number;
+};
+
+const administration: Role[] = ['principal', 'office', 'district_admin'];
+
+/** The tabs and the sidebar, in order. On a phone, what does not fit in five tabs goes under More. */
+const destinations: Destination[] = [
+  { href: '/', label: msg`Home`, icon: 'home-outline', roles: ['teacher', 'parent', 'student'] },
+  { href: '/messages', label: msg`Messages`, icon: 'message-outline', roles: ['teacher', 'parent'] },
+  { href: '/classes', label: msg`Classes`, icon: 'school-outline', roles: ['teacher', ...administration] },
+  { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
+  { href: '/settings', label: msg`Settings`, icon: 'cog-outline', roles },
+];
+
+export function destinationsOf(role: Role): Destination[] {
+  return destinations.filter((destination) => destination.roles.includes(role));
+}
+
+/** Whether a route, named as in `messages/index`, is the top of a tab. */
+export function isTopRoute(name: string): boolean {
+  const path = `/${name.replace(/\/?index$/, '')}`;
+  return path === '/more' || destinations.some(({ href }) => href === path);
+}
