@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { Appearance as DeviceAppearance, Platform, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { create } from 'zustand';
 import { storage } from '@/device/storage';
 import { inBackground } from '@/sync/failures';
@@ -44,20 +44,20 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   }, [chosen, scheme]);
 
   const [paper, navigation] = useMemo(() => {
-    const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+    const dark = scheme === 'dark';
     const { background } = palettes[scheme];
     return [
-      { ...base, colors: { ...base.colors, ...palettes[scheme] } },
-      { ...DefaultTheme, dark: base.dark, colors: { ...DefaultTheme.colors, background } },
+      { dark, colors: palettes[scheme] },
+      { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } },
     ] as const;
   }, [scheme]);
 
   if (!chosen) return null;
   return (
     <SchemeContext value={scheme}>
-      <PaperThemeProvider theme={paper}>
+      <PaperProvider theme={paper}>
         <NavigationThemeProvider value={navigation}>{children}</NavigationThemeProvider>
-      </PaperThemeProvider>
+      </PaperProvider>
     </SchemeContext>
   );
 }
