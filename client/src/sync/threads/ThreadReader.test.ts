@@ -1,0 +1,63 @@
+import { ApiError } from '@classroom/contract/errors';
+import type { Message } from '@classroom/contract/messages';
+import { expect, test } from 'vitest';
+import { NoAnswerError } from '../failures';
+import { settle, storageOn } from '../testing/fakes';
+import { ThreadReader } from './ThreadReader';
+
+const range = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, at) => from + at);
+
+function aThread(lastSeq: number) {
+  const disk = new Map<string, string>();
+  const thread = {
+    lastSeq,
+    disk,
+    failure: undefined as Error | undefined,
+    async open() {
+      const reader = new ThreadReader({
+        storage: storageOn(disk),
+        storageKey: 'thread',
+        onMessages() {},
+        async readPage({ before = thread.lastSeq + 1, after }) {
+          if (thread.failure) throw thread.failure;
+          const from = after === undefined ? Math.max(1, before - 50) : after + 1;
+          const seqs = range(from, Math.min(from + 49, before - 1));
+          return { items: seqs.map((seq) => ({ id: `m${seq}`, seq }) as Message), lastSeq: thread.lastSeq };
+        },
+      });
+      await reader.catchUp();
+      await settle();
+      return { reader, seqs: () => reader.state.getState().log.messages.map(({ seq }) => seq) };
+    },
+  };
+  return thread;
+}
+
+test('a gap of several pages is filled exactly', async () => {
+  const thread = aThread(60);
+  const { reader, seqs } = await thread.open();
+  thread.lastSeq = 333;
+  reader.receive(333);
+  await settle();
+  expect(seqs()).toEqual(range(11, 333));
+});
+
+test('far behind, it starts again from the latest page', async () => {
+  const thread = aThread(60);
+  await thread.open();
+  thread.lastSeq = 100_000;
+  const { reader, seqs } = await thread.open();
+  await reader.loadOlder();
+  expect(seqs()).toEqual(range(99_901, 100_000));
+});
+
+test('the latest page is readable offline after a restart, and is gone once the thread is refused', async () => {
+  const thread = aThread(120);
+  await (await thread.open()).reader.loadOlder();
+  thread.failure = new NoAnswerError();
+  expect((await thread.open()).seqs()).toEqual(range(71, 120));
+
+  thread.failure = new ApiError('not_found');
+  expect((await thread.open()).seqs()).toEqual([]);
+  expect(thread.disk.size).toBe(0);
+});
