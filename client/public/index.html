@@ -10,6 +10,7 @@
     <title>Classroom</title>
     <link rel="icon" href="/generated/favicon.png">
     <link rel="apple-touch-icon" href="/generated/touch-icon.png">
+    <link rel="manifest" href="/manifest.webmanifest">
     <link rel="preload" href="/generated/bitter-latin.woff2" as="font" type="font/woff2" crossorigin>
     <style>
       @font-face {

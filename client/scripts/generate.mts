@@ -52,6 +52,9 @@ async function renderAppIcons(): Promise<void> {
     mark().resize(1024).toFile('assets/generated/mark.png'),
     icon(1024).toFile('assets/generated/icon.png'),
     icon(180).toFile('public/generated/touch-icon.png'),
+    icon(192).toFile('public/generated/icon-192.png'),
+    icon(512).toFile('public/generated/icon-512.png'),
+    mark().resize(512).flatten({ background: palettes.light.board }).toFile('public/generated/icon-maskable.png'),
     icon(64).toFile('public/generated/favicon.png'),
   ]);
 }

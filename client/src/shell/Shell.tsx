@@ -5,6 +5,7 @@ import { useMe, useSession } from '@/sync/session';
 import { TabsContext } from '@/ui/frame';
 import { useIsWide } from '@/ui/theme/metrics';
 import { destinationsOf } from './destinations';
+import { ReleaseNotice } from './ReleaseNotice';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -47,6 +48,7 @@ function Frame({ switcher }: Props) {
         <TabsContext value={tabs}>
           <ScreenStack />
         </TabsContext>
+        <ReleaseNotice />
       </View>
       {shown && <TabBar destinations={destinations} />}
       {lacksHome && <Redirect href={start} />}

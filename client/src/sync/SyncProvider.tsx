@@ -8,6 +8,7 @@ import { inBackground } from './failures';
 import { sweepKeptPhotos } from './keptPhotos';
 import { useNetwork } from './network';
 import { refreshAll } from './queryCache';
+import { followReleases } from './release';
 import { acceptEndOfLogin, restoreSession, showSavedSession } from './session';
 import { stayLive } from './stayLive';
 
@@ -49,6 +50,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const signedOut = useCurrent(({ session }) => session.status === 'signedOut');
 
   useEffect(followSession, []);
+  useEffect(followReleases, []);
   useEffect(() => (login ? stayLive(account, login) : undefined), [account, login]);
   useEffect(() => (signedOut ? whileSignedOut() : undefined), [signedOut]);
   useEffect(() => inBackground(sweepKeptPhotos(account)), [account]);

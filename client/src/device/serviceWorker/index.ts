@@ -1,0 +1,7 @@
+import type { OfflineApp } from './types';
+
+export const offlineApp: OfflineApp = {
+  install: () => () => undefined,
+  checkForRelease: () => undefined,
+  restart: () => undefined,
+};
