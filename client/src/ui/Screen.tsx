@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { PaneContext, TabsContext } from './frame';
@@ -60,6 +60,8 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
       <View style={styles.fill}>
         {layout === 'scroll' ? (
           <Scroller
+            // Lets a keyboard scroll content that holds no control.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.stack, flush && styles.inset]}
           >

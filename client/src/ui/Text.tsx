@@ -16,6 +16,8 @@ export const typeScale = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 18 },
 });
 
+const centeredStyle = { textAlign: 'center', ...(Platform.OS === 'web' && { textWrap: 'balance' }) } as const;
+
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof typeScale;
   /** Defaults to pencil for `detail` and `caption`, and to ink for the rest. */
@@ -36,7 +38,7 @@ export function Text({ variant = 'body', color, level, centered, style, ...props
       style={[
         typeScale[variant],
         { color: colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')] },
-        centered && { textAlign: 'center' },
+        centered && centeredStyle,
         style,
       ]}
       {...props}

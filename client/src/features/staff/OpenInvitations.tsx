@@ -19,7 +19,6 @@ export function OpenInvitations({ items, onWithdrawn }: { items: StaffInvitation
     toast(t`Invitation withdrawn`);
   }
 
-  if (items.length === 0) return null;
   return (
     <Section title={t`Invited`}>
       {items.map((invitation) => {

@@ -21,6 +21,7 @@ export function StaffScreen() {
   const staff = useQuery('GET /api/staff', { query }, { keepPrevious: true });
   const invitations = useQuery('GET /api/staff/invitations', can.inviteStaff ? {} : null);
   const { items: invited = [], grantable = [] } = invitations.data ?? {};
+  const showsInvited = invited.length > 0 && !query.search;
 
   return (
     <Screen
@@ -39,12 +40,12 @@ export function StaffScreen() {
           : undefined
       }
     >
-      {!query.search && <OpenInvitations items={invited} onWithdrawn={invitations.refresh} />}
+      {showsInvited && <OpenInvitations items={invited} onWithdrawn={invitations.refresh} />}
       <Loaded query={staff}>
         {({ items, total }) => (
           <>
             {items.length > 0 ? (
-              <StaffTable staff={items} />
+              <StaffTable staff={items} title={showsInvited ? t`On the staff` : undefined} />
             ) : (
               <EmptyState
                 doodle="magnifier"

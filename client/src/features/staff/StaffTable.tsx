@@ -13,11 +13,11 @@ import { describePosition } from './position';
 /** One person can hold several positions, and each has its row. */
 const keyOf = ({ id, role, schoolId }: StaffMember) => `${id} ${role} ${schoolId}`;
 
-export function StaffTable({ staff }: { staff: StaffMember[] }) {
+export function StaffTable({ staff, title }: { staff: StaffMember[]; title?: string }) {
   const { t } = useLingui();
   if (!useIsWide()) {
     return (
-      <Section>
+      <Section title={title}>
         {staff.map((member) => (
           <Row
             key={keyOf(member)}

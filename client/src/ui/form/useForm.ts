@@ -49,7 +49,8 @@ export function useForm<N extends Name>(name: N, options: Options<N>): Form<Body
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
   const shownKeys = useRef(new Set<string>()).current;
-  const inputs = useRef(new Map<string, TextInput>()).current;
+  // Each render attaches the refs anew, so this stays in the order of the screen.
+  const inputs = useRef(new Map<Key<Body<N>>, TextInput>()).current;
 
   useEffect(() => {
     void loadValidator();
@@ -60,10 +61,10 @@ export function useForm<N extends Name>(name: N, options: Options<N>): Form<Body
   function showFailure(failure: unknown) {
     const found = (failure instanceof ApiError && failure.details.fields) || {};
     const paths = Object.keys(found);
-    const faultyKeys = [...shownKeys].filter((key) => paths.some(belongsTo(key)));
+    const isFaulty = (key: string) => paths.some(belongsTo(key));
     setProblems(found);
-    if (faultyKeys[0]) inputs.get(faultyKeys[0])?.focus();
-    else setError(failure);
+    if (![...shownKeys].some(isFaulty)) setError(failure);
+    [...inputs].find(([key]) => isFaulty(key))?.[1].focus();
   }
 
   async function submit() {
@@ -103,8 +104,8 @@ export function useForm<N extends Name>(name: N, options: Options<N>): Form<Body
 
   /** Enter moves on to the next empty field, and submits when there is none. */
   function advanceFrom(key: Key<Body<N>>) {
-    const keys = [...shownKeys] as Key<Body<N>>[];
-    const next = keys.slice(keys.indexOf(key) + 1).find((each) => inputs.has(each) && !values[each]);
+    const keys = [...inputs.keys()];
+    const next = keys.slice(keys.indexOf(key) + 1).find((each) => !values[each]);
     if (next) inputs.get(next)?.focus();
     else void submit();
   }
