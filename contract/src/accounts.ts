@@ -3,10 +3,14 @@ import { defineEndpoints } from './endpoint';
 import { Child, Id, Language, LinkToken, Name, Role } from './fields';
 import { limits } from './limits';
 
+export function normalizeIdentifier(typed: string): string {
+  return typed.trim().toLowerCase().normalize();
+}
+
 /** An email address, or a username of three or more characters with no `@` or space. */
 export const Identifier = type(/^\s*([^\s@]+@[^\s@]+\.[^\s@]+|[^\s@]{3,})\s*$/)
   .atMostLength(254)
-  .pipe((typed) => typed.trim().toLowerCase().normalize());
+  .pipe(normalizeIdentifier);
 
 export const NewPassword = type('string').atLeastLength(limits.passwordMin).atMostLength(limits.passwordMax);
 const TypedPassword = type('string > 0').atMostLength(limits.passwordMax);

@@ -2,7 +2,7 @@ import { type Out, type Type, type } from 'arktype';
 import { limits } from './limits';
 import { roles } from './roles';
 
-export const Id = type('string.uuid');
+export const Id = type(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
 /** An instant as the server writes it: ISO 8601, in UTC. */
 export const Instant = type('string').describe('an ISO 8601 instant');

@@ -1,0 +1,36 @@
+import { chmod, cp, rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+import manifest from '../package.json';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+
+/** Bundles the command into `dist`. The root's dependencies hold binaries or data files, and stay outside. */
+export async function buildServer(outDir = `${root}dist`): Promise<void> {
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['server/src/cli/main.ts'],
+    outfile: `${outDir}/classroom.js`,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: [...Object.keys(manifest.dependencies), 'pg-native'],
+    banner: {
+      // Bundled CommonJS packages expect these.
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as requireFrom } from 'node:module';",
+        'const require = requireFrom(import.meta.url);',
+        'const __dirname = import.meta.dirname;',
+        'const __filename = import.meta.filename;',
+      ].join('\n'),
+    },
+    logLevel: 'warning',
+  });
+  await chmod(`${outDir}/classroom.js`, 0o755);
+  for (const folder of ['migrations', 'access']) {
+    await rm(`${outDir}/${folder}`, { recursive: true, force: true });
+    await cp(`${root}server/src/platform/database/${folder}`, `${outDir}/${folder}`, { recursive: true });
+  }
+}

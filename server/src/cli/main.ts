@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { Command } from 'commander';
+import { type Config, readConfig, readPort } from '../platform/config';
+import { OperatorError } from '../platform/operatorError';
+import { version } from '../platform/version';
+
+// Each command loads its own code, so that --help and a wrong setting answer at once.
+
+function settings(): Config {
+  if (existsSync('.env')) process.loadEnvFile();
+  return readConfig(process.env);
+}
+
+const program = new Command('classroom')
+  .description('Stories and messages between a classroom and its families, on your own server.')
+  .version(version)
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment or a .env file: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL.',
+  );
+
+program
+  .command('serve')
+  .description('run the server and its web app')
+  .action(async () => {
+    const config = settings();
+    await (await import('./serve')).serve(config);
+  });
+
+program
+  .command('demo')
+  .description('run an invented school in a throwaway folder; of the settings it reads only PORT')
+  .option('--lan', 'let phones on the same network open it, over plain HTTP')
+  .action(async ({ lan }: { lan?: boolean }) => {
+    const port = readPort(process.env);
+    await (await import('./demo')).demo({ port, lan });
+  });
+
+program
+  .command('reset-password')
+  .description('print a one-time link that sets a new password for an account')
+  .argument('<identifier>', "the account's email address or username")
+  .action(async (identifier: string) => {
+    const config = settings();
+    console.log(await (await import('./control')).runTask(config, 'reset-password', identifier));
+  });
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+});

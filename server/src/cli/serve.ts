@@ -1,0 +1,22 @@
+import { features } from '../features';
+import { issueSetupLink } from '../features/setup/setupLink';
+import { systemClock } from '../platform/clock';
+import type { Config } from '../platform/config';
+import { startServer } from '../platform/server';
+import { acceptTasks } from './control';
+import { stopOnSignal, webDir } from './lifecycle';
+
+export async function serve(config: Config): Promise<void> {
+  const { app, stop } = await startServer({ config, clock: systemClock, features, webDir });
+  const stopAccepting = config.databaseUrl ? undefined : await acceptTasks(app);
+  stopOnSignal(async () => {
+    await stopAccepting?.();
+    await stop();
+  });
+
+  const setupLink = await issueSetupLink(app);
+  console.log(
+    `Classroom is running at ${app.config.publicUrl}, with its ${config.databaseUrl ? 'photos' : 'data'} in ${config.dataDir}`,
+  );
+  if (setupLink) console.log(`\nTo set up your school, open this link. It works once:\n${setupLink}`);
+}

@@ -1,0 +1,105 @@
+import { normalizeIdentifier } from '@classroom/contract/accounts';
+import { ApiError, fieldError } from '@classroom/contract/errors';
+import { audit } from '../../platform/audit';
+import { endLogins, liveActor, prolongLogin, startLogin } from '../../platform/auth/logins';
+import { accessLink } from '../../platform/auth/oneTimeLinks';
+import { clearSessionCookie, sessionFor } from '../../platform/auth/requests';
+import { guess, perAccount, perAddress, spend } from '../../platform/auth/throttle';
+import type { Change } from '../../platform/change';
+import type { Feature } from '../../platform/feature';
+import { notFound, route } from '../../platform/http/route';
+import { describeMe } from './me';
+import { hashPassword, isPassword } from './passwords';
+import { setPassword } from './resets';
+import { createUser, findUser, grantRole, loadUser, type User, withHash } from './users';
+
+async function accessUserToReset(change: Change, token: string): Promise<User> {
+  const { userId } = await accessLink(change, 'reset', token);
+  if (!userId) throw new ApiError('link_invalid');
+  return loadUser(change.tx, userId);
+}
+
+export const accounts: Feature = {
+  routes: [
+    route('POST /api/accounts', async (context) => {
+      const { app, body, request } = context;
+      await spend(app, perAddress('sign-up', request.ip));
+      const account = await withHash(body);
+      const actor = await app.write(async (change) => {
+        const userId = await createUser(change, account);
+        await grantRole(change, userId, { role: 'parent' });
+        return startLogin(change, userId);
+      });
+      return sessionFor(context, actor);
+    }),
+
+    route('POST /api/sessions', async (context) => {
+      const { app, body, request } = context;
+      const allowances = [
+        perAddress('password', request.ip),
+        perAccount('password', normalizeIdentifier(body.identifier)),
+      ];
+      const user = await guess(app, allowances, async () => {
+        const found = await findUser(app.db, body.identifier);
+        if (!(await isPassword(found?.passwordHash, body.password)) || !found) throw new ApiError('wrong_credentials');
+        return found;
+      });
+      return sessionFor(context, await app.write((change) => startLogin(change, user.id)));
+    }),
+
+    route('DELETE /api/sessions/current', async (context) => {
+      const { app, actor } = context;
+      await app.write((change) => endLogins(change, actor.userId, { only: actor.loginId }));
+      clearSessionCookie(context);
+    }),
+
+    route('PUT /api/sessions/current/role', async (context) => {
+      const switched = await liveActor(context.app, { loginId: context.actor.loginId, role: context.body.role });
+      if (!switched) throw notFound();
+      return sessionFor(context, switched);
+    }),
+
+    route('GET /api/me', async ({ app, actor }) => {
+      await prolongLogin(app, actor);
+      return describeMe(app.db, actor);
+    }),
+
+    route('PATCH /api/me', async ({ app, actor, body }) => {
+      if (actor.role === 'student' && body.name !== undefined) throw notFound();
+      if (Object.keys(body).length > 0)
+        await app.db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
+      return describeMe(app.db, actor);
+    }),
+
+    route('PUT /api/me/password', async ({ app, actor, body }) => {
+      if (actor.role === 'student') throw notFound();
+      const user = await loadUser(app.db, actor.userId);
+      await guess(app, [perAccount('current password', user.id)], async () => {
+        if (!(await isPassword(user.passwordHash, body.currentPassword)))
+          throw fieldError('currentPassword', 'wrong_password');
+      });
+      const passwordHash = await hashPassword(body.newPassword);
+      await app.write(async (change) => {
+        await setPassword(change, user, passwordHash, actor.loginId);
+        await audit(change, { actorId: user.id, action: 'password_changed', subjectId: user.id });
+      });
+    }),
+
+    route('POST /api/password-resets/preview', async ({ app, body }) => {
+      const user = await app.write((change) => accessUserToReset(change, body.token));
+      return { name: user.name, identifier: user.email ?? user.username ?? '' };
+    }),
+
+    route('POST /api/password-resets/complete', async (context) => {
+      const { app, body } = context;
+      const passwordHash = await hashPassword(body.password);
+      const actor = await app.write(async (change) => {
+        const user = await accessUserToReset(change, body.token);
+        await setPassword(change, user, passwordHash);
+        await audit(change, { actorId: user.id, action: 'password_reset', subjectId: user.id });
+        return startLogin(change, user.id);
+      });
+      return sessionFor(context, actor);
+    }),
+  ],
+};

@@ -1,0 +1,87 @@
+import { normalizeCode } from '@classroom/contract/codes';
+import { ApiError, fieldError } from '@classroom/contract/errors';
+import type { Selectable } from 'kysely';
+import type { App } from '../../platform/app';
+import { isActor } from '../../platform/auth/logins';
+import { guess, perAddress } from '../../platform/auth/throttle';
+import type { Actor } from '../../platform/auth/tokens';
+import type { Db } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/http/route';
+
+export interface SchoolClass extends Selectable<Tables['classes']> {
+  schoolName: string;
+  districtId: string;
+  timeZone: string;
+}
+
+export type ParentLink = Selectable<Tables['parentLinks']>;
+
+const classColumns = ['s.name as schoolName', 's.districtId', 's.timeZone'] as const;
+
+/** A class whose content the actor may read: as its teacher, an approved parent or a student. */
+export function accessClassAsMember(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+  return db
+    .selectFrom('classes as c')
+    .innerJoin('schools as s', 's.id', 'c.schoolId')
+    .where('c.id', '=', classId)
+    .where('c.id', 'in', db.selectFrom('access.classMembers as m').where(isActor('m', actor)).select('m.classId'))
+    .selectAll('c')
+    .select(classColumns)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function accessClassAsTeacher(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+  if (actor.role !== 'teacher') throw notFound();
+  return accessClassAsMember(db, actor, classId);
+}
+
+/** A class whose roster the actor may see. */
+export function accessRoster(db: Db, actor: Actor, classId: string): Promise<SchoolClass & { manages: boolean }> {
+  return db
+    .selectFrom('classes as c')
+    .innerJoin('schools as s', 's.id', 'c.schoolId')
+    .innerJoin('access.classStaff as staff', 'staff.classId', 'c.id')
+    .where('c.id', '=', classId)
+    .where('staff.classId', '=', classId)
+    .where(isActor('staff', actor))
+    .selectAll('c')
+    .select([...classColumns, 'staff.manages'])
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** A class whose roster the actor may change, locked until commit so that its roster changes one step at a time. */
+export async function accessRosterToManage(tx: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+  const schoolClass = await accessRoster(tx, actor, classId);
+  if (!schoolClass.manages) throw notFound();
+  await tx.selectFrom('classes').select('id').where('id', '=', classId).forNoKeyUpdate().execute();
+  return schoolClass;
+}
+
+/** A link in the given state, in a class that the actor manages. */
+export async function accessLinkToDecide(
+  tx: Db,
+  actor: Actor,
+  linkId: string,
+  status: ParentLink['status'],
+): Promise<{ link: ParentLink; schoolClass: SchoolClass }> {
+  const find = tx.selectFrom('parentLinks').selectAll().where('id', '=', linkId);
+  const { classId } = await find.executeTakeFirstOrThrow(notFound);
+  const schoolClass = await accessRosterToManage(tx, actor, classId);
+  const link = await find.forUpdate().executeTakeFirstOrThrow(notFound);
+  if (link.status !== status) throw new ApiError('already_decided');
+  return { link, schoolClass };
+}
+
+export function accessClassByCode(app: App, typed: string, address: string): Promise<SchoolClass> {
+  return guess(app, [perAddress('code', address)], () =>
+    app.db
+      .selectFrom('classes as c')
+      .innerJoin('schools as s', 's.id', 'c.schoolId')
+      .where('c.joinCode', '=', normalizeCode(typed))
+      .where('c.codeActive', '=', true)
+      .selectAll('c')
+      .select(classColumns)
+      .executeTakeFirstOrThrow(() => fieldError('code', 'code_unknown')),
+  );
+}

@@ -1,0 +1,108 @@
+import type { Person } from '@classroom/contract/fields';
+import type { PendingLink, Roster, RosterStudent } from '@classroom/contract/joining';
+import { type RawBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { App } from '../../platform/app';
+import type { Actor } from '../../platform/auth/tokens';
+import type { Change } from '../../platform/change';
+import { isLoopback } from '../../platform/config';
+import type { Db } from '../../platform/database/database';
+import { alphabetical } from '../../platform/database/paging';
+import { identifierOf } from '../accounts/users';
+import { accessRoster } from './access';
+
+const parentColumns = [
+  sql<Person>`json_build_object('id', u.id, 'name', u.name)`.as('parent'),
+  identifierOf('u').as('identifier'),
+  'u.language',
+] as const;
+
+/** The child whom the parent of link `l` picked, for as long as it is still theirs. */
+export const knownStudentId: RawBuilder<string | null> = sql`(
+  select g.student_id from access.guardians g where g.user_id = l.parent_id and g.student_id = l.student_id limit 1
+)`;
+
+export function teachersOf(db: Db, classId: string): Promise<Person[]> {
+  return db
+    .selectFrom('access.teachers as t')
+    .innerJoin('users as u', 'u.id', 't.userId')
+    .where('t.classId', '=', classId)
+    .select(['u.id', 'u.name'])
+    .orderBy(alphabetical('u.name'))
+    .execute();
+}
+
+function studentsOf(db: Db, classId: string): Promise<RosterStudent[]> {
+  return db
+    .selectFrom('access.enrolled as e')
+    .innerJoin('students as s', 's.id', 'e.studentId')
+    .where('e.classId', '=', classId)
+    .select((eb) => [
+      's.id',
+      's.firstName',
+      's.lastInitial',
+      jsonArrayFrom(
+        eb
+          .selectFrom('access.guardians as g')
+          .innerJoin('users as u', 'u.id', 'g.userId')
+          .whereRef('g.classId', '=', 'e.classId')
+          .whereRef('g.studentId', '=', 's.id')
+          .select(['g.linkId', ...parentColumns])
+          .orderBy(alphabetical('u.name')),
+      ).as('guardians'),
+    ])
+    .orderBy(alphabetical('s.firstName'))
+    .orderBy('s.lastInitial')
+    .orderBy('s.id')
+    .execute();
+}
+
+async function pendingOf(db: Db, actor: Actor, classId: string, manages: boolean): Promise<PendingLink[]> {
+  const links = await db
+    .selectFrom('parentLinks as l')
+    .innerJoin('users as u', 'u.id', 'l.parentId')
+    .where('l.classId', '=', classId)
+    .where('l.status', '=', 'pending')
+    .select([
+      'l.id as linkId',
+      ...parentColumns,
+      'l.firstName',
+      'l.lastInitial',
+      'l.requestedAt',
+      knownStudentId.as('knownStudentId'),
+    ])
+    .orderBy('l.requestedAt')
+    .execute();
+  return links.map((link) => ({ ...link, canDecide: manages && link.parent.id !== actor.userId }));
+}
+
+export async function describeRoster({ db, config }: App, actor: Actor, classId: string): Promise<Roster> {
+  const { id, name, schoolName, joinCode, codeActive, manages } = await accessRoster(db, actor, classId);
+  const [teachers, students, pending] = await Promise.all([
+    teachersOf(db, id),
+    studentsOf(db, id),
+    pendingOf(db, actor, id, manages),
+  ]);
+  const code = {
+    code: joinCode,
+    active: codeActive,
+    joinLink: `${config.publicUrl}/join/${joinCode}`,
+    phonesCanReach: !isLoopback(config.publicUrl),
+  };
+  const can = { manage: manages, message: actor.role === 'teacher' };
+  return { id, name, schoolName, teachers, students, pending, code: manages ? code : null, can };
+}
+
+export function announceRoster({ announce }: Change, classId: string): void {
+  announce({ kind: 'class_staff', id: classId }, { channel: 'roster', classId });
+}
+
+/** Commits a change to the class whose id `work` returns, tells its staff, and answers with its roster. */
+export async function changeRoster(app: App, actor: Actor, work: (change: Change) => Promise<string>): Promise<Roster> {
+  const classId = await app.write(async (change) => {
+    const changed = await work(change);
+    announceRoster(change, changed);
+    return changed;
+  });
+  return describeRoster(app, actor, classId);
+}

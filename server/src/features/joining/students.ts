@@ -1,0 +1,65 @@
+import type { Child } from '@classroom/contract/fields';
+import { announceAccess } from '../../platform/auth/logins';
+import type { Change } from '../../platform/change';
+import type { Db } from '../../platform/database/database';
+import { notFound } from '../../platform/http/route';
+import type { SchoolClass } from './access';
+
+export function accessEnrolledStudent(db: Db, { id: classId }: SchoolClass, studentId: string): Promise<Child> {
+  return db
+    .selectFrom('access.enrolled as e')
+    .innerJoin('students as s', 's.id', 'e.studentId')
+    .where('e.classId', '=', classId)
+    .where('e.studentId', '=', studentId)
+    .select(['s.id', 's.firstName', 's.lastInitial'])
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function enroll(tx: Db, classId: string, studentIds: string[]): Promise<void> {
+  if (studentIds.length === 0) return;
+  await tx
+    .insertInto('enrollments')
+    .values(studentIds.map((studentId) => ({ classId, studentId })))
+    .onConflict((conflict) => conflict.columns(['classId', 'studentId']).doUpdateSet({ endedAt: null }))
+    .execute();
+}
+
+export async function addStudents(tx: Db, { id: classId, districtId }: SchoolClass, students: Child[]): Promise<void> {
+  const added = await tx
+    .insertInto('students')
+    .values(students.map((student) => ({ ...student, districtId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  // New records only: naming the id of another class's student must not enroll them here.
+  await enroll(
+    tx,
+    classId,
+    added.map((student) => student.id),
+  );
+}
+
+/** The links end too, so that enrolling the child again does not quietly let the same adults back in. */
+export async function withdrawStudent(change: Change, classId: string, studentId: string): Promise<void> {
+  const { tx, now } = change;
+  const losing = await tx
+    .selectFrom('access.classMembers')
+    .select('userId')
+    .where('classId', '=', classId)
+    .where('studentId', '=', studentId)
+    .execute();
+  await tx
+    .updateTable('enrollments')
+    .set({ endedAt: now })
+    .where('classId', '=', classId)
+    .where('studentId', '=', studentId)
+    .execute();
+  await tx
+    .updateTable('parentLinks')
+    .set({ status: 'revoked' })
+    .where('classId', '=', classId)
+    .where('studentId', '=', studentId)
+    .where('status', '=', 'approved')
+    .execute();
+  for (const { userId } of losing) announceAccess(change, userId);
+}

@@ -1,0 +1,47 @@
+import { type PhotoSize, photoSizes } from '@classroom/contract/photoSizes';
+import type { Change } from '../../platform/change';
+import type { Job } from '../../platform/events/job';
+
+export interface PhotoPlace {
+  id: string;
+  folder: string;
+}
+
+export const allSizes = Object.keys(photoSizes) as PhotoSize[];
+
+export function pathOf({ id, folder }: PhotoPlace, size: PhotoSize): string {
+  return size === 'full' ? `${folder}/${id}.jpg` : `${folder}/${id}.${size}.jpg`;
+}
+
+export const removePhotoFiles: Job<{ photos: PhotoPlace[] }> = {
+  name: 'remove-photo-files',
+  async run({ db, storage }, { photos }) {
+    for (const photo of photos) {
+      // A device may have uploaded it again since.
+      if (
+        await db
+          .selectFrom('photos')
+          .select('id')
+          .where('id', '=', photo.id)
+          .where('folder', '=', photo.folder)
+          .executeTakeFirst()
+      )
+        continue;
+      for (const size of allSizes) await storage.remove(pathOf(photo, size));
+    }
+  },
+};
+
+/** Call after letting go of photos: those that nothing else holds leave the database now, and the disk soon after. */
+export async function discardUnheldPhotos({ tx, enqueue }: Change, photoIds: string[]): Promise<void> {
+  if (photoIds.length === 0) return;
+  const photos = await tx
+    .deleteFrom('photos')
+    .where('id', 'in', photoIds)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('access.heldPhotos').select('photoId').whereRef('photoId', '=', 'photos.id'))),
+    )
+    .returning(['id', 'folder'])
+    .execute();
+  if (photos.length > 0) await enqueue(removePhotoFiles, { photos });
+}

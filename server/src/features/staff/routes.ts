@@ -1,0 +1,138 @@
+import { pageSizes } from '@classroom/contract/limits';
+import type { StaffRole } from '@classroom/contract/roles';
+import { audit } from '../../platform/audit';
+import { isActor, startLogin } from '../../platform/auth/logins';
+import { createLink, spendLink } from '../../platform/auth/oneTimeLinks';
+import { sessionFor } from '../../platform/auth/requests';
+import type { Actor } from '../../platform/auth/tokens';
+import { DAY } from '../../platform/clock';
+import { alphabetical, contains, tableOf, total } from '../../platform/database/paging';
+import type { Feature } from '../../platform/feature';
+import { notFound, route } from '../../platform/http/route';
+import { invalidField } from '../../platform/http/validation';
+import { createUser, identifierOf, withHash } from '../accounts/users';
+import { acceptInvitation, accessInvitation, coversInvitation } from './invitations';
+
+const INVITATION_LIFETIME = 14 * DAY;
+
+function requireAdministration({ role }: Actor): void {
+  if (role !== 'principal' && role !== 'office' && role !== 'district_admin') throw notFound();
+}
+
+export const staff: Feature = {
+  routes: [
+    route('GET /api/staff', async ({ app: { db }, actor, query }) => {
+      requireAdministration(actor);
+      const mySchools = db.selectFrom('access.schoolStaff as me').where(isActor('me', actor)).select('me.schoolId');
+      const myDistricts = db.selectFrom('access.roles as me').where(isActor('me', actor)).select('me.districtId');
+      const rows = await db
+        .selectFrom('access.roles as r')
+        .innerJoin('users as u', 'u.id', 'r.userId')
+        .leftJoin('schools as s', 's.id', 'r.schoolId')
+        .where((eb) => eb('r.schoolId', 'in', mySchools).or('r.districtId', 'in', myDistricts))
+        .where(contains(query.search, 'u.name', 'u.email', 'u.username', 's.name'))
+        .select([
+          'r.id',
+          'u.name',
+          identifierOf('u').as('identifier'),
+          'r.role',
+          'r.schoolId',
+          's.name as schoolName',
+          total,
+        ])
+        .$narrowType<{ role: StaffRole }>()
+        .orderBy(alphabetical('u.name'))
+        .orderBy('r.id')
+        .limit(pageSizes.table)
+        .offset(query.offset ?? 0)
+        .execute();
+      return tableOf(rows);
+    }),
+
+    route('GET /api/staff/invitations', async ({ app: { db, clock }, actor }) => {
+      requireAdministration(actor);
+      const positions = db
+        .selectFrom('access.grantable as g')
+        .leftJoin('schools as s', 's.id', 'g.schoolId')
+        .where(isActor('g', actor))
+        .select(['g.grantedRole as role', 'g.schoolId', 's.name as schoolName']);
+      const items = await positions
+        .innerJoin('staffInvitations as i', (join) => join.on(coversInvitation))
+        .innerJoin('oneTimeLinks as link', 'link.id', 'i.id')
+        .where('link.expiresAt', '>', clock.now())
+        .select(['i.id', 'i.name', 'link.expiresAt'])
+        .orderBy('link.expiresAt', 'desc')
+        .execute();
+      return {
+        items,
+        grantable: await positions.orderBy(alphabetical('s.name')).orderBy('g.grantedRole', 'desc').execute(),
+      };
+    }),
+
+    route('POST /api/staff/invitations', ({ app, actor, body: { name, role, schoolId = null } }) =>
+      app.write(async (change) => {
+        if (role !== 'district_admin' && !schoolId) throw invalidField('schoolId', 'required');
+        const { districtId, schoolName } = await change.tx
+          .selectFrom('access.grantable as g')
+          .leftJoin('schools as s', 's.id', 'g.schoolId')
+          .where(isActor('g', actor))
+          .where('g.grantedRole', '=', role)
+          .where('g.schoolId', 'is not distinct from', schoolId)
+          .select(['g.districtId', 's.name as schoolName'])
+          .executeTakeFirstOrThrow(notFound);
+        const { id, path, expiresAt } = await createLink(change, 'invite', { lifetime: INVITATION_LIFETIME });
+        await change.tx
+          .insertInto('staffInvitations')
+          .values({ id, name, role, districtId, schoolId, invitedBy: actor.userId })
+          .execute();
+        await audit(change, {
+          actorId: actor.userId,
+          action: 'staff_invited',
+          subjectId: id,
+          details: { role, schoolId },
+        });
+        return { id, name, role, schoolId, schoolName, expiresAt, link: app.config.publicUrl + path };
+      }),
+    ),
+
+    route('DELETE /api/staff/invitations/:invitationId', ({ app, actor, params }) =>
+      app.write(async (change) => {
+        const { id } = await change.tx
+          .selectFrom('staffInvitations as i')
+          .innerJoin('access.grantable as g', (join) => join.on(coversInvitation).on(isActor('g', actor)))
+          .where('i.id', '=', params.invitationId)
+          .select('i.id')
+          .executeTakeFirstOrThrow(notFound);
+        await spendLink(change, id);
+        await audit(change, { actorId: actor.userId, action: 'invitation_withdrawn', subjectId: id });
+      }),
+    ),
+
+    route('POST /api/invitations/preview', ({ app, body }) =>
+      app.write((change) => accessInvitation(change, body.token)),
+    ),
+
+    route('POST /api/invitations/sign-up', async (context) => {
+      const { app, body } = context;
+      const account = await withHash(body);
+      const actor = await app.write(async (change) => {
+        const invitation = await accessInvitation(change, body.token);
+        const userId = await createUser(change, account);
+        await acceptInvitation(change, invitation, userId);
+        return startLogin(change, userId);
+      });
+      return sessionFor(context, actor);
+    }),
+
+    route('POST /api/invitations/accept', async (context) => {
+      const { app, actor, body } = context;
+      if (actor.role === 'student') throw notFound();
+      const role = await app.write(async (change) => {
+        const invitation = await accessInvitation(change, body.token);
+        await acceptInvitation(change, invitation, actor.userId);
+        return invitation.role;
+      });
+      return sessionFor(context, { ...actor, role });
+    }),
+  ],
+};

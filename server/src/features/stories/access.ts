@@ -1,0 +1,34 @@
+import type { Selectable } from 'kysely';
+import { isActor } from '../../platform/auth/logins';
+import type { Actor } from '../../platform/auth/tokens';
+import type { Db } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/http/route';
+
+export type Post = Selectable<Tables['posts']>;
+
+/** A post that the actor may like and comment on, with the class through which they read it. */
+export function accessPostToReact(db: Db, actor: Actor, postId: string): Promise<Post & { classId: string }> {
+  return db
+    .selectFrom('posts as p')
+    .innerJoin('access.postReaders as r', 'r.postId', 'p.id')
+    .where('p.id', '=', postId)
+    .where(isActor('r', actor))
+    .where('r.role', '!=', 'student')
+    .selectAll('p')
+    .select('r.classId')
+    .orderBy('r.classId')
+    .limit(1)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Locked until commit. */
+export function accessPostToEdit(tx: Db, actor: Actor, postId: string): Promise<Post> {
+  return tx
+    .selectFrom('posts')
+    .where('id', '=', postId)
+    .where('id', 'in', tx.selectFrom('access.postEditors as e').where(isActor('e', actor)).select('e.postId'))
+    .selectAll()
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}

@@ -1,0 +1,80 @@
+import { constants } from 'node:fs';
+import { access, mkdir } from 'node:fs/promises';
+import { type Logger, pino } from 'pino';
+import { sweepExpired } from './auth/sweep';
+import { Tokens } from './auth/tokens';
+import { type Change, commitChange } from './change';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import { type Db, openDatabase } from './database/database';
+import type { Driver } from './database/driver';
+import { Dispatcher } from './events/dispatcher';
+import type { Feature } from './feature';
+import { Live } from './live/live';
+import { OperatorError } from './operatorError';
+import { storedSecret } from './secrets';
+import { diskStorage, type Storage } from './storage';
+
+interface Parts {
+  db: Db;
+  driver: Driver;
+  log: Logger;
+  secret: string;
+}
+
+/** What routes, jobs and commands work with. It holds no state that matters: that is all in the database. */
+export class App {
+  readonly config: Config;
+  readonly clock: Clock;
+  readonly features: Feature[];
+  readonly db: Db;
+  readonly driver: Driver;
+  readonly log: Logger;
+  readonly storage: Storage;
+  readonly tokens: Tokens;
+  readonly live: Live;
+  readonly dispatcher: Dispatcher;
+
+  static async open(config: Config, clock: Clock, features: Feature[]): Promise<App> {
+    await prepareFolder(config.dataDir);
+    // A database error's detail repeats the row, which may hold a name or a message.
+    const log = pino({
+      level: config.logLevel,
+      redact: { paths: ['err.detail', 'err.params', 'err.where'], remove: true },
+    });
+    const { db, driver } = await openDatabase(config, log);
+    return new App(config, clock, features, { db, driver, log, secret: await storedSecret(db, 'signing') });
+  }
+
+  private constructor(config: Config, clock: Clock, features: Feature[], { db, driver, log, secret }: Parts) {
+    this.config = config;
+    this.clock = clock;
+    this.features = features;
+    this.db = db;
+    this.driver = driver;
+    this.log = log;
+    this.storage = diskStorage(config.dataDir);
+    this.tokens = new Tokens(secret);
+    this.live = new Live(this);
+    this.dispatcher = new Dispatcher(this, [sweepExpired, ...features.flatMap((feature) => feature.jobs ?? [])]);
+  }
+
+  write<T>(work: (change: Change) => Promise<T>): Promise<T> {
+    return commitChange(this, work);
+  }
+
+  async close(): Promise<void> {
+    await this.dispatcher.stop();
+    await this.live.stop();
+    await this.driver.end();
+  }
+}
+
+async function prepareFolder(dataDir: string): Promise<void> {
+  try {
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await access(dataDir, constants.W_OK);
+  } catch {
+    throw new OperatorError(`The data folder ${dataDir} cannot be written to; set DATA_DIR to a folder that can.`);
+  }
+}

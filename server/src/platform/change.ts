@@ -1,0 +1,53 @@
+import type { LiveEvent } from '@classroom/contract/live';
+import type { App } from './app';
+import type { Audience } from './audience';
+import type { Db } from './database/database';
+import type { Job } from './events/job';
+import type { Notice, NoticeKind } from './events/notice';
+
+export interface Timing {
+  at?: string;
+  /** A later event with the same key replaces this one, and `cancel` removes it, until it has fired. */
+  key?: string;
+}
+
+/** One transaction, and what follows from it. Nothing leaves unless it commits. */
+export interface Change {
+  tx: Db;
+  now: string;
+  /** Tells the audience's open sockets, after commit. */
+  announce(audience: Audience, event: LiveEvent): void;
+  notify<Params extends object>(kind: NoticeKind<Params>, notice: Notice<Params>, timing?: Timing): Promise<void>;
+  enqueue<Data extends object>(job: Job<Data>, data: Data, timing?: Timing): Promise<void>;
+  cancel(key: string): Promise<void>;
+}
+
+export async function commitChange<T>(app: App, work: (change: Change) => Promise<T>): Promise<T> {
+  const now = app.clock.now();
+  const announcements: [Audience, LiveEvent][] = [];
+  let storedEvents = false;
+
+  const result = await app.db.transaction().execute((tx) => {
+    const store = async (type: 'notice' | 'job', name: string, data: object, timing: Timing = {}): Promise<void> => {
+      const event = { type, name, payload: JSON.stringify(data), dueAt: timing.at ?? now };
+      await tx
+        .insertInto('events')
+        .values({ ...event, key: timing.key ?? null })
+        .onConflict((conflict) => conflict.column('key').doUpdateSet(event))
+        .execute();
+      storedEvents = true;
+    };
+    return work({
+      tx,
+      now,
+      announce: (audience, event) => announcements.push([audience, event]),
+      notify: (kind, notice, timing) => store('notice', kind.name, notice, timing),
+      enqueue: (job, data, timing) => store('job', job.name, data, timing),
+      cancel: async (key) => void (await tx.deleteFrom('events').where('key', '=', key).execute()),
+    });
+  });
+
+  for (const [audience, event] of announcements) app.live.publish(audience, event);
+  if (storedEvents) app.dispatcher.wake();
+  return result;
+}

@@ -1,0 +1,28 @@
+-- The groups that a live event or a notification can be addressed to. A person may stand more than once.
+create view access.audiences as
+select 'user' as kind, user_id as id, user_id, role from access.roles
+union all
+select 'parent', user_id, user_id, role from access.roles where role = 'parent'
+union all
+select 'class', class_id, user_id, role from access.class_members
+union all
+select 'class_adults', class_id, user_id, role from access.class_members where role <> 'student'
+union all
+select 'class_parents', class_id, user_id, 'parent' from access.guardians
+union all
+select 'class_teachers', class_id, user_id, 'teacher' from access.teachers
+union all
+select 'class_staff', class_id, user_id, role from access.class_staff
+union all
+select 'post', post_id, user_id, role from access.post_readers
+union all
+select 'post_parents', post_id, user_id, role from access.post_readers where role = 'parent'
+union all
+select 'comment', comment_id, user_id, role from access.comment_readers
+union all
+select 'comment_teachers', comment_id, user_id, role from access.comment_readers where role = 'teacher'
+union all
+select 'comment_author', r.comment_id, r.user_id, r.role
+from access.comment_readers r join comments c on c.id = r.comment_id and c.author_id = r.user_id
+union all
+select 'thread', thread_id, user_id, role from access.thread_readers;

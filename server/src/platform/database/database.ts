@@ -1,0 +1,28 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { Driver } from './driver';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import type { Tables } from './tables';
+
+/** The database, or a transaction on it. Inside a transaction use only that: the embedded database has one connection. */
+export type Db = Kysely<Tables>;
+
+export async function openDatabase({ databaseUrl, dataDir }: Config, log: Logger): Promise<{ db: Db; driver: Driver }> {
+  const driver = databaseUrl
+    ? await openPostgres(databaseUrl, log)
+    : await (await import('./embedded')).openEmbedded(dataDir, log);
+  try {
+    await migrate(driver);
+  } catch (error) {
+    await driver.end();
+    throw error;
+  }
+  const dialect = new PostgresDialect({ pool: driver as unknown as PostgresPool });
+  return { driver, db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }) };
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === '23505';
+}

@@ -1,0 +1,39 @@
+export interface Result {
+  rows: unknown[];
+  rowCount: number;
+  command: string;
+}
+
+export interface Connection {
+  /** Without values, `text` may hold several statements. */
+  query(text: string, values?: readonly unknown[]): Promise<Result>;
+  release(): void;
+}
+
+/** All that differs between Postgres and the embedded database. */
+export interface Driver {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
+  /** Absent where no other process can share the database. `onGap` follows a lost connection. */
+  listen?(channel: string, onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
+}
+
+const INT8 = 20;
+const DATE = 1082;
+const TIMESTAMPTZ = 1184;
+
+/** The two drivers' own choices differ, and a date read as a `Date` can land on the wrong day. */
+export const typeParsers: Record<number, (text: string) => unknown> = {
+  [INT8]: Number,
+  [DATE]: (text) => text,
+  [TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
+};
+
+export async function withConnection<T>(driver: Driver, work: (connection: Connection) => Promise<T>): Promise<T> {
+  const connection = await driver.connect();
+  try {
+    return await work(connection);
+  } finally {
+    connection.release();
+  }
+}

@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operatorError';
+import { type Driver, type Result, typeParsers } from './driver';
+
+const OLDEST_VERSION = 15;
+const MOST_PREPARED = 1_000;
+const RELISTEN_MS = 1_000;
+
+export async function openPostgres(url: string, log: Logger): Promise<Driver> {
+  const types = new pg.TypeOverrides();
+  for (const [oid, parse] of Object.entries(typeParsers)) types.setTypeParser(Number(oid), parse);
+  // Compiling a plan over the access views takes far longer than running it.
+  const settings = {
+    connectionString: url,
+    types,
+    options: '-c TimeZone=UTC -c jit=off',
+    connectionTimeoutMillis: 10_000,
+  };
+  const pool = new pg.Pool({ ...settings, max: 10, idleTimeoutMillis: 600_000 });
+  pool.on('error', (error) => log.warn({ reason: error.message }, 'lost an idle database connection'));
+  // A connection that breaks while in use fails its query. Unheard, its error event would also end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  await checkVersion(pool);
+
+  // Planning costs more than running, so each connection prepares a statement once.
+  const names = new Map<string, string>();
+  const nameOf = (text: string): string | undefined => {
+    if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `s${names.size}`);
+    return names.get(text);
+  };
+
+  let listener: pg.Client | undefined;
+  const listen: NonNullable<Driver['listen']> = async (channel, onPayload, onGap) => {
+    const client = new pg.Client({ ...settings, keepAlive: true });
+    listener = client;
+    client.on('error', () => {});
+    client.on('notification', ({ payload }) => payload && onPayload(payload));
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    client.once('end', async () => {
+      while (!pool.ending) {
+        try {
+          await listen(channel, onPayload, onGap);
+          return onGap();
+        } catch {
+          await sleep(RELISTEN_MS);
+        }
+      }
+    });
+  };
+
+  return {
+    listen,
+    async connect() {
+      const client = await pool.connect();
+      return {
+        release: () => client.release(),
+        async query(text, values = []) {
+          const result = await client.query({
+            text,
+            values: [...values],
+            name: values.length ? nameOf(text) : undefined,
+          });
+          return (Array.isArray(result) ? result.at(-1) : result) as Result;
+        },
+      };
+    },
+    async end() {
+      await Promise.all([pool.end(), listener?.end()]);
+    },
+  };
+}
+
+async function checkVersion(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool
+    .query<{ major: number }>("select current_setting('server_version_num')::int / 10000 as major")
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(`The database in DATABASE_URL cannot be opened (${error.message || error.code}).`);
+    });
+  if ((rows[0]?.major ?? 0) < OLDEST_VERSION) {
+    await pool.end();
+    throw new OperatorError(`The database in DATABASE_URL must be Postgres ${OLDEST_VERSION} or newer.`);
+  }
+}

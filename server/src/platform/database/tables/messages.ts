@@ -1,0 +1,30 @@
+import type { Role } from '@classroom/contract/roles';
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+export interface MessageTables {
+  threads: {
+    id: Generated<string>;
+    parentId: string;
+    teacherId: string;
+    classId: string;
+    lastSeq: Generated<number>;
+    lastMessageAt: Instant | null;
+    parentReadSeq: Generated<number>;
+    staffReadSeq: Generated<number>;
+  };
+  messages: {
+    id: string;
+    threadId: string;
+    seq: number;
+    senderId: string;
+    body: string;
+    lang: string;
+    photoId: string | null;
+    sentAt: Instant;
+  };
+
+  'access.contacts': { userId: string; role: Role; otherId: string; classId: string; studentId: string };
+  'access.threadReaders': { threadId: string; userId: string; role: Role };
+  'access.openThreads': { threadId: string };
+}

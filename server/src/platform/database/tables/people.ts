@@ -1,0 +1,58 @@
+import type { Role, StaffRole } from '@classroom/contract/roles';
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+interface Scope {
+  districtId: string | null;
+  schoolId: string | null;
+  studentId: string | null;
+}
+
+export interface PeopleTables {
+  districts: { id: Generated<string>; name: string };
+  schools: { id: Generated<string>; districtId: string; name: string; timeZone: string };
+  users: {
+    id: Generated<string>;
+    name: string;
+    email: string | null;
+    emailVerifiedAt: Instant | null;
+    username: string | null;
+    passwordHash: string | null;
+    language: string;
+    createdAt: Instant;
+  };
+  students: { id: Generated<string>; districtId: string; firstName: string; lastInitial: string };
+  memberships: Scope & {
+    id: Generated<string>;
+    userId: string;
+    role: Role;
+    createdAt: Instant;
+    endedAt: Instant | null;
+  };
+  logins: { id: Generated<string>; userId: string; createdAt: Instant; expiresAt: Instant };
+  oneTimeLinks: {
+    id: Generated<string>;
+    purpose: string;
+    tokenHash: string;
+    userId: string | null;
+    expiresAt: Instant;
+  };
+  staffInvitations: {
+    id: string;
+    name: string;
+    role: StaffRole;
+    districtId: string;
+    schoolId: string | null;
+    invitedBy: string;
+  };
+
+  'access.roles': Scope & { id: string; userId: string; role: Role };
+  'access.schoolStaff': { schoolId: string; userId: string; role: Role };
+  'access.grantable': {
+    userId: string;
+    role: Role;
+    grantedRole: StaffRole;
+    districtId: string;
+    schoolId: string | null;
+  };
+}

@@ -1,0 +1,54 @@
+import type { DeepLink } from '@classroom/contract/links';
+import type { Role } from '@classroom/contract/roles';
+import type { Generated } from 'kysely';
+import type { Instant, Json } from './columns';
+
+/** The kinds in the `access.audiences` view. */
+export type AudienceKind =
+  | 'user'
+  | 'parent'
+  | 'class'
+  | 'class_adults'
+  | 'class_parents'
+  | 'class_teachers'
+  | 'class_staff'
+  | 'post'
+  | 'post_parents'
+  | 'comment'
+  | 'comment_teachers'
+  | 'comment_author'
+  | 'thread';
+
+export interface PlatformTables {
+  secrets: { name: string; value: string };
+  throttles: { key: string; attempts: number; resetsAt: Instant };
+  auditEntries: {
+    id: Generated<number>;
+    at: Instant;
+    actorId: string | null;
+    action: string;
+    subjectId: string | null;
+    details: Json<object>;
+  };
+  events: {
+    id: Generated<number>;
+    type: 'notice' | 'job';
+    name: string;
+    payload: Json<object>;
+    dueAt: Instant;
+    key: string | null;
+  };
+  notifications: {
+    id: Generated<string>;
+    userId: string;
+    role: Role;
+    kind: string;
+    linkType: DeepLink['type'];
+    linkId: string;
+    params: Json<object>;
+    createdAt: Instant;
+    readAt: Instant | null;
+  };
+
+  'access.audiences': { kind: AudienceKind; id: string; userId: string; role: Role };
+}

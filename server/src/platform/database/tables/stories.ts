@@ -1,0 +1,42 @@
+import type { Role } from '@classroom/contract/roles';
+import type { Instant } from './columns';
+
+export interface StoryTables {
+  photos: {
+    id: string;
+    ownerId: string;
+    folder: string;
+    width: number;
+    height: number;
+    placeholder: string;
+    createdAt: Instant;
+  };
+  posts: {
+    id: string;
+    authorId: string;
+    text: string;
+    commentsOpen: boolean;
+    postedAt: Instant;
+    editedAt: Instant | null;
+  };
+  postAudiences: { postId: string; classId: string; postedAt: Instant };
+  postPhotos: { postId: string; photoId: string; position: number; description: string };
+  likes: { postId: string; userId: string };
+  comments: {
+    id: string;
+    postId: string;
+    authorId: string;
+    fromTeacher: boolean;
+    classId: string | null;
+    privateTo: string | null;
+    replyToId: string | null;
+    text: string;
+    createdAt: Instant;
+  };
+
+  'access.postReaders': { postId: string; classId: string; userId: string; role: Role; studentId: string | null };
+  'access.postEditors': { postId: string; userId: string; role: Role };
+  'access.commentReaders': { commentId: string; postId: string; userId: string; role: Role };
+  'access.heldPhotos': { photoId: string };
+  'access.photoViewers': { photoId: string; userId: string; role: Role };
+}

@@ -1,0 +1,87 @@
+import { CompiledQuery } from 'kysely';
+import PgBoss from 'pg-boss';
+import type { App } from '../app';
+import type { Db } from '../database/database';
+import { withConnection } from '../database/driver';
+import type { Job } from './job';
+import { Loop } from './loop';
+
+const POLL_MS = 5_000;
+
+/** pg-boss keeps the jobs and their retries. We fetch from it, so that one job's failure is not its batch's. */
+export class JobQueue {
+  readonly #app: App;
+  readonly #jobs: Job<object>[];
+  readonly #boss: PgBoss;
+  readonly #workers = new Map<string, Loop>();
+
+  constructor(app: App, jobs: Job<object>[]) {
+    this.#app = app;
+    this.#jobs = jobs;
+    const executeSql = (text: string, values?: unknown[]): Promise<{ rows: unknown[] }> =>
+      withConnection(app.driver, (connection) =>
+        connection.query(text, values).catch(async (error: unknown) => {
+          // pg-boss's scripts open transactions of their own, and a failed one would poison the shared connection.
+          if (!values?.length) await connection.query('rollback');
+          throw error;
+        }),
+      );
+    this.#boss = new PgBoss({
+      db: { executeSql },
+      schedule: false,
+      archiveCompletedAfterSeconds: 3_600,
+      deleteAfterDays: 1,
+    });
+    this.#boss.on('error', (err) => app.log.error({ err }, 'job upkeep failed'));
+  }
+
+  async start(): Promise<void> {
+    await this.#boss.start();
+    for (const job of this.#jobs) {
+      await this.#boss.createQueue(job.name);
+      const onError = (err: unknown): void => this.#app.log.error({ err, job: job.name }, 'could not fetch jobs');
+      const worker = new Loop(() => this.#runBatch(job), onError);
+      this.#workers.set(job.name, worker);
+      worker.start(POLL_MS);
+    }
+  }
+
+  async add(tx: Db, entries: { job: Job<object>; data: object }[]): Promise<void> {
+    if (entries.length === 0) return;
+    const executeSql = (text: string, values: unknown[]): Promise<{ rows: unknown[] }> =>
+      tx.executeQuery(CompiledQuery.raw(text, values));
+    const rows = entries.map(({ job, data }) => ({
+      name: job.name,
+      data,
+      retryLimit: job.retries ?? 5,
+      retryDelay: 5,
+      retryBackoff: true,
+    }));
+    await this.#boss.insert(rows, { db: { executeSql } });
+  }
+
+  async wake(names: Iterable<string> = this.#workers.keys()): Promise<void> {
+    await Promise.all([...names].map((name) => this.#workers.get(name)?.wake()));
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all([...this.#workers.values()].map((worker) => worker.stop()));
+    await this.#boss.stop({ graceful: false });
+  }
+
+  async #runBatch(job: Job<object>): Promise<boolean> {
+    const batch = await this.#boss.fetch<object>(job.name, { batchSize: job.concurrency ?? 1 });
+    await Promise.all(
+      batch.map(async ({ id, data }) => {
+        try {
+          await job.run(this.#app, data);
+        } catch (err) {
+          this.#app.log.warn({ err, job: job.name }, 'a job failed');
+          return this.#boss.fail(job.name, id, { reason: String(err) });
+        }
+        await this.#boss.deleteJob(job.name, id);
+      }),
+    );
+    return batch.length > 0;
+  }
+}

@@ -1,0 +1,78 @@
+import type { Endpoint } from '@classroom/contract/endpoint';
+import { endpoints } from '@classroom/contract/endpoints';
+import { ApiError } from '@classroom/contract/errors';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { App } from '../app';
+import { authenticate, refuseOtherSites } from '../auth/requests';
+import type { Actor } from '../auth/tokens';
+import { jsonSchemaOf } from './jsonSchema';
+import type { Route } from './route';
+import { checkParams, parserOf } from './validation';
+
+function register(http: FastifyInstance, app: App, { name, handle }: Route): void {
+  const endpoint: Endpoint = endpoints[name];
+  const [method = '', url = ''] = name.split(' ');
+  const parseQuery = parserOf(endpoint.query);
+  const parseBody = endpoint.upload
+    ? (body: unknown) => (Buffer.isBuffer(body) ? body : Buffer.alloc(0))
+    : parserOf(endpoint.body);
+
+  http.route<{ Params: Record<string, string> }>({
+    method,
+    url,
+    bodyLimit: endpoint.upload?.maxBytes,
+    // The serializer writes declared keys only, so no column reaches a client by accident.
+    schema: endpoint.reply && { response: { 200: jsonSchemaOf(endpoint.reply) } },
+    // Before the body is read, so that strangers cannot make the server hold an upload.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'private, no-store');
+      if (method !== 'GET') refuseOtherSites(app, request.headers);
+      if (!endpoint.public) request.setDecorator('actor', await authenticate(app, request.headers));
+    },
+    async handler(request, reply) {
+      const { params } = request;
+      checkParams(endpoint, params);
+      const actor = request.getDecorator<Actor | undefined>('actor');
+      const context = {
+        app,
+        actor,
+        params,
+        query: parseQuery(request.query),
+        body: parseBody(request.body),
+        request,
+        reply,
+      };
+      const answer = await handle(context as never);
+      if (endpoint.download) reply.type(endpoint.download);
+      else if (!endpoint.reply) return reply.code(204).send();
+      return answer;
+    },
+  });
+}
+
+function refusalOf(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) return new ApiError('too_large', { limit: request.routeOptions.bodyLimit });
+  if (error.statusCode && error.statusCode < 500) return new ApiError('invalid');
+  // The route's pattern and not its address, which may hold a signature.
+  request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'a request failed');
+  return new ApiError('server_error');
+}
+
+export function serveApi(http: FastifyInstance, app: App): void {
+  const routes = app.features.flatMap((feature) => feature.routes);
+  const missing = Object.keys(endpoints).filter((name) => !routes.some((route) => route.name === name));
+  if (missing.length > 0) throw new Error(`No route implements ${missing.join(', ')}`);
+
+  http.decorateRequest('actor', undefined);
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  http.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
+    const { status, code, details } = refusalOf(error, request);
+    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+    return reply
+      .code(status)
+      .type('application/json')
+      .send({ error: code, ...details });
+  });
+  for (const route of routes) register(http, app, route);
+}
