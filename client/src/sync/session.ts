@@ -49,7 +49,11 @@ export function useMe(): Me {
 async function showSignedIn(loginId: string, me: Me): Promise<void> {
   const { account, login, session } = useCurrent.getState();
   const token = await tokens.read('current');
-  if (!token && !tokens.inCookie) return showSignedOut('server');
+  if (!token && !tokens.inCookie) {
+    // A backup restored to another phone brings the data, and not the token.
+    await storage.set(KEY, { loginId: null, endedBy: 'server' } satisfies SavedSession);
+    return showSignedOut('server');
+  }
   const shown = {
     login: login?.id === loginId ? login : { id: loginId, userId: me.id, token },
     session: JSON.stringify(session.me) === JSON.stringify(me) ? session : { status: 'signedIn' as const, me },
@@ -71,9 +75,9 @@ async function showSignedOut(endedBy: 'user' | 'server'): Promise<void> {
   account.close();
   useCurrent.setState({ session: { status: 'signedOut', me: null }, account: createAccount(null), login: null });
   if (session.status === 'signedIn') signOuts.emit();
+  await tokens.write('current', null);
   // After an expired login or a changed password, unsent work waits in case the same person signs in again.
   await (endedBy === 'user' ? wipeAccounts() : wipeCachedContent());
-  await tokens.write('current', null);
 }
 
 export const showSavedSession = coalesce(async () => {
@@ -137,6 +141,9 @@ export async function restoreSession(): Promise<void> {
     if (tokens.inCookie && !(await storage.get(KEY))) await signIn({ token: null }).catch(() => undefined);
     await showSavedSession();
   } finally {
-    if (useCurrent.getState().session.status === 'loading') await showSignedOut('server');
+    // The disk could not be read. Nothing is wiped, as the next try may do better.
+    if (useCurrent.getState().session.status === 'loading') {
+      useCurrent.setState({ session: { status: 'signedOut', me: null } });
+    }
   }
 }

@@ -23,13 +23,13 @@ function catchUp(): void {
 /** Runs the socket and the outbox for a login, until the function that it answers is called. */
 export function stayLive(account: Account, login: Login): () => void {
   const outbox = outboxOf(account);
-  let live = false;
+  let state: 'starting' | 'live' | 'down' = 'starting';
 
   function receive(frame: ServerFrame): void {
     useNetwork.setState({ answering: true });
     if (frame.channel === 'pong') return;
     if (frame.channel === 'ready') {
-      live = true;
+      state = 'live';
       catchUp();
       inBackground(outbox.sendNow());
       return;
@@ -48,8 +48,8 @@ export function stayLive(account: Account, login: Login): () => void {
     onPoll: catchUp,
     onDown() {
       // A request tells a server that is gone from a network that only blocks sockets.
-      if (live) inBackground(refreshMe());
-      live = false;
+      if (state !== 'down') inBackground(refreshMe());
+      state = 'down';
     },
     // In a browser the socket may have opened with another tab's newer cookie, so a request decides.
     onSignedOut: () => inBackground(refreshMe()),
@@ -57,7 +57,7 @@ export function stayLive(account: Account, login: Login): () => void {
 
   function resume(): void {
     socket.check();
-    if (!live) catchUp();
+    if (state !== 'live') catchUp();
     inBackground(outbox.sendNow());
   }
 
@@ -73,7 +73,6 @@ export function stayLive(account: Account, login: Login): () => void {
       outbox.pause();
     }),
   ];
-  inBackground(refreshMe());
   return () => {
     for (const stop of stops) stop();
   };

@@ -6,6 +6,7 @@ import { useAccount } from './account';
 import { callEndpoint } from './api';
 import { inBackground, isPassing, isRefusal } from './failures';
 import { liveEvents, useEmitted } from './liveEvents';
+import { settleUnsent } from './outbox';
 import { type Pages, queryCacheOf, queryId, type ReadName } from './queryCache';
 
 export { optimistic, type ReadName, refresh, updateCached } from './queryCache';
@@ -151,6 +152,9 @@ export function usePagedQuery<N extends PagedName>(name: N, ...args: QueryArgs<N
   };
 
   const items = useMemo(() => (pages as Page[] | undefined)?.flatMap((page) => page.items) as ItemOf<N>[], [pages]);
+  // A queued story whose reply was lost turns up here, under the id that the outbox gave it.
+  useEffect(() => inBackground(settleUnsent((items ?? []) as { id?: string }[])), [items]);
+
   return {
     ...state,
     items,

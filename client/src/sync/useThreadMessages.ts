@@ -51,10 +51,7 @@ function readerFor(account: Account, threadId: string): ThreadReader {
     storage: account.storage,
     storageKey: storageKey(account, threadId),
     readPage: (query) => api('GET /api/threads/:threadId/messages', { params: { threadId }, query }),
-    onMessages(messages) {
-      const ids = messages.map(({ id }) => id);
-      inBackground(settleUnsent(ids, account));
-    },
+    onMessages: (messages) => inBackground(settleUnsent(messages, account)),
   });
 }
 

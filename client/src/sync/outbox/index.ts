@@ -135,8 +135,8 @@ export function useUnsentCount(): number {
   return useStore(outboxOf(useAccount()).state, ({ items }) => items.length);
 }
 
-/** Tells the outbox which ids the server is known to hold, so that a lost reply leaves no failed item behind. */
-export async function settleUnsent(ids: string[], account: Account = currentAccount()): Promise<void> {
+/** Tells the outbox which rows the server is known to hold, so that a lost reply leaves no failed item behind. */
+export async function settleUnsent(rows: { id?: string }[], account: Account = currentAccount()): Promise<void> {
   const outbox = outboxOf(account);
-  for (const { id } of outbox.state.getState().items) if (ids.includes(id)) await outbox.settle(id);
+  for (const { id } of outbox.state.getState().items) if (rows.some((row) => row.id === id)) await outbox.settle(id);
 }
