@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { aThread, send, upload } from '../../testing/content';
+import { aClass, aPerson, join, noticesOf, revoke } from '../../testing/people';
+import { NOT_FOUND, refusalOf } from '../../testing/refusal';
+import { useServer } from '../../testing/server';
+import { listen } from '../../testing/socket';
+
+const server = useServer();
+
+async function aConversation() {
+  const room = await aClass(server, { parents: 2 });
+  const threadId = await aThread(room.teacher, room.parent);
+  const page = (by, query = {}) => by.api('GET /api/threads/:threadId/messages', { params: { threadId }, query });
+  const thread = (by) => by.api('GET /api/threads/:threadId', { params: { threadId } });
+  return { ...room, room, threadId, page, thread };
+}
+
+test('a message reaches the two sides live, and nobody else', async () => {
+  const { teacher, parents, threadId } = await aConversation();
+  const [own, parent, otherFamily] = await Promise.all([teacher, ...parents].map((person) => listen(server, person)));
+  const message = await send(teacher, threadId, '  Field trip Friday ');
+
+  expect(message).toMatchObject({ seq: 1, body: 'Field trip Friday', lang: 'en', senderId: teacher.id });
+  expect(await parent.heard('messages')).toMatchObject([{ threadId, seq: 1, message }]);
+  expect(await own.heard('messages')).toHaveLength(1);
+  expect(await otherFamily.heard('messages')).toEqual([]);
+});
+
+test('unread counts fall and the sender sees read status as the reader catches up', async () => {
+  const { teacher, parent, threadId, thread } = await aConversation();
+  for (const body of ['one', 'two', 'three']) await send(teacher, threadId, body);
+  expect(await parent.api('GET /api/unread')).toMatchObject({ messages: 3 });
+  expect(await teacher.api('GET /api/unread')).toMatchObject({ messages: 0 });
+
+  const sender = await listen(server, teacher);
+  for (const seq of [2, 1])
+    await parent.api('PUT /api/threads/:threadId/read', { params: { threadId }, body: { seq } });
+  expect((await parent.api('GET /api/threads')).items).toMatchObject([
+    { unread: 1, last: { preview: 'three', mine: false } },
+  ]);
+  expect(await thread(teacher)).toMatchObject({ otherReadSeq: 2 });
+  expect(await sender.heard('threads')).toHaveLength(1);
+
+  await parent.api('PUT /api/threads/:threadId/read', { params: { threadId }, body: { seq: 99 } });
+  await send(teacher, threadId, 'four');
+  expect(await thread(parent)).toMatchObject({ unread: 1 });
+});
+
+test('a message sent from a queue does not mark as read what arrived meanwhile', async () => {
+  const { teacher, parent, threadId, thread } = await aConversation();
+  await send(teacher, threadId, 'Unseen');
+  await send(parent, threadId, 'Written offline');
+  expect(await thread(parent)).toMatchObject({ unread: 1 });
+  expect(await thread(teacher)).toMatchObject({ otherReadSeq: 0 });
+});
+
+test('retries of one message, even at once, make one row and one notification; the same text again is sent again', async () => {
+  const { teacher, parent, threadId, page } = await aConversation();
+  const id = randomUUID();
+  const replies = await Promise.all(Array.from({ length: 8 }, () => send(parent, threadId, 'Hello', { id })));
+  expect(new Set(replies.map((reply) => JSON.stringify(reply))).size).toBe(1);
+  expect((await noticesOf(server, teacher)).filter((kind) => kind === 'message_sent')).toHaveLength(1);
+
+  await send(parent, threadId, 'Hello');
+  expect((await page(teacher)).items.map((message) => message.seq)).toEqual([1, 2]);
+  expect(await noticesOf(server, parent)).not.toContain('message_sent');
+});
+
+test('5,000 messages with one timestamp page back by 50, with no gap or repeat, while more arrive', async () => {
+  const { teacher, parent, threadId, page } = await aConversation();
+  await sql`
+    insert into messages (id, thread_id, seq, sender_id, body, lang, sent_at)
+    select gen_random_uuid(), ${threadId}, n, ${teacher.id}, 'Message ' || n, 'en', now() from generate_series(1, 5000) n
+  `.execute(server.app.db);
+  await server.app.db.updateTable('threads').set({ lastSeq: 5000 }).where('id', '=', threadId).execute();
+
+  let seen = (await page(parent)).items.map((message) => message.seq);
+  while (seen[0] > 1) {
+    const [older] = await Promise.all([page(parent, { before: seen[0] }), send(teacher, threadId, 'More')]);
+    expect(older.items).toHaveLength(50);
+    seen = [...older.items.map((message) => message.seq), ...seen];
+  }
+  expect(seen).toEqual(Array.from({ length: 5000 }, (_, index) => index + 1));
+  const caughtUp = await page(parent, { after: 5000 });
+  expect([caughtUp.items[0].seq, caughtUp.items.length, caughtUp.lastSeq]).toEqual([5001, 50, 5099]);
+});
+
+test('senders at the same moment get consecutive numbers', async () => {
+  const { teacher, parent, threadId } = await aConversation();
+  const sent = await Promise.all(
+    Array.from({ length: 30 }, (_, index) => send(index % 2 ? teacher : parent, threadId, 'Hi')),
+  );
+  expect(sent.map((message) => message.seq).sort((a, b) => a - b)).toEqual(
+    Array.from({ length: 30 }, (_, index) => index + 1),
+  );
+});
+
+test('families cannot message each other, and two guardians of one child do not share a thread', async () => {
+  const { room, teacher, parent, parents, threadId } = await aConversation();
+  const second = await join(await aPerson(server), room, { studentId: parent.studentId });
+  expect(await refusalOf(aThread(parent, parents[1]))).toEqual(NOT_FOUND);
+  expect(await aThread(second, teacher)).not.toBe(threadId);
+  expect(await aThread(parent, teacher)).toBe(threadId);
+  expect((await parent.api('GET /api/contacts')).items).toMatchObject([{ id: teacher.id }]);
+  expect((await teacher.api('GET /api/contacts', { query: { search: 'chïld0' } })).total).toBe(2);
+});
+
+test('when the relationship ends, the thread stays readable and takes no new messages', async () => {
+  const { room, teacher, parent, threadId, page, thread } = await aConversation();
+  const first = await send(parent, threadId, 'Before');
+  await revoke(room, parent);
+
+  for (const side of [teacher, parent])
+    expect(await refusalOf(send(side, threadId, 'After'))).toEqual({ error: 'thread_closed' });
+  expect(await send(parent, threadId, 'Before', { id: first.id })).toEqual(first);
+  expect((await page(parent)).items).toEqual([first]);
+  expect(await thread(parent)).toMatchObject({ can: { write: false } });
+});
+
+test("a message takes its sender's own photo, and nobody else's", async () => {
+  const { teacher, parent, threadId, page } = await aConversation();
+  const photo = await upload(parent, { threadId });
+  expect(await refusalOf(send(teacher, threadId, '', { photoId: photo.id }))).toEqual(NOT_FOUND);
+
+  const reader = await listen(server, teacher);
+  await send(parent, threadId, '', { photoId: photo.id });
+  expect(JSON.stringify(await reader.heard('messages'))).not.toContain('signature');
+  const [message] = (await page(teacher)).items;
+  expect((await fetch(server.url + message.photo.links.small)).status).toBe(200);
+});
+
+test('an empty or overlong message is refused by name and uses no number', async () => {
+  const { parent, threadId } = await aConversation();
+  expect((await refusalOf(send(parent, threadId, ' \n'))).fields).toEqual({ body: { problem: 'required' } });
+  expect((await refusalOf(send(parent, threadId, 'x'.repeat(5001)))).fields).toEqual({
+    body: { problem: 'too_long', limit: 5000 },
+  });
+  expect(await send(parent, threadId, 'x'.repeat(5000))).toMatchObject({ seq: 1 });
+});

@@ -1,0 +1,23 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const embedded = process.env.TEST_DATABASE === 'embedded';
+
+const server = {
+  test: {
+    name: 'server',
+    include: ['server/src/**/*.test.ts'],
+    globalSetup: 'server/src/testing/globalSetup.ts',
+    // Far from UTC, and on opposite sides in the two runs, so that a date on the wrong day shows.
+    env: { TZ: embedded ? 'Pacific/Auckland' : 'America/Los_Angeles' },
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+};
+
+const logic = {
+  resolve: { alias: { '@': fileURLToPath(new URL('client/src', import.meta.url)) } },
+  test: { name: 'logic', include: ['contract/src/**/*.test.ts', 'client/src/sync/**/*.test.ts'], testTimeout: 60_000 },
+};
+
+export default defineConfig({ test: { projects: embedded ? [server] : [server, logic] } });
