@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
 import { Child, Id, Language, LinkToken, Name, Role } from './fields';
 import { limits } from './limits';
+import { Entitlement } from './premium';
 
 export function normalizeIdentifier(typed: string): string {
   return typed.trim().toLowerCase().normalize();
@@ -39,6 +40,7 @@ export const Me = type({
   language: 'string',
   role: Role,
   roles: Role.array(),
+  premium: Entitlement,
   /** The classes whose content the active role may read. */
   classes: MyClass.array(),
   /** Requests to join that wait for a teacher, or were turned down. They show the class's name and no more. */

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { joiningEndpoints } from './joining';
 import { messageEndpoints } from './messages';
 import { photoEndpoints } from './photos';
+import { premiumEndpoints } from './premium';
 import { setupEndpoints } from './setup';
 import { staffEndpoints } from './staff';
 import { storyEndpoints } from './stories';
@@ -12,6 +13,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...setupEndpoints,
   ...staffEndpoints,
+  ...premiumEndpoints,
   ...joiningEndpoints,
   ...photoEndpoints,
   ...storyEndpoints,

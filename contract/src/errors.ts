@@ -16,6 +16,9 @@ export const errorStatus = {
   link_invalid: 410,
   last_admin: 409,
 
+  // Premium
+  premium_required: 402,
+
   // Joining
   code_unknown: 404,
   already_decided: 409,

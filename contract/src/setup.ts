@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { NewAccount, Session } from './accounts';
 import { defineEndpoints } from './endpoint';
 import { Id, LinkToken, Name } from './fields';
+import { Sponsorship } from './premium';
 
 export const TimeZone = type(/^[A-Za-z][\w+-]*(\/[\w+-]+){0,2}$/).atMostLength(64);
 
@@ -21,6 +22,8 @@ export const setupEndpoints = defineEndpoints({
       districtName: Name,
       schoolName: Name,
       timeZone: TimeZone,
+      /** Everyone, unless given. */
+      'sponsorship?': Sponsorship,
       /** Given by an admin who also teaches. */
       'className?': Name,
     }),

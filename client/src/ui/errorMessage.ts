@@ -30,6 +30,9 @@ const refusals: Record<ErrorCode, Wording> = {
   link_invalid: () => t`This link has expired or was already used. Ask for a new one.`,
   last_admin: () => t`The district needs at least one admin. Invite another first.`,
 
+  // Premium
+  premium_required: () => t`This needs premium.`,
+
   // Joining
   code_unknown: () => t`No class has this code. Check it, or ask the teacher for a new one.`,
   already_decided: () => t`Someone has already answered this request.`,

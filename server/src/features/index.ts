@@ -3,9 +3,10 @@ import { accounts } from './accounts/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
 import { photos } from './photos/routes';
+import { premium } from './premium/routes';
 import { setup } from './setup/routes';
 import { staff } from './staff/routes';
 import { stories } from './stories/routes';
 import { system } from './system/routes';
 
-export const features: Feature[] = [system, accounts, setup, staff, joining, photos, stories, messages];
+export const features: Feature[] = [system, accounts, setup, staff, premium, joining, photos, stories, messages];

@@ -4,6 +4,7 @@ import { roleName } from '@/features/accounts/roleNames';
 import { useMe } from '@/sync/session';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
+import { SponsorshipRow } from '../premium/SponsorshipRow';
 import { DarkModeRow } from './DarkModeRow';
 import { LanguageRow } from './LanguageRow';
 import { PasswordRow } from './PasswordRow';
@@ -26,6 +27,11 @@ export function SettingsScreen() {
         <LanguageRow />
         <DarkModeRow />
       </Section>
+      {role === 'district_admin' && (
+        <Section title={t`District`}>
+          <SponsorshipRow />
+        </Section>
+      )}
       <Section title={t`Account`}>
         <PasswordRow />
         <SignOutRow />

@@ -15,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme/metrics';
 import { CheckboxRow } from '@/ui/toggles';
+import { sponsorshipOptions } from '../premium/sponsorship';
 import { timeZoneOptions } from './timeZones';
 
 export function SetupScreen() {
@@ -34,7 +35,7 @@ function SetupForm({ token, timeZones }: { token: string; timeZones: string[] })
   const [teaches, setTeaches] = useState(false);
   const ownZone = getCalendars()[0].timeZone ?? 'UTC';
   const form = useForm('POST /api/setup', {
-    initial: { ...blankAccount(), token, schoolName: '', districtName: '', timeZone: ownZone },
+    initial: { ...blankAccount(), token, schoolName: '', districtName: '', timeZone: ownZone, sponsorship: 'everyone' },
     prepare: ({ className = '', ...values }) => (teaches ? { ...values, className } : values),
     async onDone(session) {
       await signIn(session);
@@ -59,6 +60,12 @@ function SetupForm({ token, timeZones }: { token: string; timeZones: string[] })
         {...form.text('districtName')}
       />
       <Select label={t`Time zone`} options={timeZoneOptions(timeZones, ownZone)} {...form.field('timeZone')} />
+      <Select
+        label={t`Free translation and calendar sync for`}
+        hint={t`It costs the district nothing, and you can change it later.`}
+        options={sponsorshipOptions()}
+        {...form.field('sponsorship')}
+      />
       <CheckboxRow
         title={t`I also teach a class`}
         detail={t`You get its code for families right away.`}

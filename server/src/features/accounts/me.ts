@@ -1,9 +1,11 @@
 import type { Me, MyClass } from '@classroom/contract/accounts';
 import { displayName } from '@classroom/contract/studentNames';
+import type { App } from '../../platform/app';
 import { isActor, rolesOf } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
 import { alphabetical } from '../../platform/database/paging';
+import { entitlementOf } from '../premium/entitlement';
 import { childrenAmong } from './children';
 import { loadUser } from './users';
 
@@ -49,10 +51,12 @@ async function schoolsTaughtIn(db: Db, actor: Actor): Promise<Me['schools']> {
     .execute();
 }
 
-export async function describeMe(db: Db, actor: Actor): Promise<Me> {
-  const [user, roles, classes, requests, schools] = await Promise.all([
+export async function describeMe(app: App, actor: Actor): Promise<Me> {
+  const { db } = app;
+  const [user, roles, premium, classes, requests, schools] = await Promise.all([
     loadUser(db, actor.userId),
     rolesOf(db, actor.userId),
+    entitlementOf(app, actor.userId),
     classesOf(db, actor),
     requestsOf(db, actor),
     schoolsTaughtIn(db, actor),
@@ -66,5 +70,5 @@ export async function describeMe(db: Db, actor: Actor): Promise<Me> {
     joinClass: role !== 'student',
     inviteStaff: role === 'principal' || role === 'district_admin',
   };
-  return { id, name, email, username, language, role, roles, classes, requests, schools, can };
+  return { id, name, email, username, language, role, roles, premium, classes, requests, schools, can };
 }

@@ -61,14 +61,14 @@ export const accounts: Feature = {
 
     route('GET /api/me', async ({ app, actor }) => {
       await prolongLogin(app, actor);
-      return describeMe(app.db, actor);
+      return describeMe(app, actor);
     }),
 
     route('PATCH /api/me', async ({ app, actor, body }) => {
       if (actor.role === 'student' && body.name !== undefined) throw notFound();
       if (Object.keys(body).length > 0)
         await app.db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
-      return describeMe(app.db, actor);
+      return describeMe(app, actor);
     }),
 
     route('PUT /api/me/password', async ({ app, actor, body }) => {

@@ -1,3 +1,4 @@
+import type { Sponsorship } from '@classroom/contract/premium';
 import type { Role, StaffRole } from '@classroom/contract/roles';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
@@ -9,7 +10,7 @@ interface Scope {
 }
 
 export interface PeopleTables {
-  districts: { id: Generated<string>; name: string };
+  districts: { id: Generated<string>; name: string; sponsorship: Generated<Sponsorship> };
   schools: { id: Generated<string>; districtId: string; name: string; timeZone: string };
   users: {
     id: Generated<string>;
