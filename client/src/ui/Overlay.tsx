@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AvoidKeyboard } from './keyboard/keyboard';
 import { floatingShadow, radius, space, useIsWide } from './theme/metrics';
 import { Ground, makeStyles } from './theme/theme';
+import { useOverlayOrder } from './useOverlayOrder';
 
 type Props = {
   label: string;
@@ -19,10 +20,12 @@ type Props = {
 
 /** Paper over the screen: a bottom sheet on phones. It traps the focus, and Escape and Android's Back close it. */
 export function Overlay({ label, open, onClosed, ...props }: Props) {
+  const { covered } = useOverlayOrder(open);
   return (
     <Modal
       visible={open}
       aria-label={label}
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
