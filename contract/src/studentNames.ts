@@ -11,3 +11,14 @@ export function initialOf(lastName: string): string {
 export function displayName({ firstName, lastInitial }: StudentName): string {
   return lastInitial ? `${firstName} ${lastInitial}.` : firstName;
 }
+
+const SUFFIX = /,?\s+(jr|sr|ii|iii|iv)\.?$/i;
+
+/** "Ana Reyes" or "Reyes, Ana". Of several words only the first counts as the first name, so no last name is kept by mistake. */
+export function splitFullName(typed: string): { firstName: string; lastName: string } {
+  const name = typed.trim().replace(SUFFIX, '');
+  const [beforeComma = '', afterComma = ''] = name.split(',').map((part) => part.trim());
+  if (afterComma) return { firstName: afterComma.replace(/\s+\p{L}\.?$/u, ''), lastName: beforeComma };
+  const [firstName = '', ...rest] = beforeComma.split(/\s+/);
+  return { firstName, lastName: rest.at(-1) ?? '' };
+}

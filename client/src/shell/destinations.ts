@@ -1,6 +1,7 @@
 import { type Role, roles } from '@classroom/contract/roles';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import { useWaitingFamilies } from '@/features/joining/useWaitingFamilies';
 import type { IconName } from '@/ui/icons/Icon';
 
 export type Destination = {
@@ -18,7 +19,13 @@ const administration: Role[] = ['principal', 'office', 'district_admin'];
 const destinations: Destination[] = [
   { href: '/', label: msg`Home`, icon: 'home-outline', roles: ['teacher', 'parent', 'student'] },
   { href: '/messages', label: msg`Messages`, icon: 'message-outline', roles: ['teacher', 'parent'] },
-  { href: '/classes', label: msg`Classes`, icon: 'school-outline', roles: ['teacher', ...administration] },
+  {
+    href: '/classes',
+    label: msg`Classes`,
+    icon: 'school-outline',
+    roles: ['teacher', ...administration],
+    useBadge: useWaitingFamilies,
+  },
   { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
   { href: '/settings', label: msg`Settings`, icon: 'cog-outline', roles },
 ];

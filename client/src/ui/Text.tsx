@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, StyleSheet } from 'react-native';
 import { directionOfText, useDirection } from '@/i18n/direction';
 import type { ColorName } from './theme/palettes';
@@ -46,21 +47,28 @@ export function Text({ variant = 'body', color, level, centered, style, ...props
   );
 }
 
+type UserTextProps = Omit<TextProps, 'children'> & {
+  children: string;
+  /** The same text with parts of it marked up, to show in its place. */
+  marked?: ReactNode;
+};
+
 /** What a person wrote. It runs in its own direction, whatever the interface's language is. */
-export function UserText({ children, style, ...props }: Omit<TextProps, 'children'> & { children: string }) {
+export function UserText({ children, marked = children, style, ...props }: UserTextProps) {
   const interfaceDirection = useDirection();
   const direction = directionOfText(children) ?? interfaceDirection;
   if (Platform.OS === 'web') {
     return (
       <Text {...{ dir: direction }} style={style} {...props}>
-        {children}
+        {marked}
       </Text>
     );
   }
   // Phones go by the first letter, so a mark leads. There, "left" means the layout's start.
   return (
     <Text style={[{ textAlign: direction === interfaceDirection ? 'left' : 'right' }, style]} {...props}>
-      {direction === 'rtl' ? `\u200F${children}` : children}
+      {direction === 'rtl' && '\u200F'}
+      {marked}
     </Text>
   );
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { RoleSwitcher } from '@/features/accounts/RoleSwitcher';
 import { roleName } from '@/features/accounts/roleNames';
 import { useMe } from '@/sync/session';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { SponsorshipRow } from '../premium/SponsorshipRow';
@@ -14,11 +15,14 @@ import { SignOutRow } from './SignOutRow';
 /** A feature adds its setting here, as one row that holds its own state and dialog. */
 export function SettingsScreen() {
   const { t } = useLingui();
-  const { role, roles } = useMe();
+  const { role, roles, can } = useMe();
   return (
     <Screen title={t`Settings`}>
       <Section>
         <ProfileRow />
+        {can.joinClass && (
+          <Row icon="plus" title={role === 'parent' ? t`Join a class` : t`Join a class as a parent`} href="/join" />
+        )}
         {roles.length > 1 && (
           <RoleSwitcher icon="account-switch-outline" title={t`Switch role`} detail={roleName(role)} />
         )}

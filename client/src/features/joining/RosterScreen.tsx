@@ -1,0 +1,118 @@
+import type { Roster } from '@classroom/contract/joining';
+import { displayName } from '@classroom/contract/studentNames';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { useQuery } from '@/sync/useQuery';
+import { ChildAvatar } from '@/ui/Avatar';
+import { Button, IconButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { FormDialog } from '@/ui/form/FormDialog';
+import { useForm } from '@/ui/form/useForm';
+import { Icon } from '@/ui/icons/Icon';
+import { Loaded } from '@/ui/Loaded';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Sheet';
+import { TextField } from '@/ui/TextField';
+import { AddStudentsDialog } from './AddStudentsDialog';
+import { CodeSlate } from './CodeSlate';
+import { Requests } from './Requests';
+import { StudentDialog } from './StudentDialog';
+
+type Props = { roster: Roster; onChange: (roster: Roster) => void };
+
+function RenameClassDialog({ roster, onChange, onClose }: Props & { onClose: () => void }) {
+  const { t } = useLingui();
+  const form = useForm('PATCH /api/classes/:classId', {
+    params: { classId: roster.id },
+    initial: { name: roster.name },
+    onDone(changed) {
+      onChange(changed);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={t`Rename class`} action={t`Save`} form={form} onClose={onClose}>
+      <TextField label={t`Class name`} kind="name" autoFocus {...form.text('name')} />
+    </FormDialog>
+  );
+}
+
+function Students({ roster, onChange }: Props) {
+  const { t } = useLingui();
+  const [adding, setAdding] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const { students, can } = roster;
+  const open = students.find(({ id }) => id === openId);
+  const add = can.manage && (
+    <Button label={t`Add students`} icon="plus" variant="tonal" compact onPress={() => setAdding(true)} />
+  );
+  return (
+    <>
+      {students.length === 0 ? (
+        <EmptyState
+          doodle="pencil"
+          title={t`No students yet`}
+          text={t`Paste your class list, or let students appear as you approve their parents.`}
+        >
+          {add}
+        </EmptyState>
+      ) : (
+        <Section title={plural(students.length, { one: '# student', other: '# students' })} action={add}>
+          {students.map((student) => (
+            <Row
+              key={student.id}
+              start={<ChildAvatar id={student.id} />}
+              title={displayName(student)}
+              detail={student.guardians.map(({ parent }) => parent.name).join(', ') || t`No parent has joined`}
+              end={
+                <Icon
+                  name={student.guardians.length > 0 ? 'check' : 'chevron-right'}
+                  color={student.guardians.length > 0 ? 'primary' : undefined}
+                />
+              }
+              onPress={() => setOpenId(student.id)}
+            />
+          ))}
+        </Section>
+      )}
+      {adding && <AddStudentsDialog {...{ roster, onChange }} onClose={() => setAdding(false)} />}
+      {open && <StudentDialog {...{ roster, onChange }} student={open} onClose={() => setOpenId(undefined)} />}
+    </>
+  );
+}
+
+export function RosterScreen({ classId }: { classId: string }) {
+  const { t } = useLingui();
+  const query = useQuery('GET /api/classes/:classId', { params: { classId } }, { staleOn: ['roster'] });
+  const [renaming, setRenaming] = useState(false);
+  const onChange = query.set;
+  return (
+    <Screen
+      title={query.data?.name ?? t`Class`}
+      subtitle={query.data?.teachers.map(({ name }) => name).join(', ')}
+      back="/classes"
+      actions={
+        query.data?.can.manage && (
+          <IconButton icon="pencil-outline" label={t`Rename class`} onPress={() => setRenaming(true)} />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(roster) => (
+          <>
+            <Requests {...{ roster, onChange }} />
+            {roster.code && (
+              <CodeSlate code={roster.code}>
+                <Button label={t`Invite families`} icon="qrcode" compact href={`/classes/${classId}/invite`} />
+              </CodeSlate>
+            )}
+            <Students {...{ roster, onChange }} />
+            {renaming && <RenameClassDialog {...{ roster, onChange }} onClose={() => setRenaming(false)} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

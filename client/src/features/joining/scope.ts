@@ -1,0 +1,32 @@
+import type { Me } from '@classroom/contract/accounts';
+import { t } from '@lingui/core/macro';
+import { useMe } from '@/sync/session';
+import { useDraft } from '@/sync/useDraft';
+
+export interface Scope {
+  key: string;
+  label: string;
+  /** For a query. Empty means everything. */
+  filter: { classId?: string; studentId?: string };
+}
+
+/** Children for a parent of several, and otherwise classes. */
+function choicesOf({ classes, role }: Me): Scope[] {
+  const children = [...new Map(classes.flatMap((each) => each.children).map((child) => [child.id, child])).values()];
+  if (role === 'parent' && children.length > 1)
+    return children.map(({ id, firstName }) => ({ key: id, label: firstName, filter: { studentId: id } }));
+  return classes.length > 1 ? classes.map(({ id, name }) => ({ key: id, label: name, filter: { classId: id } })) : [];
+}
+
+/** What the switcher offers and has chosen. The choice is kept on the device, and lapses with the access behind it. */
+export function useScope(): { choices: Scope[]; current: Scope; choose: (key: string) => void } {
+  const me = useMe();
+  const [key, choose] = useDraft(`scope ${me.role}`);
+  const all: Scope = { key: '', label: t`All`, filter: {} };
+  const narrower = choicesOf(me);
+  return {
+    choices: narrower.length > 0 ? [all, ...narrower] : [],
+    current: narrower.find((scope) => scope.key === key) ?? all,
+    choose,
+  };
+}

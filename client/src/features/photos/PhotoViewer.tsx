@@ -1,0 +1,76 @@
+import type { Photo } from '@classroom/contract/photos';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Animated, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useDirection } from '@/i18n/direction';
+import { formatNumber } from '@/i18n/format';
+import { IconButton } from '@/ui/Button';
+import { UserText } from '@/ui/Text';
+import { Darkroom } from './Darkroom';
+import { PhotoView } from './PhotoView';
+import { useZoom } from './useZoom';
+
+const ownGestures = Platform.select({ web: { touchAction: 'none', userSelect: 'none' } as ViewStyle });
+
+export function PhotoViewer({ photos, start, onClose }: { photos: Photo[]; start: number; onClose: () => void }) {
+  const { t } = useLingui();
+  const [wanted, setWanted] = useState(start);
+  const index = Math.min(wanted, photos.length - 1);
+  const photo = photos[index];
+  const rightward = useDirection() === 'rtl' ? -1 : 1;
+  const zoom = useZoom((side) => step(-side * rightward));
+
+  function step(by: number) {
+    zoom.reset();
+    if (photos[index + by]) setWanted(index + by);
+  }
+
+  const onKey = useEffectEvent(({ key }: KeyboardEvent) => {
+    if (key === 'ArrowRight' || key === 'ArrowLeft') step(key === 'ArrowRight' ? rightward : -rightward);
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const listener = (event: KeyboardEvent) => onKey(event);
+    document.addEventListener('keydown', listener);
+    return () => document.removeEventListener('keydown', listener);
+  }, []);
+
+  if (!photo) return null;
+  const [position, count] = [formatNumber(index + 1), formatNumber(photos.length)];
+  return (
+    <Darkroom
+      title={t`Photo ${position} of ${count}`}
+      onClose={onClose}
+      actions={<IconButton icon="magnify-plus-outline" label={t`Zoom`} onPress={zoom.toggle} />}
+      footer={
+        <>
+          <IconButton icon="chevron-left" label={t`Previous photo`} disabled={index === 0} onPress={() => step(-1)} />
+          <UserText variant="detail" centered style={styles.fill}>
+            {photo.description}
+          </UserText>
+          <IconButton
+            icon="chevron-right"
+            label={t`Next photo`}
+            disabled={index === photos.length - 1}
+            onPress={() => step(1)}
+          />
+        </>
+      }
+    >
+      <View style={[styles.fill, ownGestures]} {...zoom.panHandlers}>
+        <Animated.View pointerEvents="none" style={[styles.fill, { transform: zoom.transform }]}>
+          <PhotoView
+            key={`preview ${photo.id}`}
+            photo={{ ...photo, description: '' }}
+            size="medium"
+            whole
+            style={StyleSheet.absoluteFill}
+          />
+          <PhotoView key={photo.id} photo={photo} size="full" whole style={styles.fill} />
+        </Animated.View>
+      </View>
+    </Darkroom>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

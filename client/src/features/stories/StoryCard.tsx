@@ -1,0 +1,156 @@
+import type { Story } from '@classroom/contract/stories';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { formatAgo, formatNumber } from '@/i18n/format';
+import { api } from '@/sync/api';
+import { optimistic, refresh } from '@/sync/useQuery';
+import { AdultAvatar, ChildAvatar } from '@/ui/Avatar';
+import { confirm } from '@/ui/confirm';
+import { Icon } from '@/ui/icons/Icon';
+import { LinkedText } from '@/ui/LinkedText';
+import { Inline } from '@/ui/layout';
+import { Menu } from '@/ui/Menu';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { radius, space, touchTarget } from '@/ui/theme/metrics';
+import { toast, toastError } from '@/ui/toast';
+import { Mosaic } from '../photos/Mosaic';
+
+/** A longer story is cut short in the feed. */
+const FEED_LENGTH = 500;
+
+function toggleLike({ id, liked: was }: Story): Promise<unknown> {
+  const flip = (story: Story): Story =>
+    story.id === id && story.liked === was
+      ? { ...story, liked: !was, likeCount: story.likeCount + (was ? -1 : 1) }
+      : story;
+  return optimistic(
+    { 'GET /api/stories/:storyId': flip, 'GET /api/stories': (page) => ({ ...page, items: page.items.map(flip) }) },
+    () => api('PUT /api/stories/:storyId/like', { params: { storyId: id }, body: { liked: !was } }),
+  ).catch(toastError);
+}
+
+function Reactions({ story, inFeed }: { story: Story; inFeed?: boolean }) {
+  const { t } = useLingui();
+  const { liked, likeCount, commentCount } = story;
+  const likes = plural(likeCount, { one: '# like', other: '# likes' });
+  const comments = commentCount === 0 ? t`Comment` : plural(commentCount, { one: '# comment', other: '# comments' });
+  return (
+    <Inline gap="xs" style={styles.reactions}>
+      <Touchable
+        role="checkbox"
+        aria-checked={liked}
+        aria-label={t`Like, ${likes}`}
+        onPress={() => toggleLike(story)}
+        style={styles.reaction}
+      >
+        <Icon name={liked ? 'heart' : 'heart-outline'} color={liked ? 'error' : undefined} />
+        <Text variant="label" color="onSurfaceVariant">
+          {likeCount > 0 ? formatNumber(likeCount) : t`Like`}
+        </Text>
+      </Touchable>
+      {inFeed && (
+        <Touchable href={`/stories/${story.id}`} style={styles.reaction}>
+          <Icon name="comment-outline" size={22} />
+          <Text variant="label" color="onSurfaceVariant">
+            {comments}
+          </Text>
+        </Touchable>
+      )}
+    </Inline>
+  );
+}
+
+function StoryMenu({ story: { id }, inFeed }: { story: Story; inFeed?: boolean }) {
+  const { t } = useLingui();
+
+  async function remove() {
+    if (
+      !(await confirm({
+        title: t`Delete this story?`,
+        message: t`Its photos and comments go too.`,
+        action: t`Delete`,
+        danger: true,
+      }))
+    )
+      return;
+    await api('DELETE /api/stories/:storyId', { params: { storyId: id } });
+    if (!inFeed) router.dismissTo('/');
+    toast(t`Story deleted`);
+    await refresh('GET /api/stories');
+  }
+
+  return (
+    <Menu
+      label={t`Story options`}
+      items={[
+        { label: t`Edit`, icon: 'pencil-outline', onPress: () => router.push(`/stories/${id}/edit`) },
+        { label: t`Delete`, icon: 'delete-outline', danger: true, onPress: () => remove().catch(toastError) },
+      ]}
+    />
+  );
+}
+
+export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean }) {
+  const { t } = useLingui();
+  const { author, text, classes, children, can } = story;
+  const isCut = inFeed && (text.length > FEED_LENGTH || text.split('\n').length > 10);
+  const facts = [classes.map(({ name }) => name).join(', '), formatAgo(story.postedAt), story.edited && t`Edited`];
+  return (
+    <Sheet role="article">
+      <Inline gap="m" style={styles.header}>
+        <AdultAvatar name={author.name} />
+        <View style={styles.names}>
+          <Text variant="strong">{author.name}</Text>
+          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        </View>
+        {children.map((child) => (
+          <View key={child.id} style={styles.child}>
+            <ChildAvatar id={child.id} size={26} />
+            <Text variant="caption" numberOfLines={1}>
+              {child.firstName}
+            </Text>
+          </View>
+        ))}
+        {can.edit && <StoryMenu {...{ story, inFeed }} />}
+      </Inline>
+      <Mosaic photos={story.photos} />
+      {text !== '' && (
+        <LinkedText
+          numberOfLines={isCut ? 8 : undefined}
+          style={[styles.text, story.photos.length > 0 && styles.underPhotos, !can.react && styles.last]}
+        >
+          {text}
+        </LinkedText>
+      )}
+      {isCut && (
+        <Touchable href={`/stories/${story.id}`} style={[styles.reaction, styles.more]}>
+          <Text variant="label" color="primary">{t`Read more`}</Text>
+        </Touchable>
+      )}
+      {can.react && <Reactions {...{ story, inFeed }} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: space.m, paddingStart: space.l, paddingEnd: space.s },
+  names: { flex: 1 },
+  child: { alignItems: 'center', minWidth: touchTarget, maxWidth: 72 },
+  text: { marginHorizontal: space.l },
+  underPhotos: { marginTop: space.m },
+  last: { marginBottom: space.l },
+  more: { alignSelf: 'flex-start', marginStart: space.xs },
+  reactions: { padding: space.xs },
+  reaction: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.m,
+    borderRadius: radius,
+  },
+});

@@ -1,0 +1,119 @@
+import { limits } from '@classroom/contract/limits';
+import type { Photo } from '@classroom/contract/photos';
+import { t } from '@lingui/core/macro';
+import { type ReactNode, useRef, useState } from 'react';
+import type { Draft } from '@/sync/useDraft';
+import { Button } from '@/ui/Button';
+import { errorMessage, fieldMessage } from '@/ui/errorMessage';
+import { Column, Inline } from '@/ui/layout';
+import { Note } from '@/ui/Note';
+import { Screen } from '@/ui/Screen';
+import { Section, Sheet } from '@/ui/Sheet';
+import { TextField } from '@/ui/TextField';
+import { SwitchRow } from '@/ui/toggles';
+import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { DraftPhotos } from './DraftPhotos';
+import { isBlank, type StoryDraft } from './storyDraft';
+
+type Props = {
+  title: string;
+  action: string;
+  draft: Draft<StoryDraft>;
+  stored?: Photo[];
+  /** The choice of classes. */
+  children?: ReactNode;
+  onSubmit: () => Promise<void>;
+};
+
+/** Checked here without the server, since a story may be written offline. */
+function problemWith(draft: StoryDraft): string | undefined {
+  if (isBlank(draft)) return t`Write something, or add a photo.`;
+  if (draft.text.length > limits.text) return fieldMessage({ problem: 'too_long', limit: limits.text });
+  const limit = limits.photoDescription;
+  return draft.photos.some(({ description = '' }) => description.length > limit)
+    ? t`A photo's description is over ${limit} characters.`
+    : undefined;
+}
+
+export function StoryForm({ title, action, draft: [draft, setDraft], stored = [], children, onSubmit }: Props) {
+  const [tried, setTried] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const submitting = useRef(false);
+  const change = (part: Partial<StoryDraft>) => setDraft((now) => ({ ...now, ...part }));
+  const picker = usePhotoPicker({
+    limit: limits.photosPerStory,
+    count: draft.photos.length,
+    onPhoto: (id) => setDraft((now) => ({ ...now, photos: [...now.photos, { id }] })),
+  });
+  const problem = problemWith(draft);
+
+  async function submit() {
+    setTried(Boolean(problem));
+    if (problem || submitting.current) return;
+    submitting.current = true;
+    setBusy(true);
+    await onSubmit().catch((error) => setFailure(errorMessage(error)));
+    submitting.current = false;
+    setBusy(false);
+  }
+
+  return (
+    <Screen
+      title={title}
+      back="/"
+      footer={
+        <Column gap="s" padded>
+          {failure && <Note tone="error" text={failure} />}
+          <Button label={action} busy={busy || picker.busy} onPress={submit} />
+        </Column>
+      }
+    >
+      <Sheet padded>
+        <TextField
+          label={t`What's happening in class?`}
+          multiline
+          limit={limits.text}
+          value={draft.text}
+          onChange={(text) => change({ text })}
+          error={tried ? problem : undefined}
+        />
+        {draft.photos.length > 0 && (
+          <DraftPhotos photos={draft.photos} stored={stored} onChange={(photos) => change({ photos })} />
+        )}
+        <Inline wrap>
+          <Button
+            label={t`Camera`}
+            icon="camera-outline"
+            variant="tonal"
+            onPress={picker.openCamera}
+            style={{ flexGrow: 1 }}
+          />
+          <Button
+            label={t`Gallery`}
+            icon="image-outline"
+            variant="tonal"
+            onPress={picker.openGallery}
+            style={{ flexGrow: 1 }}
+          />
+        </Inline>
+        {picker.error && <Note tone="error" text={picker.error} />}
+      </Sheet>
+      {children}
+      <Section>
+        <SwitchRow
+          icon="comment-outline"
+          title={t`Show comments to the class`}
+          detail={
+            draft.commentsOpen
+              ? t`Families see each other's comments, without names.`
+              : t`Only teachers see a family's comments.`
+          }
+          value={draft.commentsOpen}
+          onChange={(commentsOpen) => change({ commentsOpen })}
+        />
+      </Section>
+      {picker.overlays}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { formatNumber } from '@/i18n/format';
+import { discardUnsent, retryUnsent, takeBackUnsent, type Unsent } from '@/sync/outbox';
+import { Tag } from '@/ui/Badge';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Inline } from '@/ui/layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text, UserText } from '@/ui/Text';
+import { radius } from '@/ui/theme/metrics';
+import { makeStyles } from '@/ui/theme/theme';
+import { toastError } from '@/ui/toast';
+import { unsentStatus } from '@/ui/unsentStatus';
+import { KeptPhotoView } from '../photos/PhotoView';
+import { isBlank, useNewStoryDraft } from './storyDraft';
+
+export function UnsentStory({ story }: { story: Unsent<'story'> }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const [draft, setDraft] = useNewStoryDraft();
+  const { id, status, photos, content, progress } = story;
+  const { label, reason } = unsentStatus(story);
+  const [sent, count] = [formatNumber(Math.min(story.photosSent + 1, photos.length)), formatNumber(photos.length)];
+  const uploading = status === 'sending' && photos.length > 0;
+  const detail = uploading
+    ? t`Photo ${sent} of ${count}`
+    : (reason ?? (status === 'queued' ? t`It posts by itself when you're online.` : ''));
+
+  async function edit() {
+    const replace = { title: t`Replace your other draft?`, action: t`Replace`, danger: true };
+    const taken = (isBlank(draft) || (await confirm(replace))) && (await takeBackUnsent(story));
+    if (!taken) return;
+    setDraft({ commentsOpen: false, ...taken.content, photos: taken.photos });
+    router.push('/stories/new');
+  }
+
+  async function discard() {
+    if (await confirm({ title: t`Discard this story?`, action: t`Discard`, danger: true })) await discardUnsent(id);
+  }
+
+  return (
+    <Sheet role="article" padded style={styles.sheet}>
+      <Inline role="status" wrap>
+        <Tag label={label} tone={status === 'failed' ? 'error' : 'waiting'} />
+        <Text variant="detail">{detail}</Text>
+      </Inline>
+      {uploading && (
+        <View
+          role="progressbar"
+          aria-label={t`Uploading photos`}
+          aria-valuenow={Math.round(progress * 100)}
+          style={styles.track}
+        >
+          <View style={[styles.done, { width: `${progress * 100}%` }]} />
+        </View>
+      )}
+      {photos.length > 0 && (
+        <Inline>
+          {photos.slice(0, 4).map((photo) => (
+            <KeptPhotoView key={photo.id} {...photo} style={styles.thumb} />
+          ))}
+        </Inline>
+      )}
+      {content.text !== '' && <UserText numberOfLines={3}>{content.text}</UserText>}
+      {status !== 'sending' && (
+        <Inline wrap>
+          {status === 'failed' && (
+            <Button label={t`Retry`} icon="refresh" compact onPress={() => retryUnsent(id).catch(toastError)} />
+          )}
+          <Button label={t`Edit`} variant="text" compact onPress={() => edit().catch(toastError)} />
+          <Button label={t`Discard`} variant="text" compact onPress={() => discard().catch(toastError)} />
+        </Inline>
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sheet: { gap: 12 },
+  thumb: { width: 64, height: 64, borderRadius: radius },
+  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
+  done: { height: 6, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,75 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { List } from './List';
+import { Failure } from './Loaded';
+import { Column } from './layout';
+import { useColumnStyle } from './Screen';
+import { Rule } from './Sheet';
+import { Skeleton } from './Skeleton';
+import { Spinner } from './Spinner';
+
+type Paged<T> = {
+  items: T[] | undefined;
+  error: unknown;
+  hasMore: boolean;
+  moreError: unknown;
+  loadMore(): void;
+  refresh(): Promise<void>;
+};
+
+type Props<T> = {
+  /** What `usePagedQuery` returns. */
+  query: Paged<T>;
+  row: (item: T) => ReactNode;
+  rowHeight: number;
+  /** Rows are drawn again when this changes. */
+  extraData?: unknown;
+  /** Shown in every state, since it may hold what is on the device. */
+  header?: ReactElement;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  separator?: () => ReactElement;
+};
+
+/** A list that loads as it scrolls, with its loading, failed and empty states. It fills a `layout="fill"` screen. */
+export function PagedList<T extends { id: string }>(props: Props<T>) {
+  const { query, row, rowHeight, extraData, header, empty, skeleton = <Skeleton />, separator = Rule } = props;
+  const { t } = useLingui();
+  const column = useColumnStyle();
+  const [pulled, setPulled] = useState(false);
+  const { items, error, hasMore, moreError, loadMore, refresh } = query;
+
+  if (!items?.length) {
+    return (
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, { flexGrow: 1 }]}>
+        {header}
+        {items ? empty : error ? <Failure error={error} onRetry={refresh} /> : skeleton}
+      </ScrollView>
+    );
+  }
+
+  function pull() {
+    setPulled(true);
+    void refresh().finally(() => setPulled(false));
+  }
+
+  const more = moreError ? <Button label={t`Load more`} variant="tonal" onPress={loadMore} /> : <Spinner />;
+  return (
+    <List
+      data={items}
+      extraData={extraData}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View key={item.id}>{row(item)}</View>}
+      estimatedItemSize={rowHeight}
+      ItemSeparatorComponent={separator}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasMore ? <Column padded>{more}</Column> : null}
+      onEndReached={hasMore && !moreError ? loadMore : undefined}
+      onEndReachedThreshold={1.5}
+      refreshing={pulled}
+      onRefresh={pull}
+    />
+  );
+}
