@@ -13,8 +13,12 @@ export const Identifier = type(/^\s*([^\s@]+@[^\s@]+\.[^\s@]+|[^\s@]{3,})\s*$/)
   .atMostLength(254)
   .pipe(normalizeIdentifier);
 
+export const EmailAddress = type(/^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*$/)
+  .atMostLength(254)
+  .pipe(normalizeIdentifier);
+
 export const NewPassword = type('string').atLeastLength(limits.passwordMin).atMostLength(limits.passwordMax);
-const TypedPassword = type('string > 0').atMostLength(limits.passwordMax);
+export const TypedPassword = type('string > 0').atMostLength(limits.passwordMax);
 
 export const NewAccount = type({ name: Name, identifier: Identifier, password: NewPassword, 'language?': Language });
 export type NewAccount = typeof NewAccount.infer;
@@ -36,6 +40,7 @@ export const Me = type({
   id: Id,
   name: 'string',
   email: 'string | null',
+  emailVerified: 'boolean',
   username: 'string | null',
   language: 'string',
   role: Role,

@@ -1,6 +1,9 @@
 import { accountEndpoints } from './accounts';
+import { emailEndpoints } from './email';
 import { joiningEndpoints } from './joining';
 import { messageEndpoints } from './messages';
+import { notificationEndpoints } from './notifications';
+import { officeEndpoints } from './office';
 import { photoEndpoints } from './photos';
 import { premiumEndpoints } from './premium';
 import { setupEndpoints } from './setup';
@@ -18,4 +21,7 @@ export const endpoints = {
   ...photoEndpoints,
   ...storyEndpoints,
   ...messageEndpoints,
+  ...officeEndpoints,
+  ...notificationEndpoints,
+  ...emailEndpoints,
 };

@@ -14,7 +14,7 @@ export const errorStatus = {
   wrong_password: 403,
   identifier_taken: 409,
   link_invalid: 410,
-  last_admin: 409,
+  mail_off: 409,
 
   // Premium
   premium_required: 402,
@@ -31,6 +31,9 @@ export const errorStatus = {
 
   // Messages
   thread_closed: 409,
+  already_assigned: 409,
+  no_recipients: 400,
+  ends_before_start: 400,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;

@@ -44,3 +44,8 @@ export type Person = typeof Person.infer;
 
 export const Child = type({ id: Id, firstName: 'string', lastInitial: 'string' });
 export type Child = typeof Child.infer;
+
+/** HH:MM on a 24-hour clock. */
+export const TimeOfDay = type(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const TimeZone = type(/^[A-Za-z][\w+-]*(\/[\w+-]+){0,2}$/).atMostLength(64);

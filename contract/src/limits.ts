@@ -10,6 +10,7 @@ export const limits = {
   photoMegapixels: 120,
   photoSide: 2_048,
   classesPerStory: 40,
+  recipients: 1_000,
   studentsPerPaste: 200,
   pendingLinksPerClass: 6,
   passwordMin: 10,

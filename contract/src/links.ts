@@ -6,11 +6,27 @@ const screens = {
   thread: (id: string) => `/messages/${id}`,
 } as const;
 
+export type LinkType = keyof typeof screens;
+export const linkTypes = Object.keys(screens) as LinkType[];
+
 export interface DeepLink {
-  type: keyof typeof screens;
+  type: LinkType;
   id: string;
 }
 
 export function pathOf({ type, id }: DeepLink): string {
   return screens[type](id);
+}
+
+/** Where a tap on a notification leads first: it checks access and picks the role, then goes on to `pathOf`. */
+export function openingPathOf({ type, id }: DeepLink): string {
+  return `/open/${type}/${id}`;
+}
+
+/** What a push holds. */
+export interface Alert {
+  title: string;
+  /** Empty unless the reader asked for previews. */
+  body: string;
+  data: DeepLink;
 }

@@ -13,9 +13,10 @@ export type LiveEvent =
   | { channel: 'stories'; storyId: string }
   /** Without `message`, fetch what follows the last one held. */
   | { channel: 'messages'; threadId: string; seq: number; message?: Message }
-  /** Read status, or anything else about a thread but a new message. */
-  | { channel: 'threads'; threadId: string }
-  | { channel: 'notifications' };
+  /** Read status, or anything else about a thread but a new message. With `unsent`, a message was taken back. */
+  | { channel: 'threads'; threadId: string; unsent?: true }
+  /** The list has changed. With `alertId`, that notification is due to be shown. */
+  | { channel: 'notifications'; alertId?: string };
 
 export type Channel = LiveEvent['channel'];
 

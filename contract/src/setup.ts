@@ -1,10 +1,8 @@
 import { type } from 'arktype';
 import { NewAccount, Session } from './accounts';
 import { defineEndpoints } from './endpoint';
-import { Id, LinkToken, Name } from './fields';
+import { Id, LinkToken, Name, TimeZone } from './fields';
 import { Sponsorship } from './premium';
-
-export const TimeZone = type(/^[A-Za-z][\w+-]*(\/[\w+-]+){0,2}$/).atMostLength(64);
 
 export const setupEndpoints = defineEndpoints({
   'POST /api/setup/preview': {

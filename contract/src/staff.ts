@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { NewAccount, Session } from './accounts';
+import { EmailAddress, NewAccount, Session } from './accounts';
 import { defineEndpoints } from './endpoint';
 import { Id, Instant, LinkToken, Name, QueryNumber, Search } from './fields';
 import { staffRoles } from './roles';
@@ -25,10 +25,10 @@ export const staffEndpoints = defineEndpoints({
     reply: type({ items: StaffInvitation.array(), grantable: Position.array() }),
   },
   'POST /api/staff/invitations': {
-    summary: 'Invite someone to a position. The link is shown once',
+    summary: 'Invite someone to a position. The link is mailed to `email` if that is given, and otherwise shown once',
     /** A district admin has no school. */
-    body: type({ name: Name, role: StaffRole, 'schoolId?': Id }),
-    reply: StaffInvitation.merge({ link: 'string' }),
+    body: type({ name: Name, role: StaffRole, 'schoolId?': Id, 'email?': EmailAddress }),
+    reply: StaffInvitation.merge({ link: 'string | null' }),
   },
   'DELETE /api/staff/invitations/:invitationId': { summary: 'Withdraw an invitation' },
   'POST /api/invitations/preview': {

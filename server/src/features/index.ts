@@ -1,7 +1,10 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts/routes';
+import { email } from './email/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
+import { notifications } from './notifications/routes';
+import { office } from './office/routes';
 import { photos } from './photos/routes';
 import { premium } from './premium/routes';
 import { setup } from './setup/routes';
@@ -9,4 +12,17 @@ import { staff } from './staff/routes';
 import { stories } from './stories/routes';
 import { system } from './system/routes';
 
-export const features: Feature[] = [system, accounts, setup, staff, premium, joining, photos, stories, messages];
+export const features: Feature[] = [
+  system,
+  accounts,
+  setup,
+  staff,
+  premium,
+  joining,
+  photos,
+  stories,
+  messages,
+  office,
+  notifications,
+  email,
+];

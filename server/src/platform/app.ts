@@ -11,6 +11,7 @@ import type { Driver } from './database/driver';
 import { Dispatcher } from './events/dispatcher';
 import type { Feature } from './feature';
 import { Live } from './live/live';
+import { type SendMail, smtpSender } from './mail';
 import { OperatorError } from './operatorError';
 import { storedSecret } from './secrets';
 import { diskStorage, type Storage } from './storage';
@@ -31,6 +32,8 @@ export class App {
   readonly driver: Driver;
   readonly log: Logger;
   readonly storage: Storage;
+  /** Absent until SMTP is configured. */
+  readonly sendMail: SendMail | undefined;
   readonly tokens: Tokens;
   readonly live: Live;
   readonly dispatcher: Dispatcher;
@@ -54,6 +57,7 @@ export class App {
     this.driver = driver;
     this.log = log;
     this.storage = diskStorage(config.dataDir);
+    this.sendMail = smtpSender(config);
     this.tokens = new Tokens(secret);
     this.live = new Live(this);
     this.dispatcher = new Dispatcher(this, [sweepExpired, ...features.flatMap((feature) => feature.jobs ?? [])]);

@@ -3,10 +3,13 @@ import { ApiError } from '@classroom/contract/errors';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { allParents, buildWorld, CLASS_ONLY, classMembers, everyone } from './accessTable';
+import { useMailbox, useService } from './outside';
 import { signedIn } from './people';
 import { useServer } from './server';
 
-const server = useServer();
+const mailbox = useMailbox();
+const expo = useService(() => ({ status: 400 }));
+const server = useServer(() => ({ ...mailbox.settings, EXPO_PUSH_URL: expo.url }));
 const files = Object.values(import.meta.glob('../features/**/*.access.ts', { eager: true, import: 'default' }));
 const rows = files.flatMap((file) => Object.entries(file));
 

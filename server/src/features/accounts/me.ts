@@ -65,10 +65,24 @@ export async function describeMe(app: App, actor: Actor): Promise<Me> {
   const { id, name, email, username, language } = user;
   const can = {
     post: role === 'teacher' && classes.length > 0,
-    message: role === 'teacher' || role === 'parent',
+    message: role !== 'student' && role !== 'district_admin',
     createClass: schools.length > 0,
     joinClass: role !== 'student',
     inviteStaff: role === 'principal' || role === 'district_admin',
   };
-  return { id, name, email, username, language, role, roles, premium, classes, requests, schools, can };
+  return {
+    id,
+    name,
+    email,
+    emailVerified: user.emailVerifiedAt !== null,
+    username,
+    language,
+    role,
+    roles,
+    premium,
+    classes,
+    requests,
+    schools,
+    can,
+  };
 }

@@ -6,7 +6,7 @@ import { forgive, perAccount } from '../../platform/auth/throttle';
 import type { Change } from '../../platform/change';
 import { DAY } from '../../platform/clock';
 import { OperatorError } from '../../platform/operatorError';
-import { findUser, type User } from './users';
+import { findUsers, type User } from './users';
 
 /** The path of a link that sets a new password. Earlier ones stop working. */
 export async function createResetLink(
@@ -36,7 +36,7 @@ export async function setPassword(
 }
 
 export async function resetFromCommandLine(app: App, identifier: string): Promise<string> {
-  const user = await findUser(app.db, identifier);
+  const [user] = await findUsers(app.db, identifier);
   if (!user) throw new OperatorError(`No account has the email address or username "${identifier}".`);
   const path = await app.write((change) => createResetLink(change, user.id, null));
   return `Give ${user.name} this link to choose a new password. It works once, within 24 hours:\n${app.config.publicUrl}${path}`;

@@ -1,17 +1,18 @@
-import { normalizeIdentifier } from '@classroom/contract/accounts';
 import { ApiError, fieldError } from '@classroom/contract/errors';
 import { audit } from '../../platform/audit';
 import { endLogins, liveActor, prolongLogin, startLogin } from '../../platform/auth/logins';
 import { accessLink } from '../../platform/auth/oneTimeLinks';
 import { clearSessionCookie, sessionFor } from '../../platform/auth/requests';
-import { guess, perAccount, perAddress, spend } from '../../platform/auth/throttle';
+import { perAddress, spend } from '../../platform/auth/throttle';
 import type { Change } from '../../platform/change';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
+import { mailVerification } from './addresses';
 import { describeMe } from './me';
-import { hashPassword, isPassword } from './passwords';
+import { hashPassword } from './passwords';
 import { setPassword } from './resets';
-import { createUser, findUser, grantRole, loadUser, type User, withHash } from './users';
+import { accessByPassword, accessOwnAccount } from './signIn';
+import { createUser, findUsers, grantRole, loadUser, type User, withHash } from './users';
 
 async function accessUserToReset(change: Change, token: string): Promise<User> {
   const { userId } = await accessLink(change, 'reset', token);
@@ -26,8 +27,12 @@ export const accounts: Feature = {
       await spend(app, perAddress('sign-up', request.ip));
       const account = await withHash(body);
       const actor = await app.write(async (change) => {
+        if ((await findUsers(change.tx, body.identifier)).length > 0)
+          throw fieldError('identifier', 'identifier_taken');
         const userId = await createUser(change, account);
         await grantRole(change, userId, { role: 'parent' });
+        if (app.sendMail && body.identifier.includes('@'))
+          await change.enqueue(mailVerification, { userId, email: body.identifier });
         return startLogin(change, userId);
       });
       return sessionFor(context, actor);
@@ -35,15 +40,7 @@ export const accounts: Feature = {
 
     route('POST /api/sessions', async (context) => {
       const { app, body, request } = context;
-      const allowances = [
-        perAddress('password', request.ip),
-        perAccount('password', normalizeIdentifier(body.identifier)),
-      ];
-      const user = await guess(app, allowances, async () => {
-        const found = await findUser(app.db, body.identifier);
-        if (!(await isPassword(found?.passwordHash, body.password)) || !found) throw new ApiError('wrong_credentials');
-        return found;
-      });
+      const user = await accessByPassword(app, body, request.ip);
       return sessionFor(context, await app.write((change) => startLogin(change, user.id)));
     }),
 
@@ -72,12 +69,7 @@ export const accounts: Feature = {
     }),
 
     route('PUT /api/me/password', async ({ app, actor, body }) => {
-      if (actor.role === 'student') throw notFound();
-      const user = await loadUser(app.db, actor.userId);
-      await guess(app, [perAccount('current password', user.id)], async () => {
-        if (!(await isPassword(user.passwordHash, body.currentPassword)))
-          throw fieldError('currentPassword', 'wrong_password');
-      });
+      const user = await accessOwnAccount(app, actor, 'currentPassword', body.currentPassword);
       const passwordHash = await hashPassword(body.newPassword);
       await app.write(async (change) => {
         await setPassword(change, user, passwordHash, actor.loginId);

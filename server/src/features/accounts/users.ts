@@ -30,9 +30,15 @@ function columnFor(identifier: string): 'email' | 'username' {
   return identifier.includes('@') ? 'email' : 'username';
 }
 
-export function findUser(db: Db, typed: string): Promise<User | undefined> {
+/** The address's holder first, then anyone who lost it to them and has it as a username. */
+export function findUsers(db: Db, typed: string): Promise<User[]> {
   const identifier = normalizeIdentifier(typed);
-  return db.selectFrom('users').selectAll().where(columnFor(identifier), '=', identifier).executeTakeFirst();
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where((eb) => eb.or({ email: identifier, username: identifier }))
+    .orderBy(sql`email is not distinct from ${identifier}`, 'desc')
+    .execute();
 }
 
 export function loadUser(db: Db, userId: string): Promise<User> {

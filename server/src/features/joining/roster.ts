@@ -89,7 +89,7 @@ export async function describeRoster({ db, config }: App, actor: Actor, classId:
     joinLink: `${config.publicUrl}/join/${joinCode}`,
     phonesCanReach: !isLoopback(config.publicUrl),
   };
-  const can = { manage: manages, message: actor.role === 'teacher' };
+  const can = { manage: manages, message: actor.role !== 'district_admin' };
   return { id, name, schoolName, teachers, students, pending, code: manages ? code : null, can };
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isWithinHours } from '@classroom/contract/hours';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { aThread, send, upload } from '../../testing/content';
@@ -138,4 +139,73 @@ test('an empty or overlong message is refused by name and uses no number', async
     body: { problem: 'too_long', limit: 5000 },
   });
   expect(await send(parent, threadId, 'x'.repeat(5000))).toMatchObject({ seq: 1 });
+});
+
+test('an unsent message is hidden everywhere, with its photo and its notification, and stays on record', async () => {
+  const { teacher, parent, threadId, page } = await aConversation();
+  const { id } = await send(teacher, threadId, 'Wrong family', { photoId: (await upload(teacher, { threadId })).id });
+  const [{ photo }] = (await page(parent)).items;
+  const socket = await listen(server, parent);
+  await teacher.api('DELETE /api/messages/:messageId', { params: { messageId: id } });
+
+  expect(await socket.heard('threads')).toEqual([{ channel: 'threads', threadId, unsent: true }]);
+  expect(await page(parent)).toMatchObject({ items: [{ unsent: true, body: '', photo: null }], unsentSeqs: [1] });
+  expect((await parent.api('GET /api/threads')).items).toMatchObject([
+    { unread: 0, last: { preview: '', unsent: true } },
+  ]);
+  expect((await parent.api('GET /api/messages', { query: { search: 'wrong' } })).items).toEqual([]);
+  expect((await fetch(server.url + photo.links.small)).status).toBe(404);
+  expect(await noticesOf(server, parent)).not.toContain('message_sent');
+  expect(await server.app.db.selectFrom('messages').select('body').where('id', '=', id).execute()).toEqual([
+    { body: 'Wrong family' },
+  ]);
+});
+
+test("search covers one's own threads, whatever the case, accents or script", async () => {
+  const { teacher, parents, threadId } = await aConversation();
+  for (const body of ['La excursión es mañana', '明天有考试', "Ana's coat", 'Đi học muộn'])
+    await send(teacher, threadId, body);
+  const found = async (by, search) =>
+    (await by.api('GET /api/messages', { query: { search } })).items.map(({ body }) => body);
+
+  expect(await found(parents[0], 'MANANA excur')).toEqual(['La excursión es mañana']);
+  expect(await found(parents[0], '考试')).toEqual(['明天有考试']);
+  expect(await found(teacher, 'di hoc')).toEqual(['Đi học muộn']);
+  expect(await found(teacher, "ana's & !(coat \\")).toEqual(["Ana's coat"]);
+  expect([await found(teacher, '?!'), await found(parents[1], 'mañana')]).toEqual([[], []]);
+});
+
+test('a teacher writes to several families at once, each privately and once', async () => {
+  const { teacher, parents, classId } = await aConversation();
+  const body = { id: randomUUID(), body: 'Bring boots', userIds: [parents[0].id], classIds: [classId] };
+  for (const _ of [1, 2]) expect(await teacher.api('POST /api/messages', { body })).toEqual({ sent: 2 });
+  for (const parent of parents)
+    expect((await parent.api('GET /api/threads')).items).toMatchObject([
+      { lastSeq: 1, last: { preview: 'Bring boots' } },
+    ]);
+
+  const stranger = await aPerson(server);
+  expect(
+    await refusalOf(teacher.api('POST /api/messages', { body: { ...body, id: randomUUID(), userIds: [stranger.id] } })),
+  ).toEqual(NOT_FOUND);
+  expect(
+    (await refusalOf(teacher.api('POST /api/messages', { body: { ...body, userIds: [], classIds: [] } }))).fields,
+  ).toEqual({ userIds: { problem: 'no_recipients' } });
+});
+
+test("a parent sees a teacher's working hours, in the school's zone", async () => {
+  const { teacher, parent, thread } = await aConversation();
+  const hours = { days: [1, 2, 3, 4, 5], starts: '08:00', ends: '16:30' };
+  const set = (value) => teacher.api('PUT /api/me/working-hours', { body: { hours: value } });
+  expect((await refusalOf(set({ ...hours, ends: '07:00' }))).fields).toEqual({
+    'hours.ends': { problem: 'ends_before_start' },
+  });
+  await set(hours);
+
+  const { workingHours } = await thread(parent);
+  expect(workingHours).toEqual({ ...hours, timeZone: 'America/New_York' });
+  const instants = ['2027-01-08T13:00Z', '2027-01-08T12:59Z', '2027-01-08T21:30Z', '2027-01-09T15:00Z'];
+  expect(instants.map((instant) => isWithinHours(workingHours, instant))).toEqual([true, false, false, false]);
+  await set(null);
+  expect((await thread(parent)).workingHours).toBeNull();
 });

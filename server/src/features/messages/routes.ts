@@ -1,14 +1,59 @@
+import { sql } from 'kysely';
 import type { Actor } from '../../platform/auth/tokens';
+import type { Change } from '../../platform/change';
+import { markTargetRead } from '../../platform/events/notifications';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
+import { invalidField } from '../../platform/http/validation';
+import { accessThread, readableThreadIds, sideOf } from './access';
+import { broadcast } from './broadcast';
 import { contactsPage } from './contacts';
-import { messagesPage } from './history';
+import { messagesPage, searchMessages } from './history';
 import { messageSent, sendMessage } from './send';
-import { accessThread, describeThread, inboxPage, openThreadWith, sideOf, unreadTotal } from './threads';
+import { describeThread, inboxPage, openThreadWith, unreadTotal } from './threads';
 
 function adult(actor: Actor): Actor {
   if (actor.role === 'student') throw notFound();
   return actor;
+}
+
+function teacherId({ role, userId }: Actor): string {
+  if (role !== 'teacher') throw notFound();
+  return userId;
+}
+
+async function markRead(change: Change, actor: Actor, threadId: string, upTo: number): Promise<void> {
+  const { tx, announce } = change;
+  const { id, lastSeq } = await accessThread(tx, actor, threadId);
+  const { mine } = sideOf(actor);
+  const seq = Math.min(upTo, lastSeq);
+  const moved = await tx
+    .updateTable('threads')
+    .set(mine, seq)
+    .where('id', '=', id)
+    .where(mine, '<', seq)
+    .returning('id')
+    .executeTakeFirst();
+  if (moved) announce({ kind: 'thread', id }, { channel: 'threads', threadId: id });
+  if (seq === lastSeq) await markTargetRead(change, actor.userId, id);
+}
+
+async function unsend({ tx, now, announce }: Change, actor: Actor, messageId: string): Promise<void> {
+  const { threadId } = await tx
+    .updateTable('messages')
+    .set({ unsentAt: sql`coalesce(unsent_at, ${now})` })
+    .where('id', '=', messageId)
+    .where('senderId', '=', actor.userId)
+    .where('threadId', 'in', readableThreadIds(actor))
+    .returning('threadId')
+    .executeTakeFirstOrThrow(notFound);
+  await tx
+    .deleteFrom('notifications')
+    .where('linkId', '=', threadId)
+    .where(sql`params ->> 'messageId'`, '=', messageId)
+    .execute();
+  announce({ kind: 'thread', id: threadId }, { channel: 'threads', threadId, unsent: true });
+  announce({ kind: 'thread', id: threadId }, { channel: 'notifications' });
 }
 
 export const messages: Feature = {
@@ -16,7 +61,7 @@ export const messages: Feature = {
   routes: [
     route('GET /api/contacts', async ({ app, actor, query }) => contactsPage(app.db, adult(actor), query)),
 
-    route('GET /api/threads', async ({ app, actor, query }) => inboxPage(app.db, adult(actor), query.before)),
+    route('GET /api/threads', async ({ app, actor, query }) => inboxPage(app.db, adult(actor), query)),
 
     route('GET /api/unread', async ({ app, actor }) => ({ messages: await unreadTotal(app.db, actor) })),
 
@@ -35,19 +80,37 @@ export const messages: Feature = {
     ),
 
     route('PUT /api/threads/:threadId/read', ({ app, actor, params, body }) =>
-      app.write(async ({ tx, announce }) => {
-        const { id, lastSeq } = await accessThread(tx, actor, params.threadId);
-        const { mine } = sideOf(actor);
-        const seq = Math.min(body.seq, lastSeq);
-        const moved = await tx
-          .updateTable('threads')
-          .set(mine, seq)
-          .where('id', '=', id)
-          .where(mine, '<', seq)
-          .returning('id')
-          .executeTakeFirst();
-        if (moved) announce({ kind: 'thread', id }, { channel: 'threads', threadId: id });
-      }),
+      app.write((change) => markRead(change, actor, params.threadId, body.seq)),
     ),
+
+    route('POST /api/messages', async ({ app, actor, body }) => ({ sent: await broadcast(app, actor, body) })),
+
+    route('GET /api/messages', async ({ app, actor, query }) => searchMessages(app, adult(actor), query)),
+
+    route('DELETE /api/messages/:messageId', ({ app, actor, params }) =>
+      app.write((change) => unsend(change, actor, params.messageId)),
+    ),
+
+    route('GET /api/me/working-hours', async ({ app, actor }) => ({
+      hours:
+        (await app.db
+          .selectFrom('workingHours')
+          .selectAll()
+          .where('userId', '=', teacherId(actor))
+          .executeTakeFirst()) ?? null,
+    })),
+
+    route('PUT /api/me/working-hours', async ({ app: { db }, actor, body: { hours } }) => {
+      const userId = teacherId(actor);
+      if (hours && hours.ends <= hours.starts) throw invalidField('hours.ends', 'ends_before_start');
+      if (!hours) await db.deleteFrom('workingHours').where('userId', '=', userId).execute();
+      else
+        await db
+          .insertInto('workingHours')
+          .values({ userId, ...hours })
+          .onConflict((conflict) => conflict.column('userId').doUpdateSet(hours))
+          .execute();
+      return { hours };
+    }),
   ],
 };

@@ -1,69 +1,65 @@
-import type { Reply } from '@classroom/contract/api';
+import type { Query, Reply } from '@classroom/contract/api';
 import { pageSizes } from '@classroom/contract/limits';
-import type { Thread } from '@classroom/contract/messages';
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { InboxFilter, Thread } from '@classroom/contract/messages';
+import { type RawBuilder, sql } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
 import { pageOf, past } from '../../platform/database/paging';
-import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/http/route';
+import { childrenAmong } from '../accounts/children';
+import { mayRead, readableThreadIds, sideOf } from './access';
 import { contactOf } from './contacts';
 
 const PREVIEW_LENGTH = 140;
 /** A badge says "99+" beyond this, so counting further would only cost time. */
 const MOST_COUNTED = 100;
 
-type ReadColumn = 'parentReadSeq' | 'staffReadSeq';
-
-/** A thread has a family's side and a school's side, each with its own read mark. */
-export function sideOf({ role }: Actor): { mine: ReadColumn; theirs: ReadColumn; other: 'teacherId' | 'parentId' } {
-  return role === 'parent'
-    ? { mine: 'parentReadSeq', theirs: 'staffReadSeq', other: 'teacherId' }
-    : { mine: 'staffReadSeq', theirs: 'parentReadSeq', other: 'parentId' };
-}
-
-export function readableThreadIds(actor: Actor): RawBuilder<string> {
-  return sql`(select r.thread_id from access.thread_readers r where ${isActor('r', actor)})`;
-}
-
-/** Whether the actor may read one thread, at a cost that does not depend on how many they have. */
-export function mayRead(actor: Actor, threadId: string): RawBuilder<boolean> {
-  return sql`exists (select from access.thread_readers r where r.thread_id = ${threadId} and ${isActor('r', actor)})`;
-}
-
-export function accessThread(db: Db, actor: Actor, threadId: string): Promise<Selectable<Tables['threads']>> {
-  return db
-    .selectFrom('threads')
-    .selectAll()
-    .where('id', '=', threadId)
-    .where(mayRead(actor, threadId))
-    .executeTakeFirstOrThrow(notFound);
-}
-
 /** The other side's messages in thread `t` beyond the actor's read mark. */
 function unreadIn(actor: Actor): RawBuilder<number> {
   return sql`(select count(*) from (
     select from messages m
-    where m.thread_id = t.id and m.seq > ${sql.ref(`t.${sideOf(actor).mine}`)}
+    where m.thread_id = t.id and m.seq > ${sql.ref(`t.${sideOf(actor).mine}`)} and m.unsent_at is null
       and (m.sender_id = t.parent_id) = ${actor.role !== 'parent'}
     limit ${sql.lit(MOST_COUNTED)}
   ) unread)`;
 }
 
+/** Someone who has left the office no longer holds its threads. */
+export const assigneeId: RawBuilder<string | null> = sql`(
+  select r.user_id from access.thread_readers r where r.thread_id = t.id and r.user_id = t.assignee_id limit 1
+)`;
+
+const schoolAsContact = sql`(
+  select json_build_object('id', s.id, 'name', s.name, 'language', 'en', 'class_names', json_build_array(), 'children',
+    ${childrenAmong(sql`(select f.student_id from access.school_families f where f.user_id = t.parent_id and f.school_id = s.id)`)})
+  from schools s where s.id = t.school_id)`;
+
+const desk = sql`case when t.school_id is not null then json_build_object(
+  'done', t.done, 'assignee', (select json_build_object('id', id, 'name', name) from users where id = ${assigneeId})) end`;
+
+const workingHours = sql`(
+  select json_build_object('days', h.days, 'starts', h.starts, 'ends', h.ends, 'time_zone', s.time_zone)
+  from working_hours h, classes c join schools s on s.id = c.school_id where h.user_id = t.teacher_id and c.id = t.class_id)`;
+
 /** The threads whose ids `chosen` gives, latest first. `chosen` does the access check. */
-async function loadThreads(db: Db, actor: Actor, chosen: RawBuilder<unknown>): Promise<Thread[]> {
+export async function loadThreads(db: Db, actor: Actor, chosen: RawBuilder<unknown>): Promise<Thread[]> {
   const side = sideOf(actor);
+  const isParent = actor.role === 'parent';
   const { rows } = await sql<Thread>`
-    select t.id, t.last_seq, ${sql.ref(`t.${side.mine}`)} as read_seq, ${sql.ref(`t.${side.theirs}`)} as other_read_seq,
-      ${contactOf(actor)} as other,
+    select t.id, case when t.school_id is null then 'direct' else 'office' end as kind,
+      t.last_seq, ${sql.ref(`t.${side.mine}`)} as read_seq, ${sql.ref(`t.${side.theirs}`)} as other_read_seq,
+      case when other.id is null then ${schoolAsContact} else ${contactOf(actor)} end as other,
       ${unreadIn(actor)} as unread,
       (select json_build_object(
-          'mine', m.sender_id = ${actor.userId}, 'preview', left(m.body, ${sql.lit(PREVIEW_LENGTH)}),
-          'has_photo', m.photo_id is not null, 'sent_at', m.sent_at
-        ) from messages m where m.thread_id = t.id and m.seq = t.last_seq) as last,
+          'mine', m.sender_id = ${actor.userId}, 'sender_name', sender.name, 'from_family', m.sender_id = t.parent_id,
+          'preview', case when m.unsent_at is null then left(m.body, ${sql.lit(PREVIEW_LENGTH)}) else '' end,
+          'has_photo', m.photo_id is not null and m.unsent_at is null, 'unsent', m.unsent_at is not null, 'sent_at', m.sent_at
+        ) from messages m join users sender on sender.id = m.sender_id where m.thread_id = t.id and m.seq = t.last_seq) as last,
+      ${isParent ? sql`null` : desk} as desk,
+      ${isParent ? workingHours : sql`null`} as working_hours,
       json_build_object('write', exists (select from access.open_threads o where o.thread_id = t.id)) as can
-    from threads t join users other on other.id = ${sql.ref(`t.${side.other}`)}
+    from threads t left join users other on other.id = ${sql.ref(`t.${side.other}`)}
     where t.id = any (array(${chosen}))
     order by t.last_message_at desc, t.id desc
   `.execute(db);
@@ -76,11 +72,27 @@ export async function describeThread(db: Db, actor: Actor, threadId: string): Pr
   return thread;
 }
 
-export async function inboxPage(db: Db, actor: Actor, before: string | undefined): Promise<Reply<'GET /api/threads'>> {
+function passes(actor: Actor, filter: InboxFilter | undefined): RawBuilder<unknown> {
+  if (!filter || actor.role === 'parent') return sql`true`;
+  const open = sql`not t.done`;
+  return {
+    open,
+    done: sql`t.done`,
+    mine: sql`${open} and t.assignee_id = ${actor.userId}`,
+    unassigned: sql`${open} and ${assigneeId} is null`,
+  }[filter];
+}
+
+export async function inboxPage(
+  db: Db,
+  actor: Actor,
+  { before, filter }: Query<'GET /api/threads'>,
+): Promise<Reply<'GET /api/threads'>> {
   const latest = sql`
-    select id from threads
-    where id in ${readableThreadIds(actor)} and last_seq > 0 and ${before ? past(before, '<', 'lastMessageAt', 'id') : sql`true`}
-    order by last_message_at desc, id desc limit ${sql.lit(pageSizes.threads + 1)}`;
+    select t.id from threads t
+    where t.id in ${readableThreadIds(actor)} and t.last_seq > 0 and ${passes(actor, filter)}
+      and ${before ? past(before, '<', 't.lastMessageAt', 't.id') : sql`true`}
+    order by t.last_message_at desc, t.id desc limit ${sql.lit(pageSizes.threads + 1)}`;
   return pageOf(await loadThreads(db, actor, latest), pageSizes.threads, (thread) => thread.last?.sentAt ?? '');
 }
 
@@ -92,14 +104,28 @@ export async function unreadTotal(db: Db, actor: Actor): Promise<number> {
   return rows[0]?.unread ?? 0;
 }
 
+export async function openOfficeThread(db: Db, parentId: string, schoolId: string): Promise<string> {
+  const { id } = await db
+    .insertInto('threads')
+    .values({ parentId, schoolId })
+    .onConflict((conflict) => conflict.columns(['parentId', 'schoolId']).doUpdateSet({ schoolId }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
 export async function openThreadWith(db: Db, actor: Actor, otherId: string): Promise<string> {
-  const { classId } = await db
-    .selectFrom('access.contacts as c')
-    .where(isActor('c', actor))
-    .where('c.otherId', '=', otherId)
-    .select('c.classId')
+  const { classId, schoolId } = await db
+    .selectFrom('access.contacts as k')
+    .innerJoin('classes as c', 'c.id', 'k.classId')
+    .where(isActor('k', actor))
+    .where('k.otherId', '=', otherId)
+    .select(['k.classId', 'c.schoolId'])
+    .orderBy('c.schoolId')
     .limit(1)
     .executeTakeFirstOrThrow(notFound);
+  if (actor.role !== 'parent' && actor.role !== 'teacher') return openOfficeThread(db, otherId, schoolId);
+
   const [parentId, teacherId] = actor.role === 'parent' ? [actor.userId, otherId] : [otherId, actor.userId];
   const { id } = await db
     .insertInto('threads')

@@ -44,7 +44,7 @@ export async function accessUploadFolder(
     .innerJoin('access.openThreads as open', 'open.threadId', 't.id')
     .where('t.id', '=', threadId)
     .where(isActor('r', actor))
-    .select('t.classId')
+    .select(['t.classId', 't.schoolId'])
     .executeTakeFirstOrThrow(notFound);
-  return `classes/${thread.classId}`;
+  return thread.classId ? `classes/${thread.classId}` : `schools/${thread.schoolId}`;
 }

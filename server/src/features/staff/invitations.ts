@@ -15,6 +15,8 @@ export interface Invitation {
   placeName: string;
   inviterId: string;
   invitedBy: string;
+  /** Where it was mailed, if it was. */
+  email: string | null;
 }
 
 /** Joins an invitation `i` to the rows `g` of `access.grantable` that cover it. */
@@ -24,7 +26,7 @@ export const coversInvitation: RawBuilder<SqlBool> = sql`
 /** The invitation behind a link, which is good only while its sender could still send it. */
 export async function accessInvitation(change: Change, token: string): Promise<Invitation> {
   const link = await accessLink(change, 'invite', token);
-  return change.tx
+  const invitation = await change.tx
     .selectFrom('staffInvitations as i')
     .innerJoin('access.grantable as g', (join) => join.on(coversInvitation).onRef('g.userId', '=', 'i.invitedBy'))
     .innerJoin('users as inviter', 'inviter.id', 'i.invitedBy')
@@ -42,6 +44,7 @@ export async function accessInvitation(change: Change, token: string): Promise<I
     ])
     .select((eb) => eb.fn.coalesce('s.name', 'd.name').as('placeName'))
     .executeTakeFirstOrThrow(() => new ApiError('link_invalid'));
+  return { ...invitation, email: link.email };
 }
 
 export async function acceptInvitation(change: Change, invitation: Invitation, userId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { ApiError } from '@classroom/contract/errors';
 import { pageSizes } from '@classroom/contract/limits';
 import type { StaffRole } from '@classroom/contract/roles';
 import { audit } from '../../platform/audit';
@@ -10,8 +11,10 @@ import { alphabetical, contains, tableOf, total } from '../../platform/database/
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
-import { createUser, identifierOf, withHash } from '../accounts/users';
+import { setVerifiedEmail, takeFromUnverified } from '../accounts/addresses';
+import { createUser, identifierOf, loadUser, withHash } from '../accounts/users';
 import { acceptInvitation, accessInvitation, coversInvitation } from './invitations';
+import { mailInvitation } from './mail';
 
 const INVITATION_LIFETIME = 14 * DAY;
 
@@ -20,6 +23,7 @@ function requireAdministration({ role }: Actor): void {
 }
 
 export const staff: Feature = {
+  jobs: [mailInvitation],
   routes: [
     route('GET /api/staff', async ({ app: { db }, actor, query }) => {
       requireAdministration(actor);
@@ -69,7 +73,7 @@ export const staff: Feature = {
       };
     }),
 
-    route('POST /api/staff/invitations', ({ app, actor, body: { name, role, schoolId = null } }) =>
+    route('POST /api/staff/invitations', ({ app, actor, body: { name, role, schoolId = null, email } }) =>
       app.write(async (change) => {
         if (role !== 'district_admin' && !schoolId) throw invalidField('schoolId', 'required');
         const { districtId, schoolName } = await change.tx
@@ -80,7 +84,7 @@ export const staff: Feature = {
           .where('g.schoolId', 'is not distinct from', schoolId)
           .select(['g.districtId', 's.name as schoolName'])
           .executeTakeFirstOrThrow(notFound);
-        const { id, path, expiresAt } = await createLink(change, 'invite', { lifetime: INVITATION_LIFETIME });
+        const { id, path, expiresAt } = await createLink(change, 'invite', { lifetime: INVITATION_LIFETIME, email });
         await change.tx
           .insertInto('staffInvitations')
           .values({ id, name, role, districtId, schoolId, invitedBy: actor.userId })
@@ -91,7 +95,13 @@ export const staff: Feature = {
           subjectId: id,
           details: { role, schoolId },
         });
-        return { id, name, role, schoolId, schoolName, expiresAt, link: app.config.publicUrl + path };
+        if (email && !app.sendMail) throw new ApiError('mail_off');
+        if (email)
+          await change.enqueue(mailInvitation, {
+            invitationId: id,
+            language: (await loadUser(change.tx, actor.userId)).language,
+          });
+        return { id, name, role, schoolId, schoolName, expiresAt, link: email ? null : app.config.publicUrl + path };
       }),
     ),
 
@@ -117,7 +127,10 @@ export const staff: Feature = {
       const account = await withHash(body);
       const actor = await app.write(async (change) => {
         const invitation = await accessInvitation(change, body.token);
+        const proved = invitation.email === account.identifier;
+        if (proved) await takeFromUnverified(change, account.identifier);
         const userId = await createUser(change, account);
+        if (proved) await setVerifiedEmail(change, userId, account.identifier);
         await acceptInvitation(change, invitation, userId);
         return startLogin(change, userId);
       });

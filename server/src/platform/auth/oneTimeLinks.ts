@@ -5,11 +5,12 @@ import { after } from '../clock';
 import { randomToken } from '../secrets';
 
 /** Also the first part of the link's path. */
-export type Purpose = 'setup' | 'invite' | 'reset';
+export type Purpose = 'setup' | 'invite' | 'reset' | 'verify';
 
 interface Link {
   id: string;
   userId: string | null;
+  email: string | null;
 }
 
 export function hashToken(token: string): string {
@@ -20,22 +21,34 @@ export function hashToken(token: string): string {
 export async function createLink(
   { tx, now }: Change,
   purpose: Purpose,
-  { lifetime, userId }: { lifetime: number; userId?: string },
+  { lifetime, userId, email }: { lifetime: number; userId?: string; email?: string },
 ): Promise<{ id: string; path: string; expiresAt: string }> {
   const token = randomToken();
   const link = await tx
     .insertInto('oneTimeLinks')
-    .values({ purpose, tokenHash: hashToken(token), userId, expiresAt: after(now, lifetime) })
+    .values({ purpose, tokenHash: hashToken(token), userId, email, expiresAt: after(now, lifetime) })
     .returning(['id', 'expiresAt'])
     .executeTakeFirstOrThrow();
   return { ...link, path: `/${purpose}/${token}` };
+}
+
+/** Gives a link a new token, for a job to mail without its ever being stored. Nothing, if the link is gone. */
+export async function renewLink({ tx }: Change, id: string): Promise<{ token: string; path: string } | undefined> {
+  const token = randomToken();
+  const link = await tx
+    .updateTable('oneTimeLinks')
+    .set({ tokenHash: hashToken(token) })
+    .where('id', '=', id)
+    .returning('purpose')
+    .executeTakeFirst();
+  return link && { token, path: `/${link.purpose}/${token}` };
 }
 
 /** The link, locked until commit, so that of two who use it together the second finds it gone. */
 export async function accessLink({ tx, now }: Change, purpose: Purpose, token: string): Promise<Link> {
   return tx
     .selectFrom('oneTimeLinks')
-    .select(['id', 'userId'])
+    .select(['id', 'userId', 'email'])
     .where('tokenHash', '=', hashToken(token))
     .where('purpose', '=', purpose)
     .where('expiresAt', '>', now)

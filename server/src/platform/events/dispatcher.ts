@@ -1,11 +1,14 @@
+import type { Selectable } from 'kysely';
 import type { App } from '../app';
 import type { Change } from '../change';
 import { after } from '../clock';
+import type { Tables } from '../database/tables';
+import { pushJobName } from '../push/jobs';
 import type { Job } from './job';
 import { JobQueue } from './jobQueue';
 import { Loop } from './loop';
 import type { Notice } from './notice';
-import { recordNotice } from './notifications';
+import { noticeKind, recordNotice } from './notifications';
 
 const BATCH = 100;
 const POLL_MS = 2_000;
@@ -63,15 +66,14 @@ export class Dispatcher {
   }
 
   async #drainBatch(): Promise<boolean> {
-    const events = await this.#app.write((change) => this.#dispatchDue(change));
-    if (events.length === 0) return false;
+    const queued = await this.#app.write((change) => this.#dispatchDue(change));
+    if (!queued) return false;
     this.#batchesDone += 1;
-    void this.#queue.wake(new Set(events.map((event) => event.name)));
+    void this.#queue.wake(queued);
     return true;
   }
 
-  async #dispatchDue(change: Change): Promise<{ name: string }[]> {
-    const { tx, now } = change;
+  async #takeDue({ tx, now }: Change): Promise<Pick<Selectable<Tables['events']>, 'type' | 'name' | 'payload'>[]> {
     const due = tx.selectFrom('events').select('id').where('dueAt', '<=', now).orderBy('dueAt').orderBy('id');
     const events = await tx
       .with(
@@ -83,18 +85,33 @@ export class Dispatcher {
       .whereRef('events.id', '=', 'due.id')
       .returning(['events.id', 'type', 'name', 'payload'])
       .execute();
+    return events.sort((a, b) => a.id - b.id);
+  }
 
-    const entries: { job: Job<object>; data: object }[] = [];
-    for (const { type, name, payload } of events.sort((a, b) => a.id - b.id)) {
-      const job = this.#jobs.get(name);
-      if (type === 'notice') await recordNotice(change, name, payload as Notice);
-      else if (!job) this.#app.log.error({ job: name }, 'dropped a job that no feature lists');
-      else {
-        entries.push({ job, data: payload });
-        if (job.every) await change.enqueue(job, {}, { at: after(now, job.every), key: name });
-      }
+  /** Answers with the jobs that it queued, or with nothing if no event was due. */
+  async #dispatchDue(change: Change): Promise<Set<string> | undefined> {
+    const events = await this.#takeDue(change);
+    if (events.length === 0) return undefined;
+
+    const wanted = events.filter(({ type }) => type === 'job').map(({ name, payload }) => ({ name, data: payload }));
+    const senders = new Set<string>();
+    for (const { name, payload } of events.filter(({ type }) => type === 'notice')) {
+      const kind = noticeKind(this.#app, name);
+      if (!kind) this.#app.log.error({ notice: name }, 'dropped a notice that no feature lists');
+      else for (const sender of await recordNotice(change, kind, payload as Notice)) senders.add(sender);
     }
-    await this.#queue.add(tx, entries);
-    return events;
+
+    const entries = [...wanted, ...[...senders].map((sender) => ({ name: pushJobName(sender), data: {} }))].flatMap(
+      ({ name, data }) => {
+        const job = this.#jobs.get(name);
+        if (!job) this.#app.log.error({ job: name }, 'dropped a job that no feature lists');
+        return job ? [{ job, data }] : [];
+      },
+    );
+    for (const { job } of entries.filter((entry) => wanted.some(({ name }) => name === entry.job.name))) {
+      if (job.every) await change.enqueue(job, {}, { at: after(change.now, job.every), key: job.name });
+    }
+    await this.#queue.add(change.tx, entries);
+    return new Set(entries.map(({ job }) => job.name));
   }
 }

@@ -1,15 +1,16 @@
 import type { DeepLink } from '@classroom/contract/links';
+import type { Topic } from '@classroom/contract/topics';
 import type { I18n } from '@lingui/core';
 import type { Audience } from '../audience';
-
-/** What a reader switches on or off as one. */
-export type Topic = 'messages' | 'stories' | 'comments' | 'joining' | 'calendar' | 'signups' | 'points';
+import type { Db } from '../database/database';
 
 export interface NoticeKind<Params extends object = object> {
   name: string;
   topic: Topic;
   /** In the reader's language. It may show on a lock screen, so it holds no text of a message, story or comment. */
   word(i18n: I18n, params: Params): string;
+  /** That text, read when a push leaves, for those who asked for previews. Null if it is gone, which cancels the push. */
+  detail?(db: Db, params: Params): Promise<string | null>;
 }
 
 export interface Notice<Params extends object = object> {

@@ -3,10 +3,13 @@ import { endpoints } from '@classroom/contract/endpoints';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildWorld } from '../../testing/accessTable';
+import { useMailbox, useService } from '../../testing/outside';
 import { aPerson, signedIn } from '../../testing/people';
 import { useServer } from '../../testing/server';
 
-const server = useServer();
+const mailbox = useMailbox();
+const expo = useService(() => ({ status: 400 }));
+const server = useServer(() => ({ ...mailbox.settings, EXPO_PUSH_URL: expo.url }));
 
 function request(token, method, path, body?) {
   const headers = {

@@ -1,19 +1,33 @@
--- Who may message whom, and through which child.
+create view access.office_staff as
+select school_id, user_id, role from access.roles where role in ('principal', 'office');
+
+-- The schools that a parent's children attend.
+create view access.school_families as
+select c.school_id, g.user_id, g.class_id, g.student_id from access.guardians g join classes c on c.id = g.class_id;
+
+-- Who may message whom, and through which child. A parent writes to the office as a whole, by school_families.
 create view access.contacts as
 select t.user_id, 'teacher' as role, g.user_id as other_id, g.class_id, g.student_id
 from access.teachers t join access.guardians g on g.class_id = t.class_id and g.user_id <> t.user_id
 union all
 select g.user_id, 'parent', t.user_id, g.class_id, g.student_id
-from access.guardians g join access.teachers t on t.class_id = g.class_id and t.user_id <> g.user_id;
+from access.guardians g join access.teachers t on t.class_id = g.class_id and t.user_id <> g.user_id
+union all
+select o.user_id, o.role, f.user_id, f.class_id, f.student_id
+from access.office_staff o join access.school_families f on f.school_id = o.school_id and f.user_id <> o.user_id;
 
 -- A thread stays readable after the relationship ends.
 create view access.thread_readers as
 select id as thread_id, parent_id as user_id, 'parent' as role from threads
 union all
-select id, teacher_id, 'teacher' from threads;
+select id, teacher_id, 'teacher' from threads where teacher_id is not null
+union all
+select t.id, o.user_id, o.role
+from threads t join access.office_staff o on o.school_id = t.school_id and o.user_id <> t.parent_id;
 
 create view access.open_threads as
 select t.id as thread_id from threads t
 where exists (
-  select from access.contacts c where c.user_id = t.parent_id and c.role = 'parent' and c.other_id = t.teacher_id
-);
+  select from access.guardians g join access.teachers teacher on teacher.class_id = g.class_id
+  where g.user_id = t.parent_id and teacher.user_id = t.teacher_id
+) or exists (select from access.school_families f where f.user_id = t.parent_id and f.school_id = t.school_id);

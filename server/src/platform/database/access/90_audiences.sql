@@ -25,4 +25,15 @@ union all
 select 'comment_author', r.comment_id, r.user_id, r.role
 from access.comment_readers r join comments c on c.id = r.comment_id and c.author_id = r.user_id
 union all
-select 'thread', thread_id, user_id, role from access.thread_readers;
+select 'thread', thread_id, user_id, role from access.thread_readers
+union all
+select 'thread_family', thread_id, user_id, role from access.thread_readers where role = 'parent'
+union all
+select 'thread_staff', thread_id, user_id, role from access.thread_readers where role <> 'parent'
+union all
+-- The school's side, or its assignee alone while there is one.
+select 'thread_answerers', r.thread_id, r.user_id, r.role
+from access.thread_readers r join threads t on t.id = r.thread_id
+where r.role <> 'parent' and (r.user_id = t.assignee_id or not exists (
+  select from access.office_staff o where o.school_id = t.school_id and o.user_id = t.assignee_id
+));

@@ -64,6 +64,8 @@ create table one_time_links (
   id uuid primary key default gen_random_uuid(),
   purpose text not null,
   token_hash text not null unique,
+  -- Set when the link went to this address alone, so that using it proves the address.
+  email text,
   user_id uuid references users,
   expires_at timestamptz not null
 );

@@ -30,17 +30,3 @@ create table events (
   key text unique
 );
 create index on events (due_at, id);
-
-create table notifications (
-  id uuid primary key default gen_random_uuid(),
-  user_id uuid not null references users,
-  -- The role in which the link opens.
-  role text not null,
-  kind text not null,
-  link_type text not null,
-  link_id uuid not null,
-  params jsonb not null,
-  created_at timestamptz not null,
-  read_at timestamptz
-);
-create index on notifications (user_id, created_at, id);

@@ -1,8 +1,15 @@
 import type { ClassTables } from './classes';
 import type { MessageTables } from './messages';
+import type { NotificationTables } from './notifications';
 import type { PeopleTables } from './people';
 import type { PlatformTables } from './platform';
 import type { PremiumTables } from './premium';
 import type { StoryTables } from './stories';
 
-export type Tables = PlatformTables & PeopleTables & PremiumTables & ClassTables & StoryTables & MessageTables;
+export type Tables = PlatformTables &
+  NotificationTables &
+  PeopleTables &
+  PremiumTables &
+  ClassTables &
+  StoryTables &
+  MessageTables;

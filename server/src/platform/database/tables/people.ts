@@ -35,6 +35,7 @@ export interface PeopleTables {
     id: Generated<string>;
     purpose: string;
     tokenHash: string;
+    email: string | null;
     userId: string | null;
     expiresAt: Instant;
   };

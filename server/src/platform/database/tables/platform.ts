@@ -1,4 +1,3 @@
-import type { DeepLink } from '@classroom/contract/links';
 import type { Role } from '@classroom/contract/roles';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
@@ -17,7 +16,10 @@ export type AudienceKind =
   | 'comment'
   | 'comment_teachers'
   | 'comment_author'
-  | 'thread';
+  | 'thread'
+  | 'thread_family'
+  | 'thread_staff'
+  | 'thread_answerers';
 
 export interface PlatformTables {
   secrets: { name: string; value: string };
@@ -37,17 +39,6 @@ export interface PlatformTables {
     payload: Json<object>;
     dueAt: Instant;
     key: string | null;
-  };
-  notifications: {
-    id: Generated<string>;
-    userId: string;
-    role: Role;
-    kind: string;
-    linkType: DeepLink['type'];
-    linkId: string;
-    params: Json<object>;
-    createdAt: Instant;
-    readAt: Instant | null;
   };
 
   'access.audiences': { kind: AudienceKind; id: string; userId: string; role: Role };

@@ -1,0 +1,32 @@
+import type { NotificationSettings } from '@classroom/contract/notifications';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { invalidField } from '../../platform/http/validation';
+
+const defaults: NotificationSettings = { mutedTopics: [], previews: false, quietHours: null, unreadMail: true };
+
+export async function settingsOf(db: Db, userId: string): Promise<NotificationSettings> {
+  return (
+    (await db.selectFrom('notificationSettings').selectAll().where('userId', '=', userId).executeTakeFirst()) ??
+    defaults
+  );
+}
+
+export async function saveSettings(
+  db: Db,
+  userId: string,
+  { quietHours, ...settings }: NotificationSettings,
+): Promise<void> {
+  if (quietHours) {
+    // Postgres works with the zone, and one that it did not know would fail everyone's notifications.
+    await sql`select now() at time zone ${quietHours.timeZone}::text`.execute(db).catch(() => {
+      throw invalidField('quietHours.timeZone');
+    });
+  }
+  const values = { ...settings, quietHours: quietHours && JSON.stringify(quietHours) };
+  await db
+    .insertInto('notificationSettings')
+    .values({ userId, ...values })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(values))
+    .execute();
+}

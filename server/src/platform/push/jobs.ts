@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import type { App } from '../app';
+import { MINUTE } from '../clock';
+import type { Job } from '../events/job';
+import { alertOf, stillInAudience } from '../events/notifications';
+import { expoSender, readExpoReceipts } from './expo';
+import { localSender } from './local';
+import type { Outcome, Push, PushSender } from './sender';
+import { webSender } from './web';
+
+const BATCH = 100;
+/** The waits double from a minute, so the last try is about an hour after the first. */
+const MOST_ATTEMPTS = 7;
+
+/** Taking a push also sets its next try, so one whose sender crashes is retried like one that failed. */
+async function takeDue({ db, clock }: App, sender: PushSender): Promise<number[]> {
+  const now = clock.now();
+  const { rows } = await sql<{ id: number }>`
+    update pushes set attempts = attempts + 1, due_at = ${now}::timestamptz + interval '1 minute' * 2 ^ attempts
+    where id = any (array(
+      select id from pushes where sender = ${sender.name} and due_at <= ${now} order by due_at, id limit ${sql.lit(BATCH)} for update skip locked
+    ))
+    returning id`.execute(db);
+  return rows.map((row) => row.id);
+}
+
+/** Leaves out what has been read or taken back since, and whoever has lost access. */
+async function stillWanted(app: App, ids: number[]): Promise<(Push & { id: number; attempts: number })[]> {
+  const rows = await app.db
+    .selectFrom('pushes as p')
+    .innerJoin('notifications as n', 'n.id', 'p.notificationId')
+    .innerJoin('users as u', 'u.id', 'n.userId')
+    .leftJoin('notificationSettings as s', 's.userId', 'n.userId')
+    .leftJoin('pushDevices as d', 'd.loginId', 'p.loginId')
+    .where(sql<boolean>`p.id = any (${ids})`)
+    .where('n.readAt', 'is', null)
+    .where(stillInAudience)
+    .selectAll('n')
+    .select(['p.id as pushId', 'p.attempts', 'u.language', 's.previews', 'd.address', 'd.keys'])
+    .orderBy('p.id')
+    .execute();
+  const pushes = [];
+  for (const row of rows) {
+    const alert = await alertOf(app, row);
+    const { pushId, attempts, userId, address, keys } = row;
+    if (alert)
+      pushes.push({
+        id: pushId,
+        attempts,
+        notificationId: row.id,
+        userId,
+        alert,
+        address: address ?? '',
+        keys: keys ?? undefined,
+      });
+  }
+  return pushes;
+}
+
+async function sendBatch(app: App, sender: PushSender, ids: number[]): Promise<void> {
+  const pushes = await stillWanted(app, ids);
+  const outcomes = await (pushes.length > 0 ? sender.send(app, pushes) : Promise.resolve([])).catch(
+    (error: unknown): Outcome[] => {
+      app.log.warn({ reason: String(error), sender: sender.name }, 'a batch of pushes failed');
+      return pushes.map(() => 'retry');
+    },
+  );
+  const retried = pushes
+    .filter(({ attempts }, index) => outcomes[index] === 'retry' && attempts < MOST_ATTEMPTS)
+    .map(({ id }) => id);
+  const dead = pushes.filter((_, index) => outcomes[index] === 'gone').map(({ address }) => address);
+  await sql`delete from pushes where id = any (${ids.filter((id) => !retried.includes(id))})`.execute(app.db);
+  if (dead.length > 0) await app.db.deleteFrom('pushDevices').where('address', 'in', dead).execute();
+}
+
+/** A job for each sender, so that a slow service holds up no other. Its recurrence picks up retries and ended quiet hours. */
+function sendingJob(sender: PushSender): Job {
+  return {
+    name: pushJobName(sender.name),
+    every: MINUTE,
+    async run(app) {
+      for (let ids = await takeDue(app, sender); ids.length > 0; ids = await takeDue(app, sender))
+        await sendBatch(app, sender, ids);
+    },
+  };
+}
+
+export function pushJobName(sender: string): string {
+  return `push-${sender}`;
+}
+
+export const pushJobs: Job<object>[] = [...[localSender, webSender, expoSender].map(sendingJob), readExpoReceipts];
