@@ -133,3 +133,4 @@ export async function signInOnScreen(page: Page, { identifier, password }: Perso
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page).not.toHaveURL(/\/welcome/);
 }
+export * from './content';

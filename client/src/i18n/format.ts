@@ -54,3 +54,13 @@ export function formatAgo(instant: Instant, now: Instant = Date.now()): string {
   if (minutes < 60) return plural(minutes, { one: '# min ago', other: '# min ago' });
   return daysAgo(instant, now) === 0 ? formatTime(instant) : formatDay(instant, now);
 }
+
+/** "3:05 PM" for "15:05". */
+export function formatTimeOfDay(time: string): string {
+  return format(`2000-01-01T${time}:00Z`, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+}
+
+/** "Mon" for 1, from 0 for Sunday. */
+export function formatWeekday(weekday: number): string {
+  return format(Date.UTC(2000, 0, 2 + weekday), { weekday: 'short', timeZone: 'UTC' });
+}

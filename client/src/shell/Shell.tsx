@@ -13,22 +13,20 @@ import { TabBar } from './TabBar';
 type Props = {
   /** The class and child switcher, under the sidebar's links. */
   switcher?: ReactNode;
+  /** What runs while someone is signed in, and draws nothing. */
+  unseen?: ReactNode;
 };
 
 /** Frames the signed-in screens. Anyone else signs in first, and then arrives where they were going. */
-export function Shell({ switcher }: Props) {
+export function Shell(props: Props) {
   const { me } = useSession();
   const href = useUnstableGlobalHref();
   // After a sign-out, the next person must not be led to the last one's screen.
   const next = useRef(me || href === '/' ? undefined : href).current;
-  return me ? (
-    <Frame switcher={switcher} />
-  ) : (
-    <Redirect href={{ pathname: '/welcome', params: next ? { next } : {} }} />
-  );
+  return me ? <Frame {...props} /> : <Redirect href={{ pathname: '/welcome', params: next ? { next } : {} }} />;
 }
 
-function Frame({ switcher }: Props) {
+function Frame({ switcher, unseen }: Props) {
   const destinations = destinationsOf(useMe().role);
   const wide = useIsWide();
   const [hiders, setHiders] = useState(0);
@@ -51,6 +49,7 @@ function Frame({ switcher }: Props) {
         <ReleaseNotice />
       </View>
       {shown && <TabBar destinations={destinations} />}
+      {unseen}
       {lacksHome && <Redirect href={start} />}
     </View>
   );

@@ -2,6 +2,7 @@ import { type Role, roles } from '@classroom/contract/roles';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useWaitingFamilies } from '@/features/joining/useWaitingFamilies';
+import { useUnreadMessages } from '@/features/messages/useUnreadMessages';
 import type { IconName } from '@/ui/icons/Icon';
 
 export type Destination = {
@@ -18,7 +19,20 @@ const administration: Role[] = ['principal', 'office', 'district_admin'];
 /** The tabs and the sidebar, in order. On a phone, what does not fit in five tabs goes under More. */
 const destinations: Destination[] = [
   { href: '/', label: msg`Home`, icon: 'home-outline', roles: ['teacher', 'parent', 'student'] },
-  { href: '/messages', label: msg`Messages`, icon: 'message-outline', roles: ['teacher', 'parent'] },
+  {
+    href: '/messages',
+    label: msg`Messages`,
+    icon: 'message-outline',
+    roles: ['teacher', 'parent'],
+    useBadge: useUnreadMessages,
+  },
+  {
+    href: '/messages',
+    label: msg`Office inbox`,
+    icon: 'message-outline',
+    roles: ['principal', 'office'],
+    useBadge: useUnreadMessages,
+  },
   {
     href: '/classes',
     label: msg`Classes`,

@@ -121,6 +121,12 @@ export function refreshAll(): Promise<void> {
   return cache.reload(cache.ids());
 }
 
+/** Every reply of an endpoint that the device holds, whatever its input. It does not re-render when they change. */
+export function cachedReplies<N extends ReadName>(name: N): Reply<N>[] {
+  const cache = queryCacheOf(currentAccount());
+  return cache.ids(name).flatMap((id) => (cache.pages(id) ?? []) as Reply<N>[]);
+}
+
 /**
  * Changes every cached reply of an endpoint: each input and each page, so check ids in `change`.
  * Answers a function that takes the change back.

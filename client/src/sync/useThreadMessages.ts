@@ -70,6 +70,9 @@ export function useThreadMessages(threadId: string): ThreadMessages {
   useLiveEvent('messages', (event) => {
     if (event.threadId === threadId) reader.receive(event.seq, event.message);
   });
+  useLiveEvent('threads', (event) => {
+    if (event.threadId === threadId && event.unsent) inBackground(reader.catchUp());
+  });
   useEmitted(catchUps, () => inBackground(reader.catchUp()));
   useEmitted(accessChanges, () => inBackground(reader.catchUp()));
 

@@ -10,9 +10,11 @@ export function SearchBar({
   label,
   value,
   onChange,
+  autoFocus,
 }: {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }) {
   return (
@@ -22,6 +24,7 @@ export function SearchBar({
         label={label}
         placeholder={label}
         hideLabel
+        autoFocus={autoFocus}
         value={value}
         onChange={(typed) => onChange(typed.slice(0, longestSearch))}
       />

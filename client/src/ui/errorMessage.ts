@@ -28,7 +28,7 @@ const refusals: Record<ErrorCode, Wording> = {
   wrong_password: () => t`That isn't your current password.`,
   identifier_taken: () => t`An account already uses this. Sign in, or choose another.`,
   link_invalid: () => t`This link has expired or was already used. Ask for a new one.`,
-  last_admin: () => t`The district needs at least one admin. Invite another first.`,
+  mail_off: () => t`Your school hasn't set up mail, so nothing can be sent.`,
 
   // Premium
   premium_required: () => t`This needs premium.`,
@@ -44,6 +44,9 @@ const refusals: Record<ErrorCode, Wording> = {
   too_many_pixels: () => t`This picture has too many pixels. Choose a smaller one.`,
 
   // Messages
+  already_assigned: () => t`Someone else has just taken this conversation.`,
+  no_recipients: () => t`Choose at least one family that has joined.`,
+  ends_before_start: () => t`The end must come after the start.`,
   thread_closed: () => t`This conversation is closed, because you no longer share a class.`,
 };
 

@@ -1,4 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -10,11 +9,11 @@ import { Text } from './Text';
 import { floatingShadow, radius, space } from './theme/metrics';
 import { makeStyles } from './theme/theme';
 
-type Options = { undo?: () => unknown; failed?: boolean };
+type Options = { action?: { label: string; onPress: () => unknown }; failed?: boolean };
 
 /** Says briefly what happened, to eyes and to screen readers. */
 export function toast(text: string, options: Options = {}): void {
-  Toast.show({ text1: text, props: options, visibilityTime: options.undo || options.failed ? 8000 : 4000 });
+  Toast.show({ text1: text, props: options, visibilityTime: options.action || options.failed ? 8000 : 4000 });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -23,26 +22,25 @@ export function toastError(error: unknown): void {
   toast(errorMessage(error), { failed: true });
 }
 
-function Slip({ text1, isVisible, hide, props: { undo, failed } = {} }: ToastConfigParams<Options | undefined>) {
-  const { t } = useLingui();
+function Slip({ text1, isVisible, hide, props: { action, failed } = {} }: ToastConfigParams<Options | undefined>) {
   const styles = useStyles();
   // The live region stays mounted, since browsers announce only changes to one that is already there.
   return (
     <View role="status" style={styles.region} pointerEvents="box-none">
       {isVisible && (
-        <Board style={styles.slip} pointerEvents={undo ? 'auto' : 'none'}>
+        <Board style={styles.slip} pointerEvents={action ? 'auto' : 'none'}>
           {failed && <Icon name="alert-circle-outline" color="error" />}
           <Text variant="label" style={styles.text}>
             {text1}
           </Text>
-          {undo && (
+          {action && (
             <Button
-              label={t`Undo`}
+              label={action.label}
               variant="text"
               compact
               onPress={() => {
                 hide();
-                undo();
+                action.onPress();
               }}
             />
           )}

@@ -1,6 +1,7 @@
 import { SidebarSwitcher } from '@/features/joining/ScopeSwitcher';
+import { Alerts } from '@/features/notifications/Alerts';
 import { Shell } from '@/shell/Shell';
 
-export default function SignedIn() {
-  return <Shell switcher={<SidebarSwitcher />} />;
+export default function SignedInLayout() {
+  return <Shell switcher={<SidebarSwitcher />} unseen={<Alerts />} />;
 }

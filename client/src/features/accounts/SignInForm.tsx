@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { isRefusal } from '@/sync/failures';
 import { signIn } from '@/sync/session';
 import { Button } from '@/ui/Button';
-import { Dialog } from '@/ui/Dialog';
 import { errorMessage } from '@/ui/errorMessage';
 import { useForm } from '@/ui/form/useForm';
 import { Column } from '@/ui/layout';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { ForgotPassword } from '../email/ForgotPassword';
 
 export function SignInForm() {
   const { t } = useLingui();
@@ -25,9 +25,7 @@ export function SignInForm() {
         <Button label={t`Sign in`} busy={form.busy} onPress={form.submit} />
         <Button label={t`Forgot your password?`} variant="text" compact onPress={() => setHelping(true)} />
       </Column>
-      <Dialog title={t`Forgot your password?`} open={helping} onClose={() => setHelping(false)}>
-        <Text>{t`Ask your school for a reset link. Whoever runs its server can make one, and it lets you choose a new password.`}</Text>
-      </Dialog>
+      {helping && <ForgotPassword typed={form.values.identifier} onClose={() => setHelping(false)} />}
     </>
   );
 }

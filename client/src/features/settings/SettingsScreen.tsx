@@ -5,6 +5,9 @@ import { useMe } from '@/sync/session';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
+import { EmailRow } from '../email/EmailRow';
+import { useSendsMail } from '../email/useSendsMail';
+import { WorkingHoursRow } from '../messages/WorkingHoursRow';
 import { SponsorshipRow } from '../premium/SponsorshipRow';
 import { DarkModeRow } from './DarkModeRow';
 import { LanguageRow } from './LanguageRow';
@@ -16,6 +19,7 @@ import { SignOutRow } from './SignOutRow';
 export function SettingsScreen() {
   const { t } = useLingui();
   const { role, roles, can } = useMe();
+  const sendsMail = useSendsMail();
   return (
     <Screen title={t`Settings`}>
       <Section>
@@ -29,6 +33,8 @@ export function SettingsScreen() {
       </Section>
       <Section title={t`Preferences`}>
         <LanguageRow />
+        <Row icon="bell-outline" title={t`Notifications`} href="/notifications/settings" />
+        {role === 'teacher' && <WorkingHoursRow />}
         <DarkModeRow />
       </Section>
       {role === 'district_admin' && (
@@ -37,6 +43,7 @@ export function SettingsScreen() {
         </Section>
       )}
       <Section title={t`Account`}>
+        {sendsMail && <EmailRow />}
         <PasswordRow />
         <SignOutRow />
       </Section>

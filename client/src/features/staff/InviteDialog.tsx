@@ -11,6 +11,8 @@ import { useForm } from '@/ui/form/useForm';
 import { Select } from '@/ui/Select';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { toast } from '@/ui/toast';
+import { useSendsMail } from '../email/useSendsMail';
 
 type Props = {
   grantable: Reply<'GET /api/staff/invitations'>['grantable'];
@@ -21,6 +23,7 @@ type Props = {
 export function InviteDialog({ grantable, onInvited, onClose }: Props) {
   const { t } = useLingui();
   const [made, setMade] = useState<Reply<'POST /api/staff/invitations'>>();
+  const sendsMail = useSendsMail();
   const roles = staffRoles.filter((role) => grantable.some((position) => position.role === role));
   const schoolsFor = (role: string) =>
     grantable.flatMap(({ schoolId, schoolName, ...position }) =>
@@ -29,7 +32,8 @@ export function InviteDialog({ grantable, onInvited, onClose }: Props) {
 
   const form = useForm('POST /api/staff/invitations', {
     initial: { name: '', role: roles[0] ?? 'teacher' },
-    prepare({ schoolId, ...values }) {
+    prepare({ schoolId, email, ...typed }) {
+      const values = email?.trim() ? { ...typed, email } : typed;
       const schools = schoolsFor(values.role);
       if (schools.length === 0) return values;
       return { ...values, schoolId: (schools.length === 1 ? schools[0]?.value : schoolId) ?? '' };
@@ -37,10 +41,13 @@ export function InviteDialog({ grantable, onInvited, onClose }: Props) {
     onDone(invitation) {
       setMade(invitation);
       onInvited();
+      if (invitation.link) return;
+      toast(t`Invitation sent`);
+      onClose();
     },
   });
 
-  if (made) {
+  if (made?.link) {
     const { name, link } = made;
     const date = formatDate(made.expiresAt);
     return (
@@ -57,7 +64,12 @@ export function InviteDialog({ grantable, onInvited, onClose }: Props) {
 
   const schools = schoolsFor(form.values.role);
   return (
-    <FormDialog title={t`Invite staff`} action={t`Create link`} form={form} onClose={onClose}>
+    <FormDialog
+      title={t`Invite staff`}
+      action={form.values.email ? t`Send invitation` : t`Create link`}
+      form={form}
+      onClose={onClose}
+    >
       <TextField label={t`Their name`} kind="name" autoComplete="off" autoFocus {...form.text('name')} />
       <Select
         label={t`Role`}
@@ -65,6 +77,14 @@ export function InviteDialog({ grantable, onInvited, onClose }: Props) {
         {...form.field('role')}
       />
       {schools.length > 1 && <Select label={t`School`} options={schools} {...form.field('schoolId')} />}
+      {sendsMail && (
+        <TextField
+          label={t`Their email`}
+          kind="email"
+          hint={t`Leave it empty to get a link to pass on yourself.`}
+          {...form.text('email')}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -11,6 +11,7 @@ import { space } from '@/ui/theme/metrics';
 import { FirstStep, JoinStatus } from '../joining/JoinStatus';
 import { ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
+import { Bell } from '../notifications/Bell';
 import { StoryCard } from './StoryCard';
 import { UnsentStory } from './UnsentStory';
 
@@ -51,6 +52,7 @@ export function HomeScreen() {
     <Screen
       title={t`Home`}
       layout="fill"
+      actions={<Bell />}
       toolbar={<ScopeChips />}
       mainAction={can.post ? { label: t`New story`, icon: 'pencil-outline', href: '/stories/new' } : undefined}
     >

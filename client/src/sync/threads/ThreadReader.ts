@@ -12,6 +12,7 @@ import {
   type Page,
   withEvent,
   withLatestPage,
+  withoutUnsent,
   withPageAfter,
   withPageBefore,
 } from './log';
@@ -113,7 +114,7 @@ export class ThreadReader {
     merge: (log: Log, page: Page) => Log,
   ): Promise<Page> {
     const page = await this.ports.readPage(query);
-    this.show(merge(this.log, page), page.items);
+    this.show(withoutUnsent(merge(this.log, page), page), page.items);
     return page;
   }
 

@@ -13,6 +13,7 @@ export interface Log {
 export interface Page {
   items: Message[];
   lastSeq: number;
+  unsentSeqs?: number[];
 }
 
 /** Further behind than this, the latest page replaces what is held. The rest is then loaded by scrolling. */
@@ -61,6 +62,19 @@ export function withPageAfter(log: Log, after: number, { items, lastSeq }: Page)
 
 export function withPageBefore(log: Log, before: number, { items, lastSeq }: Page): Log {
   return before >= (log.messages[0]?.seq ?? 0) ? merged(log, items, lastSeq) : log;
+}
+
+/** Blanks the messages that their senders have taken back, whenever that was. */
+export function withoutUnsent(log: Log, { unsentSeqs = [] }: Page): Log {
+  const seqs = new Set(unsentSeqs);
+  const isStale = ({ seq, unsent }: Message): boolean => !unsent && seqs.has(seq);
+  if (!log.messages.some(isStale)) return log;
+  return {
+    ...log,
+    messages: log.messages.map((message) =>
+      isStale(message) ? { ...message, unsent: true, body: '', photo: null } : message,
+    ),
+  };
 }
 
 export function isBehind({ through, lastSeq }: Log): boolean {

@@ -1,6 +1,8 @@
-// The service worker. scripts/buildWeb.ts bundles it apart from the app; handlers for further events are added here.
+// The service worker. scripts/buildWeb.ts bundles it apart from the app.
 import { keepAppOffline } from './offline';
+import { showPushes } from './pushes';
 
 declare const self: ServiceWorkerGlobalScope;
 
 keepAppOffline(self);
+showPushes(self);

@@ -1,0 +1,5 @@
+import { useQuery } from '@/sync/useQuery';
+
+export function useSendsMail(): boolean {
+  return useQuery('GET /api/server').data?.sendsMail ?? false;
+}

@@ -1,0 +1,192 @@
+import type { Message } from '@classroom/contract/messages';
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { formatTime } from '@/i18n/format';
+import { api } from '@/sync/api';
+import { liveEvents } from '@/sync/liveEvents';
+import { discardUnsent, retryUnsent, type Unsent } from '@/sync/outbox';
+import { useMe } from '@/sync/session';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Icon, type IconName } from '@/ui/icons/Icon';
+import { LinkedText } from '@/ui/LinkedText';
+import { Inline } from '@/ui/layout';
+import { Menu } from '@/ui/Menu';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { space } from '@/ui/theme/metrics';
+import { makeStyles } from '@/ui/theme/theme';
+import { toastError } from '@/ui/toast';
+import { unsentStatus } from '@/ui/unsentStatus';
+import { KeptPhotoView, PhotoView } from '../photos/PhotoView';
+import { PhotoViewer } from '../photos/PhotoViewer';
+
+type BubbleProps = {
+  ours: boolean;
+  author?: string;
+  photo?: ReactNode;
+  body: string;
+  caption: string;
+  icon?: IconName;
+  beside?: ReactNode;
+  below?: ReactNode;
+};
+
+function Bubble({ ours, author, photo, body, caption, icon, beside, below }: BubbleProps) {
+  const styles = useStyles();
+  const quiet = ours ? 'onPrimary' : 'onSurfaceVariant';
+  return (
+    <View testID="bubble" style={[styles.place, ours && styles.placeOurs]}>
+      <View style={styles.line}>
+        {beside}
+        <View style={[styles.bubble, ours ? styles.ours : styles.theirs]}>
+          {author && (
+            <Text variant="label" color={ours ? 'onPrimary' : 'primary'}>
+              {author}
+            </Text>
+          )}
+          {photo}
+          {body !== '' && <LinkedText color={ours ? 'onPrimary' : 'onSurface'}>{body}</LinkedText>}
+          <Inline gap="xs" style={styles.caption}>
+            <Text variant="caption" color={quiet}>
+              {caption}
+            </Text>
+            {icon && <Icon name={icon} size={15} color={quiet} />}
+          </Inline>
+        </View>
+      </View>
+      {below}
+    </View>
+  );
+}
+
+type MessageProps = { message: Message /** Given for one's own side. */; read?: boolean; named?: boolean };
+
+export function MessageBubble({ message, read, named }: MessageProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const me = useMe();
+  const [viewing, setViewing] = useState(false);
+  const { id, threadId, photo, unsent } = message;
+  const ours = message.fromFamily === (me.role === 'parent');
+  const mine = message.senderId === me.id;
+  const status = ours && read !== undefined ? (read ? t`Read` : t`Sent`) : undefined;
+
+  async function unsend() {
+    const question = {
+      title: t`Unsend this message?`,
+      message: t`It disappears for both of you. It stays in the school's records.`,
+      action: t`Unsend`,
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    await api('DELETE /api/messages/:messageId', { params: { messageId: id } });
+    liveEvents.emit({ channel: 'threads', threadId, unsent: true });
+  }
+
+  if (unsent) return <Bubble ours={ours} body="" caption={t`Message unsent`} icon="undo" />;
+  return (
+    <Bubble
+      ours={ours}
+      author={named && !message.fromFamily && !mine ? message.senderName : undefined}
+      body={message.body}
+      caption={[formatTime(message.sentAt), status].filter(Boolean).join(' · ')}
+      icon={status ? (read ? 'check-all' : 'check') : undefined}
+      beside={
+        mine && (
+          <View style={styles.menu}>
+            <Menu
+              label={t`Message options`}
+              items={[{ label: t`Unsend`, icon: 'undo', danger: true, onPress: () => unsend().catch(toastError) }]}
+            />
+          </View>
+        )
+      }
+      photo={
+        photo && (
+          <Touchable aria-label={t`Open photo`} onPress={() => setViewing(true)} style={styles.photo}>
+            <PhotoView
+              photo={photo}
+              size="medium"
+              style={{ aspectRatio: Math.min(2, Math.max(0.75, photo.width / photo.height)) }}
+            />
+          </Touchable>
+        )
+      }
+      below={viewing && photo && <PhotoViewer photos={[photo]} start={0} onClose={() => setViewing(false)} />}
+    />
+  );
+}
+
+export function OutboxBubble({ item }: { item: Unsent<'message'> }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { id, status, photos, content } = item;
+  const { label, reason } = unsentStatus(item);
+  return (
+    <Bubble
+      ours
+      body={content.body}
+      photo={photos[0] && <KeptPhotoView id={photos[0].id} style={[styles.photo, { aspectRatio: 4 / 3 }]} />}
+      caption={label}
+      icon={status === 'failed' ? 'alert-circle-outline' : 'clock-outline'}
+      beside={
+        status === 'queued' && (
+          <View style={styles.menu}>
+            <Menu
+              label={t`Message options`}
+              items={[
+                {
+                  label: t`Discard`,
+                  icon: 'delete-outline',
+                  danger: true,
+                  onPress: () => discardUnsent(id).catch(toastError),
+                },
+              ]}
+            />
+          </View>
+        )
+      }
+      below={
+        reason && (
+          <Inline wrap gap="xs" style={styles.caption}>
+            <Text variant="caption" role="alert" color={status === 'failed' ? 'error' : undefined}>
+              {reason}
+            </Text>
+            {status === 'failed' && (
+              <Button label={t`Retry`} variant="text" compact onPress={() => retryUnsent(id).catch(toastError)} />
+            )}
+            {status === 'failed' && (
+              <Button label={t`Discard`} variant="text" compact onPress={() => discardUnsent(id).catch(toastError)} />
+            )}
+          </Inline>
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  place: { alignItems: 'flex-start', paddingHorizontal: space.m, paddingVertical: 3 },
+  placeOurs: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'center', maxWidth: '88%' },
+  bubble: {
+    flexShrink: 1,
+    gap: 2,
+    paddingHorizontal: space.m,
+    paddingTop: space.s,
+    paddingBottom: 6,
+    borderRadius: 16,
+  },
+  ours: { backgroundColor: colors.primary, borderEndEndRadius: 4 },
+  theirs: {
+    backgroundColor: colors.surface,
+    borderEndStartRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  caption: { justifyContent: 'flex-end' },
+  menu: { opacity: 0.55 },
+  photo: { width: 220, maxWidth: '100%', borderRadius: 8, marginVertical: space.xs },
+}));

@@ -1,0 +1,86 @@
+import { isWithinHours } from '@classroom/contract/hours';
+import { limits } from '@classroom/contract/limits';
+import type { Thread } from '@classroom/contract/messages';
+import { useLingui } from '@lingui/react/macro';
+import { dropKeptPhoto } from '@/sync/outbox';
+import { useDraft } from '@/sync/useDraft';
+import type { ThreadMessages } from '@/sync/useThreadMessages';
+import { IconButton } from '@/ui/Button';
+import { Composer } from '@/ui/Composer';
+import { Icon } from '@/ui/icons/Icon';
+import { Inline } from '@/ui/layout';
+import { Menu } from '@/ui/Menu';
+import { Text } from '@/ui/Text';
+import { radius } from '@/ui/theme/metrics';
+import { toastError } from '@/ui/toast';
+import { KeptPhotoView } from '../photos/PhotoView';
+import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { describeHours } from './words';
+
+function HoursNote({ hours, name }: { hours: NonNullable<Thread['workingHours']>; name: string }) {
+  const { t } = useLingui();
+  const when = describeHours(hours);
+  const working = isWithinHours(hours, Date.now());
+  return (
+    <Inline style={{ paddingStart: 4 }}>
+      <Icon name={working ? 'clock-outline' : 'weather-night'} size={16} />
+      <Text variant="caption" style={{ flex: 1 }}>
+        {working ? t`Working hours: ${when}` : t`${name} may not answer until working hours: ${when}`}
+      </Text>
+    </Inline>
+  );
+}
+
+/** The draft lives here and not in the screen, so that a keystroke draws no row of the list. */
+export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessages['send'] }) {
+  const { t } = useLingui();
+  const [text, setText] = useDraft(`message ${thread.id}`);
+  const [photoId, setPhotoId, clearPhoto] = useDraft(`message photo ${thread.id}`);
+  const picker = usePhotoPicker({ limit: 1, count: photoId ? 1 : 0, onPhoto: setPhotoId });
+
+  async function onSend(body: string) {
+    const typed = text;
+    await send(body, photoId || undefined);
+    // A quick typist is already into the next message.
+    setText((now) => (now.startsWith(typed) ? now.slice(typed.length) : now));
+    clearPhoto();
+  }
+
+  return (
+    <Composer
+      label={t`Message`}
+      value={text}
+      onChange={setText}
+      limit={limits.text}
+      onSend={onSend}
+      attached={photoId !== ''}
+      error={picker.error}
+      start={
+        <Menu
+          label={t`Add a photo`}
+          icon="camera-outline"
+          items={[
+            { label: t`Camera`, icon: 'camera-outline', onPress: picker.openCamera },
+            { label: t`Gallery`, icon: 'image-outline', onPress: picker.openGallery },
+          ]}
+        />
+      }
+      above={
+        <>
+          {thread.workingHours && <HoursNote hours={thread.workingHours} name={thread.other.name} />}
+          {photoId !== '' && (
+            <Inline>
+              <KeptPhotoView id={photoId} style={{ width: 72, height: 72, borderRadius: radius }} />
+              <IconButton
+                icon="close"
+                label={t`Remove photo`}
+                onPress={() => dropKeptPhoto(photoId).then(clearPhoto, toastError)}
+              />
+            </Inline>
+          )}
+          {picker.overlays}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { Thread } from '@classroom/contract/messages';
+import { plural, t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
+import { formatAgo } from '@/i18n/format';
+import { useMe } from '@/sync/session';
+import { AdultAvatar } from '@/ui/Avatar';
+import { Badge, Tag } from '@/ui/Badge';
+import { Icon } from '@/ui/icons/Icon';
+import { Inline } from '@/ui/layout';
+import { Text, UserText } from '@/ui/Text';
+import { type Action, Touchable } from '@/ui/Touchable';
+import { space } from '@/ui/theme/metrics';
+import { useColors } from '@/ui/theme/theme';
+import { connectionOf, isWithOffice } from './words';
+
+export function OfficeAvatar({ size = 44 }: { size?: number }) {
+  return (
+    <View style={[styles.office, { width: size, height: size, backgroundColor: useColors().yellow }]}>
+      <Icon name="office-building-outline" color="onYellow" />
+    </View>
+  );
+}
+
+function previewOf({ last, desk }: Thread): string {
+  if (!last) return '';
+  if (last.unsent) return t`Message unsent`;
+  const text = last.preview.replace(/\s+/g, ' ') || t`Photo`;
+  if (last.mine) return t`You: ${text}`;
+  return desk && !last.fromFamily ? `${last.senderName}: ${text}` : text;
+}
+
+type Props = Action & {
+  thread: Thread | null /** Makes this a parent's pinned entry for that school. */;
+  schoolName?: string;
+  current?: boolean;
+};
+
+export function ThreadRow({ thread, schoolName, current, ...action }: Props) {
+  const colors = useColors();
+  const isParent = useMe().role === 'parent';
+  const person = thread && !isWithOffice(thread) ? thread.other : undefined;
+  const { unread = 0, last, desk } = thread ?? {};
+  return (
+    <Touchable
+      current={current}
+      style={[styles.row, { backgroundColor: current ? colors.primaryContainer : colors.surface }]}
+      {...action}
+    >
+      {person ? <AdultAvatar name={person.name} size={44} /> : <OfficeAvatar />}
+      <View style={styles.fill}>
+        <Inline>
+          <Text variant="strong" numberOfLines={1} style={styles.fill}>
+            {person?.name ?? t`School office`}
+          </Text>
+          {last && <Text variant="caption">{formatAgo(last.sentAt)}</Text>}
+        </Inline>
+        <Text variant="caption" numberOfLines={1}>
+          {person ? connectionOf(person, isParent) : (schoolName ?? thread?.other.name)}
+        </Text>
+        {thread?.last && (
+          <Inline>
+            <UserText variant={unread > 0 ? 'label' : 'detail'} numberOfLines={1} style={styles.fill}>
+              {previewOf(thread)}
+            </UserText>
+            {unread > 0 && (
+              <View role="img" aria-label={plural(unread, { one: '# unread', other: '# unread' })}>
+                <Badge count={unread} />
+              </View>
+            )}
+          </Inline>
+        )}
+        {desk?.assignee && (
+          <Inline style={styles.tag}>
+            <Tag label={desk.assignee.name} tone="good" />
+          </Inline>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  fill: { flex: 1 },
+  tag: { marginTop: space.xs },
+  office: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,90 @@
+import type { Thread } from '@classroom/contract/messages';
+import { useLingui } from '@lingui/react/macro';
+import { languageName, sameLanguage } from '@/i18n/languages';
+import { useMe } from '@/sync/session';
+import { cachedReplies, useQuery } from '@/sync/useQuery';
+import { useThreadMessages } from '@/sync/useThreadMessages';
+import { AdultAvatar } from '@/ui/Avatar';
+import { EmptyState } from '@/ui/EmptyState';
+import { Failure } from '@/ui/Loaded';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { DeskBar } from '../office/DeskBar';
+import { MessageBox } from './MessageBox';
+import { MessageList } from './MessageList';
+import { OfficeAvatar } from './ThreadRow';
+import { connectionOf, isWithOffice } from './words';
+
+/** The inbox's copy opens a thread at once, and lets one that was never opened be written to offline. */
+function fromInbox(threadId: string): Thread | undefined {
+  return cachedReplies('GET /api/threads')
+    .flatMap(({ items }) => items)
+    .find(({ id }) => id === threadId);
+}
+
+export function ThreadScreen({ threadId }: { threadId: string }) {
+  const { t } = useLingui();
+  const me = useMe();
+  const query = useQuery('GET /api/threads/:threadId', { params: { threadId } }, { staleOn: ['threads', 'messages'] });
+  const log = useThreadMessages(threadId);
+  const listed = fromInbox(threadId);
+  // Whichever copy has heard of more.
+  const thread = query.data && query.data.lastSeq >= (listed?.lastSeq ?? 0) ? query.data : listed;
+
+  if (!thread) {
+    return (
+      <Screen title={t`Messages`} back="/messages">
+        {query.error ? <Failure error={query.error} onRetry={query.refresh} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+
+  const { other, desk } = thread;
+  const withOffice = isWithOffice(thread);
+  const language = languageName(other.language);
+  const about = [
+    connectionOf(other, me.role === 'parent'),
+    !sameLanguage(other.language, me.language) && t`Reads ${language}`,
+  ];
+  const closed = (
+    <Column padded>
+      <Text
+        variant="detail"
+        centered
+      >{t`This conversation is closed, because no child connects you any longer. You can still read it.`}</Text>
+    </Column>
+  );
+
+  function content(shown: Thread) {
+    if (log.messages.length + log.unsent.length > 0) return <MessageList thread={shown} log={log} />;
+    if (log.isLoading) return <Skeleton />;
+    if (log.error && shown.lastSeq > 0) return <Failure error={log.error} onRetry={log.refresh} />;
+    return (
+      <EmptyState
+        doodle="plane"
+        title={t`Say hello`}
+        text={
+          shown.kind === 'office'
+            ? t`The principal and the office staff share this conversation.`
+            : t`This conversation is private.`
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={withOffice ? t`School office` : other.name}
+      subtitle={withOffice ? other.name : about.filter(Boolean).join(' · ')}
+      titleStart={withOffice ? <OfficeAvatar size={36} /> : <AdultAvatar name={other.name} size={36} />}
+      back="/messages"
+      layout="fill"
+      toolbar={desk && <DeskBar thread={thread} desk={desk} onChange={query.set} />}
+      footer={thread.can.write ? <MessageBox thread={thread} send={log.send} /> : closed}
+    >
+      {content(thread)}
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Topic } from '@classroom/contract/topics';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { IconName } from '@/ui/icons/Icon';
+
+export const topicLooks: Record<Topic, { label: MessageDescriptor; icon: IconName }> = {
+  messages: { label: msg`Messages`, icon: 'message-outline' },
+  stories: { label: msg`Stories`, icon: 'image-outline' },
+  comments: { label: msg`Comments`, icon: 'comment-outline' },
+  joining: { label: msg`Requests to join`, icon: 'account-plus-outline' },
+};

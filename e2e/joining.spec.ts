@@ -1,0 +1,160 @@
+import { decodeQR } from 'qr/decode.js';
+import sharp from 'sharp';
+import { aStory, button, expect, expectAccessible, shown, storedOnDevice, test } from './support';
+
+test('check 1: a parent joins with the code, and after approval the feed shows "No posts yet."', async ({
+  school,
+  open,
+}) => {
+  const { teacher, classId, code } = await school.aClass({ parents: 0 });
+  const desk = await open(teacher, `/classes/${classId}`, { size: 'tablet' });
+  await expect(desk.getByTestId('class-code')).toHaveText(code);
+
+  const phone = await open(school.server);
+  await phone.getByRole('link', { name: 'I have a code' }).click();
+  await phone.getByLabel('Code', { exact: true }).fill(`${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
+  await expectAccessible(phone);
+  await button(phone, 'Continue').click();
+  await expect(shown(phone, `Taught by ${teacher.name}`)).toBeVisible();
+  await phone.getByRole('link', { name: 'Create a parent account' }).click();
+  await phone.getByRole('textbox', { name: 'Your name' }).fill('Rosa Reyes');
+  await phone.getByRole('textbox', { name: 'Email or username' }).fill(`rosa-${code}`);
+  await phone.getByRole('textbox', { name: /password/i }).fill('a long test password');
+  await button(phone, 'Create account').click();
+  await phone.getByRole('textbox', { name: "Child's first name" }).fill('Ana');
+  await phone.getByRole('textbox', { name: 'Last initial' }).fill('R.');
+  await expectAccessible(phone);
+  await button(phone, 'Ask to join').click();
+  await expect(shown(phone, 'Your request is on its way')).toBeVisible();
+  await expectAccessible(phone);
+
+  await expect(desk.getByText('Parent of Ana R.')).toBeVisible();
+  await expectAccessible(desk);
+  await button(desk, 'Approve Rosa Reyes').click();
+  await expect(desk.getByRole('radio', { name: /Add as a new student/ })).toBeChecked();
+  await expectAccessible(desk);
+  await button(desk, 'Approve').click();
+  await expect(shown(phone, 'No posts yet.')).toBeVisible();
+  await expect(button(desk, /Ana R\..*Rosa Reyes/)).toBeVisible();
+});
+
+test('a teacher creates a class, pastes its list, and must choose between two students of one name', async ({
+  school,
+  open,
+}) => {
+  const teacher = await school.aStaffMember('teacher');
+  const page = await open(teacher);
+  await page.getByRole('link', { name: 'Create a class' }).click();
+  await page.getByRole('textbox', { name: 'Class name' }).fill('Owls');
+  await button(page, 'Create class').click();
+  await button(page, 'Add students').click();
+  await page
+    .getByRole('textbox', { name: 'Names, one on each line' })
+    .fill('1. Reyes, Ana\n\n2. ana ruiz\n3. José Álvarez');
+  await expectAccessible(page);
+  await button(page, 'Add 3 students').click();
+  await expect(page.getByRole('heading', { name: '3 students' })).toBeVisible();
+
+  const code = await page.getByTestId('class-code').filter({ visible: true }).innerText();
+  await school.join({ code }, await school.aParent('Rosa Reyes'), 'Ana R', { pending: true });
+  await button(page, 'Approve Rosa Reyes').click();
+  await expect(button(page, 'Approve')).toBeDisabled();
+  await page
+    .getByRole('radio', { name: /Ana R\./ })
+    .nth(1)
+    .click();
+  await button(page, 'Approve').click();
+  await expect(button(page, /Ana R\..*Rosa Reyes/)).toHaveCount(1);
+  await expect(page.getByRole('heading', { name: '3 students' })).toBeVisible();
+});
+
+test('the QR code holds the join link, which the scanner reads; a replaced or switched-off code is refused', async ({
+  school,
+  open,
+}) => {
+  const { teacher, classId, code } = await school.aClass({ parents: 0, name: '<b>Owls</b>' });
+  const desk = await open(teacher, `/classes/${classId}/invite`);
+  await expect(shown(desk, "Phones can't reach this address yet")).toBeVisible();
+  await expectAccessible(desk);
+  const picture = await sharp(await desk.getByRole('img', { name: /QR code/ }).screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const link = decodeQR({ ...picture.info, data: picture.data });
+  expect(link).toBe(`${school.server.url}/join/${code}`);
+  await button(desk, 'Print a handout').click();
+  await expect(desk.frameLocator('iframe').locator('h1')).toHaveText('Join <b>Owls</b>');
+
+  const phone = await open(school.server, '/join', { cameraQr: link });
+  await button(phone, 'Scan a QR code').click();
+  await expect(phone.getByRole('heading', { name: '<b>Owls</b>' })).toBeVisible();
+
+  await button(desk, 'Replace the code').click();
+  await button(desk, 'Replace').click();
+  await expect(desk.getByTestId('class-code')).not.toHaveText(code);
+  await phone.reload();
+  await expect(phone.getByText('No class has this code')).toBeVisible();
+
+  await desk.getByRole('switch', { name: 'Families can ask to join' }).click();
+  await expect(shown(desk, 'Class code, switched off')).toBeVisible();
+  await phone.goto(`/join/${await desk.getByTestId('class-code').innerText()}`);
+  await expect(phone.getByText('No class has this code')).toBeVisible();
+});
+
+test('a rejected parent is told, and a revoked one loses the feed at once', async ({ school, open }) => {
+  const room = await school.aClass();
+  await aStory(room, 'Bean sprouts');
+  const stranger = await school.join(room, await school.aParent('Pat Doe'), 'Max D', { pending: true });
+  const [desk, waiting, member] = [
+    await open(room.teacher, `/classes/${room.classId}`),
+    await open(stranger),
+    await open(room.parents[0]!),
+  ];
+  await expect(shown(member, 'Bean sprouts')).toBeVisible();
+
+  await button(desk, 'Reject Pat Doe').click();
+  await button(desk, 'Reject').click();
+  await expect(waiting.getByText("The teacher didn't approve")).toBeVisible();
+
+  await button(desk, /Ana R\./).click();
+  await expectAccessible(desk);
+  await button(desk, 'End access for Rosa Reyes').click();
+  await button(desk, 'End access').click();
+  await expect(shown(member, "Join your child's class")).toBeVisible();
+  await expect.poll(() => storedOnDevice(member)).not.toContain('Bean sprouts');
+});
+
+for (const size of ['phone', 'tablet'] as const) {
+  test(`one home for two children in two classes, which the switcher filters (${size})`, async ({ school, open }) => {
+    const [otters, owls] = [await school.aClass({ name: 'Otters' }), await school.aClass({ name: 'Owls', parents: 0 })];
+    const parent = await school.join(owls, otters.parents[0]!, 'Leo R');
+    await aStory(otters, 'For Ana');
+    await aStory(owls, 'For Leo');
+    const page = await open(parent, '/', { size });
+    await expect(page.getByRole('article')).toHaveCount(2);
+    await expectAccessible(page);
+
+    await page.getByRole('radio', { name: 'Ana' }).click();
+    await expect(page.getByRole('article')).toHaveText([/Otters.*Ana.*For Ana/]);
+    await page.reload();
+    await expect(page.getByRole('radio', { name: 'Ana' })).toBeChecked();
+
+    await page.goto(`/join/${(await school.aClass({ name: 'Music', parents: 0 })).code}`);
+    await page.getByRole('radio', { name: 'Leo R.' }).click();
+    await button(page, 'Ask to join').click();
+    await expect(page.getByText('as the parent of Leo R.')).toBeVisible();
+  });
+}
+
+test('a principal finds a class in the table and stands in for its teacher', async ({ school, open }) => {
+  const room = await school.aClass({ name: 'Élan room', parents: 0 });
+  await school.join(room, await school.aParent('Pat Doe'), 'Max D', { pending: true });
+  const page = await open(await school.aStaffMember('principal'), '/classes', { size: 'desktop' });
+  await page.getByLabel('Search classes').fill('elan');
+  await expect(page.getByRole('row')).toHaveCount(2);
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Élan room' }).click();
+  await button(page, 'Approve Pat Doe').click();
+  await button(page, 'Approve').click();
+  await expect(button(page, /Max D\..*Pat Doe/)).toBeVisible();
+});

@@ -1,0 +1,178 @@
+import { aStory, button, chooseFiles, expect, expectAccessible, expectPhotos, jpeg, shown, test } from './support';
+
+const words = (page) => page.getByRole('textbox', { name: "What's happening in class?" });
+
+test('check 2: a story with two camera photos reaches the top of the parent’s feed', async ({ school, open }) => {
+  const room = await school.aClass();
+  await aStory(room, 'An older story');
+  const parent = await open(room.parents[0]!);
+  await expect(shown(parent, 'An older story')).toBeVisible();
+
+  const teacher = await open(room.teacher);
+  await teacher.getByRole('link', { name: 'New story' }).click();
+  await words(teacher).fill('We built towers');
+  await button(teacher, 'Camera').click();
+  for (const count of ['1 photo', '2 photos']) {
+    await button(teacher, 'Take photo').click();
+    await expect(shown(teacher, count)).toBeVisible();
+  }
+  await expectAccessible(teacher);
+  await button(teacher, 'Done').click();
+  await expect(button(teacher, 'Photo 2 of 2')).toBeVisible();
+  await expectAccessible(teacher);
+  await button(teacher, 'Post').click();
+
+  const story = parent.getByRole('article').filter({ hasText: 'We built towers' });
+  await expectPhotos(story, 2);
+  await expect
+    .poll(async () => (await story.boundingBox())!.y < (await shown(parent, 'An older story').boundingBox())!.y)
+    .toBe(true);
+  await expect(story.getByText(room.teacher.name)).toBeInViewport();
+  await expectAccessible(parent);
+});
+
+test('check 3: a story written offline is queued, and posts by itself after reconnecting', async ({ school, open }) => {
+  const room = await school.aClass();
+  const [parent, teacher] = [await open(room.parents[0]!), await open(room.teacher, '/', { installed: true })];
+  await expect(shown(teacher, 'No posts yet.')).toBeVisible();
+  await teacher.context().setOffline(true);
+  await teacher.getByRole('link', { name: 'New story' }).click();
+  await words(teacher).fill('From the basement');
+  await button(teacher, 'Post').click();
+  await expect(teacher.getByRole('article')).toHaveText([/Queued.*From the basement/]);
+  await expectAccessible(teacher);
+  await expect(shown(parent, 'No posts yet.')).toBeVisible();
+
+  await teacher.context().setOffline(false);
+  await expect(shown(parent, 'From the basement')).toBeVisible();
+  await expect(teacher.getByRole('article')).toHaveText([/Priya Shah.*From the basement/]);
+});
+
+test('a 20-photo story survives a restart as a draft and in the queue, and posts once, in order', async ({
+  school,
+  open,
+}) => {
+  const { teacher } = await school.aClass();
+  const page = await open(teacher, '/stories/new', { installed: true });
+  await page.context().setOffline(true);
+  const files = await Promise.all(
+    Array.from({ length: 21 }, async (_, at) => ({
+      name: `${at}.jpg`,
+      buffer: await jpeg('#4c9f70', at === 0 ? 3000 : 100 + at, 80),
+    })),
+  );
+  await words(page).fill('Field day');
+  await chooseFiles(page, button(page, 'Gallery'), files);
+  await expect(shown(page, 'The limit is 20 photos.')).toBeVisible();
+  await page.reload();
+  await expect(words(page)).toHaveValue('Field day');
+  await expect(button(page, 'Photo 20 of 20')).toBeVisible();
+  await button(page, 'Post').click();
+  await expect(shown(page, 'Queued')).toBeVisible();
+
+  const context = page.context();
+  await page.close();
+  await context.setOffline(false);
+  const reopened = await context.newPage();
+  await reopened.goto('/');
+  await expect(shown(reopened, '+16')).toBeVisible({ timeout: 60_000 });
+  const { items } = await teacher.api('GET /api/stories');
+  expect(items.map(({ photos }) => photos.map(({ width }) => width))).toEqual([
+    [2048, ...Array.from({ length: 19 }, (_, at) => 101 + at)],
+  ]);
+});
+
+test('bad input is explained and loses nothing', async ({ school, open }) => {
+  const { teacher } = await school.aClass();
+  await school.aClass({ teacher, name: 'Music', parents: 0 });
+  const page = await open(teacher, '/stories/new', {
+    prepare: (tab) =>
+      tab.addInitScript(() => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('No', 'NotAllowedError'));
+      }),
+  });
+  await button(page, 'Post').click();
+  await expect(shown(page, 'Write something, or add a photo.')).toBeVisible();
+  await words(page).fill('x'.repeat(5001));
+  await expect(page.getByText(/Use at most 5,000 characters/)).toBeVisible();
+  await words(page).fill('Kept');
+
+  await button(page, 'Camera').click();
+  await expect(page.getByRole('heading', { name: 'The camera is blocked' })).toBeVisible();
+  await button(page, 'Close').click();
+  await chooseFiles(page, button(page, 'Gallery'), [
+    { name: 'notes.jpg', buffer: Buffer.from('no picture') },
+    { name: 'real.jpg', buffer: await jpeg() },
+  ]);
+  await expect(shown(page, "notes.jpg: This file isn't a picture.")).toBeVisible();
+  await button(page, 'Post').click();
+  await expect(shown(page, 'Choose at least one class.')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Music' }).click();
+  await button(page, 'Post').click();
+  await expect(page.getByRole('article')).toHaveText([/Music.*Kept/]);
+  await expectPhotos(page.getByRole('article'), 1);
+});
+
+test('a parent likes, views and comments privately; the teacher replies, edits and deletes', async ({
+  school,
+  open,
+}) => {
+  const room = await school.aClass({ parents: 2 });
+  const { id } = await aStory(room, 'Art day', ['A red kite', 'A blue boat']);
+  const [parent, other, teacher] = [
+    await open(room.parents[0]!),
+    await open(room.parents[1]!, `/stories/${id}`),
+    await open(room.teacher, `/stories/${id}`),
+  ];
+
+  await parent.getByRole('checkbox', { name: 'Like, 0 likes' }).click();
+  await expect(teacher.getByRole('checkbox', { name: 'Like, 1 like' })).not.toBeChecked();
+  await button(parent, 'A red kite').click();
+  await expect(shown(parent, 'Photo 1 of 2')).toBeVisible();
+  await expectAccessible(parent);
+  await parent.mouse.move(300, 400);
+  await parent.mouse.down();
+  await parent.mouse.move(100, 400, { steps: 5 });
+  await parent.mouse.up();
+  await expect(shown(parent, 'A blue boat')).toBeVisible();
+  await parent.keyboard.press('ArrowLeft');
+  await expect(shown(parent, 'Photo 1 of 2')).toBeVisible();
+  await parent.keyboard.press('Escape');
+
+  await parent.getByRole('link', { name: 'Comment', exact: true }).click();
+  await expect(shown(parent, 'Only the teachers will see this.')).toBeVisible();
+  await parent.getByRole('textbox', { name: 'Write a comment' }).fill('Which one is Ana’s?');
+  await button(parent, 'Send').click();
+  await button(teacher, 'Reply to Rosa Reyes').click();
+  await teacher.getByRole('textbox', { name: 'Write a comment' }).fill('The kite');
+  await expectAccessible(teacher);
+  await button(teacher, 'Send').click();
+  await expect(shown(parent, 'The kite')).toBeVisible();
+
+  await button(teacher, 'Story options').click();
+  await button(teacher, 'Edit').click();
+  await words(teacher).fill('Art week');
+  await button(teacher, 'Photo 1 of 2').click();
+  await button(teacher, 'Remove').click();
+  await button(teacher, 'Save').click();
+  await expect(shown(other, 'Art week')).toBeVisible();
+  await expectPhotos(other.getByRole('article'), 1);
+  await expect(other.getByText(/Rosa|The kite/)).toHaveCount(0);
+
+  await button(teacher, 'Story options').click();
+  await button(teacher, 'Delete').click();
+  await button(teacher.getByRole('dialog', { name: 'Delete this story?' }), 'Delete').click();
+  await expect(shown(teacher, 'No posts yet.')).toBeVisible();
+  await expect(shown(other, 'Nothing here')).toBeVisible();
+});
+
+test('the feed pages as it scrolls', async ({ school, open }) => {
+  const room = await school.aClass();
+  for (let number = 1; number <= 25; number++) await aStory(room, `Story ${number}`);
+  const page = await open(room.parents[0]!);
+  await shown(page, 'Story 25').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(shown(page, 'Story 1')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+});
