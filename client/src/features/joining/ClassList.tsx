@@ -29,8 +29,9 @@ function NewClassDialog({ onClose }: { onClose: () => void }) {
   const form = useForm('POST /api/classes', {
     initial: { name: '', schoolId: schools[0]?.id ?? '' },
     async onDone({ id }) {
-      await refreshMe();
       onClose();
+      router.setParams({ new: undefined });
+      await refreshMe();
       router.push(`/classes/${id}`);
     },
   });
