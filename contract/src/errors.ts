@@ -34,6 +34,20 @@ export const errorStatus = {
   already_assigned: 409,
   no_recipients: 400,
   ends_before_start: 400,
+
+  // Classroom
+  last_teacher: 409,
+  student_code_invalid: 410,
+  event_closed: 409,
+  slot_full: 409,
+  slot_booked: 409,
+  no_slots: 400,
+  already_booked: 409,
+  mixed_time_zones: 400,
+  item_fulfilled: 409,
+  undo_too_late: 409,
+  below_taken: 409,
+  too_many_days: 400,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;

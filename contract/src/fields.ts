@@ -1,4 +1,5 @@
 import { type Out, type Type, type } from 'arktype';
+import { isRealDay } from './days';
 import { limits } from './limits';
 import { roles } from './roles';
 
@@ -49,3 +50,12 @@ export type Child = typeof Child.infer;
 export const TimeOfDay = type(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const TimeZone = type(/^[A-Za-z][\w+-]*(\/[\w+-]+){0,2}$/).atMostLength(64);
+
+/** A plain date that exists, from 2000 to 2099. It has no zone, so it cannot slip to another day. */
+export const Day = type(/^20\d\d-\d\d-\d\d$/).narrow(isRealDay);
+
+/** What the switcher has chosen. With neither, all of the viewer's classes. */
+export const ScopeQuery = type({ 'classId?': Id, 'studentId?': Id });
+export type ScopeQuery = typeof ScopeQuery.infer;
+
+export const Named = type({ id: Id, name: 'string' });

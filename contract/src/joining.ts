@@ -33,7 +33,11 @@ export type ClassCode = typeof ClassCode.infer;
 
 const Guardian = type({ linkId: Id, parent: Person, identifier: 'string', language: 'string' });
 
-export const RosterStudent = Child.merge({ guardians: Guardian.array() });
+export const RosterStudent = Child.merge({
+  guardians: Guardian.array(),
+  /** Where the student is signed in. */
+  devices: type({ loginId: Id, since: Instant }).array(),
+});
 export type RosterStudent = typeof RosterStudent.infer;
 
 export const PendingLink = Guardian.merge({
@@ -97,6 +101,13 @@ export const joiningEndpoints = defineEndpoints({
     summary: "Take a student out of the class, which ends their parents' access to it",
     reply: Roster,
   },
+
+  'GET /api/classes/:classId/colleagues': {
+    summary: "The school's other teachers",
+    reply: type({ items: Person.array() }),
+  },
+  'PUT /api/classes/:classId/teachers/:userId': { summary: 'Add a co-teacher from the same school' },
+  'DELETE /api/classes/:classId/teachers/:userId': { summary: 'Take a teacher off a class, unless they are its last' },
 
   'POST /api/class-codes/preview': {
     summary: 'The class that a code belongs to',

@@ -10,6 +10,11 @@ export const limits = {
   photoMegapixels: 120,
   photoSide: 2_048,
   classesPerStory: 40,
+  studentsPerAward: 300,
+  skills: 60,
+  volunteerJobs: 30,
+  conferenceSlots: 300,
+  eventDays: 120,
   recipients: 1_000,
   studentsPerPaste: 200,
   pendingLinksPerClass: 6,
@@ -19,4 +24,4 @@ export const limits = {
   socketFrameBytes: 16 * 1024,
 } as const;
 
-export const pageSizes = { feed: 20, messages: 50, threads: 50, comments: 100, table: 50 } as const;
+export const pageSizes = { feed: 20, messages: 50, threads: 50, comments: 100, table: 50, album: 60 } as const;

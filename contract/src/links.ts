@@ -1,6 +1,9 @@
 /** The screen that each kind of notification opens. */
 const screens = {
   home: () => '/',
+  event: (id: string) => `/calendar/${id}`,
+  points: (id: string) => `/points/${id}`,
+  wishlist: () => '/signups/wishlist',
   roster: (id: string) => `/classes/${id}`,
   story: (id: string) => `/stories/${id}`,
   thread: (id: string) => `/messages/${id}`,

@@ -11,6 +11,11 @@ export type LiveEvent =
   | { channel: 'access' }
   | { channel: 'roster'; classId: string }
   | { channel: 'stories'; storyId: string }
+  | { channel: 'albums'; albumId: string }
+  | { channel: 'calendar'; eventId: string }
+  | { channel: 'volunteer_slot'; eventId: string }
+  | { channel: 'claims'; classId: string }
+  | { channel: 'points'; studentId?: string }
   /** Without `message`, fetch what follows the last one held. */
   | { channel: 'messages'; threadId: string; seq: number; message?: Message }
   /** Read status, or anything else about a thread but a new message. With `unsent`, a message was taken back. */

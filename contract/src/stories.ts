@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
-import { Child, Cursor, Id, Instant, optionalText, Person, requiredText } from './fields';
+import { Child, Cursor, Id, Instant, Named, optionalText, Person, requiredText, ScopeQuery } from './fields';
 import { limits } from './limits';
 import { Photo } from './photos';
 
@@ -12,7 +12,7 @@ export const Story = type({
   postedAt: Instant,
   edited: 'boolean',
   /** Of the classes that it went to, those that the viewer is in. */
-  classes: type({ id: Id, name: 'string' }).array(),
+  classes: Named.array(),
   /** A parent's own children in those classes. */
   children: Child.array(),
   likeCount: 'number',
@@ -53,12 +53,17 @@ export type StoryContent = typeof StoryContent.infer;
 export const storyEndpoints = defineEndpoints({
   'GET /api/stories': {
     summary: "The feed, newest first: all of the viewer's classes, one class, or one child's classes",
-    query: type({ 'classId?': Id, 'studentId?': Id, 'before?': Cursor }),
+    query: ScopeQuery.merge({ 'before?': Cursor }),
     reply: type({ items: Story.array(), next: 'string | null' }),
   },
   'POST /api/stories': {
     summary: 'Post a story to one or more classes, under an id made by the caller. A repeat returns the first',
-    body: StoryContent.merge({ id: Id, classIds: Id.array().atLeastLength(1).atMostLength(limits.classesPerStory) }),
+    body: StoryContent.merge({
+      id: Id,
+      classIds: Id.array().atLeastLength(1).atMostLength(limits.classesPerStory),
+      /** An album of one of those classes, which gets the photos too. */
+      'albumId?': Id,
+    }),
     reply: Story,
   },
   'GET /api/stories/:storyId': { summary: 'One story', reply: Story },

@@ -1,16 +1,22 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts/routes';
+import { albums } from './albums/routes';
+import { calendar } from './calendar/routes';
+import { calendarSync } from './calendarSync/routes';
 import { email } from './email/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
 import { notifications } from './notifications/routes';
 import { office } from './office/routes';
 import { photos } from './photos/routes';
+import { points } from './points/routes';
 import { premium } from './premium/routes';
 import { setup } from './setup/routes';
 import { staff } from './staff/routes';
 import { stories } from './stories/routes';
+import { studentCodes } from './studentCodes/routes';
 import { system } from './system/routes';
+import { wishlist } from './wishlist/routes';
 
 export const features: Feature[] = [
   system,
@@ -25,4 +31,10 @@ export const features: Feature[] = [
   office,
   notifications,
   email,
+  albums,
+  calendar,
+  calendarSync,
+  wishlist,
+  points,
+  studentCodes,
 ];

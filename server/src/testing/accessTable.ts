@@ -47,7 +47,8 @@ export type World = Awaited<ReturnType<typeof buildWorld>>;
 export type Who = keyof World['people'] | 'anonymous';
 
 export const family: Who[] = ['parent', 'otherFamily'];
-export const classMembers: Who[] = ['teacher', ...family, 'student'];
+export const classAdults: Who[] = ['teacher', ...family];
+export const classMembers: Who[] = [...classAdults, 'student'];
 export const administration: Who[] = ['office', 'principal', 'otherPrincipal', 'districtAdmin'];
 export const staff: Who[] = ['teacher', 'otherTeacher', ...administration];
 export const allParents: Who[] = [...family, 'pending', 'revoked', 'outsider', 'otherClassParent'];

@@ -20,7 +20,7 @@ export async function createResetLink(
   return (await createLink(change, 'reset', { lifetime, userId })).path;
 }
 
-/** Whoever held the old password, or a reset link, is out. */
+/** Whoever held the old password, or a link made with it, is out. */
 export async function setPassword(
   change: Change,
   user: User,
@@ -29,6 +29,7 @@ export async function setPassword(
 ): Promise<void> {
   await change.tx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
   await voidLinks(change, 'reset', user.id);
+  await change.tx.deleteFrom('calendarFeeds').where('userId', '=', user.id).execute();
   await endLogins(change, user.id, { except: keepLoginId });
   for (const identifier of [user.email, user.username]) {
     if (identifier) await forgive(change.tx, perAccount('password', identifier));

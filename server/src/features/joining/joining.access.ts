@@ -9,6 +9,9 @@ const aRequest = async ({ server, room }: World) => ({
   params: { linkId: await askToJoin(await aPerson(server), room) },
 });
 const aFamily = async ({ server, room }: World) => join(await aPerson(server), room);
+const aColleague = async ({ server, classId, schoolId }: World) => ({
+  params: { classId, userId: (await aPerson(server, { role: 'teacher', schoolId })).id },
+});
 
 export default {
   'GET /api/classes': { allowed: staff },
@@ -36,6 +39,16 @@ export default {
   'DELETE /api/classes/:classId/students/:studentId': {
     allowed: managers,
     input: async (world) => ({ params: { classId: world.classId, studentId: (await aFamily(world)).studentId } }),
+  },
+  'GET /api/classes/:classId/colleagues': { allowed: managers, input: ({ classId }) => ({ params: { classId } }) },
+  'PUT /api/classes/:classId/teachers/:userId': { allowed: managers, input: aColleague },
+  'DELETE /api/classes/:classId/teachers/:userId': {
+    allowed: managers,
+    async input(world) {
+      const colleague = await aColleague(world);
+      await world.teacher.api('PUT /api/classes/:classId/teachers/:userId', colleague);
+      return colleague;
+    },
   },
   'POST /api/class-codes/preview': { allowed: everyone, input: ({ room }) => ({ body: { code: room.code } }) },
   'GET /api/children': { allowed: adults },

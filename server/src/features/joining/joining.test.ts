@@ -188,3 +188,19 @@ test('300 parents on one school network, each mistyping once, all get in; a gues
   expect(await refusalOf(preview(rooms[0].code))).toMatchObject({ error: 'too_many_attempts' });
   server.clock.advance(10 * MINUTE);
 });
+
+test('a co-teacher comes from the same school, and the last teacher cannot leave', async () => {
+  const room = await aClass(server);
+  const { teacher, classId } = room;
+  const colleague = await aPerson(server, { role: 'teacher', schoolId: room.schoolId });
+  const change = (by, method, { id }) =>
+    by.api(`${method} /api/classes/:classId/teachers/:userId`, { params: { classId, userId: id } });
+  for (const stranger of [room.parent, (await aClass(server)).teacher])
+    expect(await refusalOf(change(teacher, 'PUT', stranger))).toEqual(NOT_FOUND);
+
+  await change(teacher, 'PUT', colleague);
+  await aStory({ ...room, teacher: colleague });
+  await change(teacher, 'DELETE', teacher);
+  expect((await teacher.api('GET /api/me')).classes).toEqual([]);
+  expect(await refusalOf(change(colleague, 'DELETE', colleague))).toEqual({ error: 'last_teacher' });
+});

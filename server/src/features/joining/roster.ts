@@ -50,6 +50,14 @@ function studentsOf(db: Db, classId: string): Promise<RosterStudent[]> {
           .select(['g.linkId', ...parentColumns])
           .orderBy(alphabetical('u.name')),
       ).as('guardians'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('access.roles as r')
+          .innerJoin('logins as l', 'l.userId', 'r.userId')
+          .whereRef('r.studentId', '=', 's.id')
+          .select(['l.id as loginId', 'l.createdAt as since'])
+          .orderBy('l.createdAt'),
+      ).as('devices'),
     ])
     .orderBy(alphabetical('s.firstName'))
     .orderBy('s.lastInitial')

@@ -1,5 +1,5 @@
 import type { Child } from '@classroom/contract/fields';
-import { announceAccess } from '../../platform/auth/logins';
+import { announceAccess, endLogins } from '../../platform/auth/logins';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
 import { notFound } from '../../platform/http/route';
@@ -44,7 +44,7 @@ export async function withdrawStudent(change: Change, classId: string, studentId
   const { tx, now } = change;
   const losing = await tx
     .selectFrom('access.classMembers')
-    .select('userId')
+    .select(['userId', 'role'])
     .where('classId', '=', classId)
     .where('studentId', '=', studentId)
     .execute();
@@ -62,4 +62,9 @@ export async function withdrawStudent(change: Change, classId: string, studentId
     .where('status', '=', 'approved')
     .execute();
   for (const { userId } of losing) announceAccess(change, userId);
+
+  if (await tx.selectFrom('access.enrolled').select('classId').where('studentId', '=', studentId).executeTakeFirst())
+    return;
+  await tx.deleteFrom('studentCodes').where('studentId', '=', studentId).execute();
+  for (const { userId, role } of losing) if (role === 'student') await endLogins(change, userId);
 }

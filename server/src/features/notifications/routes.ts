@@ -28,6 +28,9 @@ const openers: Record<LinkType, AudienceKind> = {
   roster: 'class_staff',
   story: 'post',
   thread: 'thread',
+  event: 'event',
+  points: 'student_points',
+  wishlist: 'class_adults',
 };
 
 const sweepNotifications: Job = {

@@ -1,4 +1,5 @@
 import { type PhotoSize, photoSizes } from '@classroom/contract/photoSizes';
+import { sql } from 'kysely';
 import type { Change } from '../../platform/change';
 import type { Job } from '../../platform/events/job';
 
@@ -37,7 +38,7 @@ export async function discardUnheldPhotos({ tx, enqueue }: Change, photoIds: str
   if (photoIds.length === 0) return;
   const photos = await tx
     .deleteFrom('photos')
-    .where('id', 'in', photoIds)
+    .where(sql<boolean>`id = any (${photoIds})`)
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('access.heldPhotos').select('photoId').whereRef('photoId', '=', 'photos.id'))),
     )

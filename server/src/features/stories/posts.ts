@@ -3,6 +3,7 @@ import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
 import { loadUser } from '../accounts/users';
+import { addToAlbum, findAlbumToEdit } from '../albums/albums';
 import { accessClassAsTeacher } from '../joining/access';
 import { requireOwnPhotos } from '../photos/access';
 import { discardUnheldPhotos } from '../photos/files';
@@ -38,7 +39,7 @@ export function announceStory({ announce }: Change, storyId: string): void {
 export async function createPost(
   change: Change,
   actor: Actor,
-  story: StoryContent & { id: string; classIds: string[] },
+  story: StoryContent & { id: string; classIds: string[]; albumId?: string },
 ): Promise<void> {
   const { tx, now } = change;
   const { id, text, photos, commentsOpen = false } = story;
@@ -59,6 +60,9 @@ export async function createPost(
     .values(classIds.map((classId) => ({ postId: id, classId, postedAt: now })))
     .execute();
   await setPhotos(change, actor, id, photos);
+  // An album that was deleted while the story waited in a queue must not stop the story.
+  const album = story.albumId && (await findAlbumToEdit(tx, actor, story.albumId));
+  if (album && classIds.includes(album.classId)) await addToAlbum(change, actor, album, photos);
   announceStory(change, id);
   await change.notify(storyPosted, {
     audience: { kind: 'post_parents', id },

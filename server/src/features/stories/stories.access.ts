@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { classMembers, family, type Rows, type Who, type World } from '../../testing/accessTable';
+import { classAdults, classMembers, type Rows, type World } from '../../testing/accessTable';
 import { comment } from '../../testing/content';
 
-const classAdults: Who[] = ['teacher', ...family];
 const theStory = ({ story }: World) => ({ params: { storyId: story.id } });
 
 export default {

@@ -1,11 +1,20 @@
 create view access.held_photos as
 select photo_id from post_photos
 union all
+select photo_id from album_photos
+union all
+select photo_id from wishlist_items where photo_id is not null
+union all
 select photo_id from messages where photo_id is not null;
 
 -- A photo is authorized by what holds it. Until something does, it is its uploader's alone.
 create view access.photo_viewers as
 select p.photo_id, r.user_id, r.role from post_photos p join access.post_readers r on r.post_id = p.post_id
+union all
+select p.photo_id, m.user_id, m.role
+from album_photos p join albums a on a.id = p.album_id join access.class_adults m on m.class_id = a.class_id
+union all
+select i.photo_id, m.user_id, m.role from wishlist_items i join access.class_adults m on m.class_id = i.class_id
 union all
 select m.photo_id, r.user_id, r.role from messages m join access.thread_readers r on r.thread_id = m.thread_id
 where m.unsent_at is null

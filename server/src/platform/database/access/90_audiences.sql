@@ -6,7 +6,7 @@ select 'parent', user_id, user_id, role from access.roles where role = 'parent'
 union all
 select 'class', class_id, user_id, role from access.class_members
 union all
-select 'class_adults', class_id, user_id, role from access.class_members where role <> 'student'
+select 'class_adults', class_id, user_id, role from access.class_adults
 union all
 select 'class_parents', class_id, user_id, 'parent' from access.guardians
 union all
@@ -24,6 +24,23 @@ select 'comment_teachers', comment_id, user_id, role from access.comment_readers
 union all
 select 'comment_author', r.comment_id, r.user_id, r.role
 from access.comment_readers r join comments c on c.id = r.comment_id and c.author_id = r.user_id
+union all
+select 'event', event_id, user_id, role from access.event_readers
+union all
+select 'event_parents', event_id, user_id, role from access.event_readers where role = 'parent'
+union all
+select 'event_editors', event_id, user_id, role from access.event_editors
+union all
+select 'event_responders', event_id, user_id, 'parent' from access.event_responders
+union all
+select 'event_going', event_id, user_id, 'parent' from access.event_responders where answer <> 'no'
+union all
+select 'slot', s.id, r.user_id, r.role
+from slots s join signups g on g.slot_id = s.id join access.event_readers r on r.event_id = s.event_id and r.user_id = g.user_id
+union all
+select 'student_points', student_id, user_id, role from access.point_readers
+union all
+select 'student_parents', student_id, user_id, 'parent' from access.guardians
 union all
 select 'thread', thread_id, user_id, role from access.thread_readers
 union all

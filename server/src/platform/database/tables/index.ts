@@ -1,4 +1,6 @@
+import type { CalendarTables } from './calendar';
 import type { ClassTables } from './classes';
+import type { ClassroomTables } from './classroom';
 import type { MessageTables } from './messages';
 import type { NotificationTables } from './notifications';
 import type { PeopleTables } from './people';
@@ -12,4 +14,6 @@ export type Tables = PlatformTables &
   PremiumTables &
   ClassTables &
   StoryTables &
-  MessageTables;
+  MessageTables &
+  ClassroomTables &
+  CalendarTables;

@@ -1,0 +1,85 @@
+import { limits } from '@classroom/contract/limits';
+import type { ClassPoints } from '@classroom/contract/points';
+import { stringify } from 'csv-stringify/sync';
+import type { App } from '../../platform/app';
+import type { Actor } from '../../platform/auth/tokens';
+import type { Db } from '../../platform/database/database';
+import type { Feature } from '../../platform/feature';
+import { notFound, route } from '../../platform/http/route';
+import { invalidField } from '../../platform/http/validation';
+import { accessClassAsTeacher } from '../joining/access';
+import { award, pointsSummary, undo } from './awards';
+import { classPoints, classReport, studentPoints } from './queries';
+
+async function changeSkills(
+  app: App,
+  actor: Actor,
+  classId: string,
+  work: (tx: Db) => Promise<unknown>,
+): Promise<ClassPoints> {
+  await app.write(async ({ tx, announce }) => {
+    await accessClassAsTeacher(tx, actor, classId);
+    await work(tx);
+    announce({ kind: 'class_teachers', id: classId }, { channel: 'points' });
+  });
+  return classPoints(app, actor, classId);
+}
+
+export const points: Feature = {
+  notices: [pointsSummary],
+  routes: [
+    route('GET /api/classes/:classId/points', ({ app, actor, params }) => classPoints(app, actor, params.classId)),
+
+    route('POST /api/classes/:classId/awards', async ({ app, actor, params: { classId }, body }) => {
+      await app.write((change) => award(change, actor, classId, body));
+      return classPoints(app, actor, classId);
+    }),
+
+    route('DELETE /api/awards/:awardId', async ({ app, actor, params }) =>
+      classPoints(app, actor, await app.write((change) => undo(change, actor, params.awardId))),
+    ),
+
+    route('PUT /api/classes/:classId/skills/:skillId', ({ app, actor, params: { classId, skillId: id }, body }) =>
+      changeSkills(app, actor, classId, async (tx) => {
+        await tx
+          .insertInto('skills')
+          .values({ id, classId, ...body })
+          .onConflict((conflict) => conflict.column('id').doUpdateSet(body).where('skills.classId', '=', classId))
+          .returning('id')
+          .executeTakeFirstOrThrow(notFound);
+        const all = await tx.selectFrom('skills').select('id').where('classId', '=', classId).execute();
+        if (all.length > limits.skills) throw invalidField('name', 'too_many', limits.skills);
+      }),
+    ),
+
+    route('DELETE /api/classes/:classId/skills/:skillId', ({ app, actor, params: { classId, skillId: id } }) =>
+      changeSkills(app, actor, classId, (tx) =>
+        tx
+          .deleteFrom('skills')
+          .where((eb) => eb.and({ id, classId }))
+          .execute(),
+      ),
+    ),
+
+    route('GET /api/classes/:classId/points/report', async ({ app, actor, params, query }) => ({
+      items: await classReport(app.db, actor, params.classId, query),
+    })),
+
+    route('GET /api/classes/:classId/points/report.csv', async ({ app, actor, params, query }) => {
+      const rows = await classReport(app.db, actor, params.classId, query);
+      return stringify(rows, {
+        bom: true,
+        header: true,
+        record_delimiter: 'windows',
+        columns: { firstName: 'First name', lastInitial: 'Last initial', earned: 'Earned', lost: 'Lost', net: 'Total' },
+        // A name stays text in a spreadsheet, and a negative total stays a number.
+        escape_formulas: true,
+        cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
+      });
+    }),
+
+    route('GET /api/students/:studentId/points', ({ app, actor, params, query }) =>
+      studentPoints(app, actor, params.studentId, query.before),
+    ),
+  ],
+};

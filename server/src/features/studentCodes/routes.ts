@@ -1,0 +1,110 @@
+import { normalizeCode, STUDENT_CODE_LENGTH } from '@classroom/contract/codes';
+import { fieldError } from '@classroom/contract/errors';
+import type { StudentCard } from '@classroom/contract/studentCodes';
+import { displayName } from '@classroom/contract/studentNames';
+import type { App } from '../../platform/app';
+import { audit } from '../../platform/audit';
+import { endLogins, startLogin } from '../../platform/auth/logins';
+import { sessionFor } from '../../platform/auth/requests';
+import { guess, perAddress } from '../../platform/auth/throttle';
+import type { Actor } from '../../platform/auth/tokens';
+import type { Change } from '../../platform/change';
+import { after, DAY } from '../../platform/clock';
+import type { Feature } from '../../platform/feature';
+import { notFound, route } from '../../platform/http/route';
+import { grantRole } from '../accounts/users';
+import { accessRosterToManage } from '../joining/access';
+import { randomCode } from '../joining/classes';
+import { announceRoster, changeRoster } from '../joining/roster';
+import { accessEnrolledStudent } from '../joining/students';
+
+/** Keyed, because a plain hash of eight characters is soon guessed. */
+function hashCode({ tokens }: App, code: string): string {
+  return tokens.signLink(['student code', normalizeCode(code)]);
+}
+
+/** A student gets an account, with no password, at their first sign-in. */
+async function accountOf(change: Change, studentId: string): Promise<string> {
+  const { tx, now } = change;
+  const known = await tx
+    .selectFrom('access.roles')
+    .select('userId')
+    .where('studentId', '=', studentId)
+    .executeTakeFirst();
+  if (known) return known.userId;
+  const student = await tx.selectFrom('students').selectAll().where('id', '=', studentId).executeTakeFirstOrThrow();
+  const { id } = await tx
+    .insertInto('users')
+    .values({ name: displayName(student), language: 'en', createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await grantRole(change, id, { role: 'student', studentId });
+  return id;
+}
+
+/** Deleting the code is what uses it, so of two who try together one finds it gone. */
+async function redeem(change: Change, codeHash: string): Promise<Actor> {
+  const { tx, now } = change;
+  const { studentId } = await tx
+    .deleteFrom('studentCodes')
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', now)
+    .returning('studentId')
+    .executeTakeFirstOrThrow(() => fieldError('code', 'student_code_invalid'));
+  for (const { classId } of await tx
+    .selectFrom('access.enrolled')
+    .select('classId')
+    .where('studentId', '=', studentId)
+    .execute())
+    announceRoster(change, classId);
+  return startLogin(change, await accountOf(change, studentId));
+}
+
+export const studentCodes: Feature = {
+  routes: [
+    route('POST /api/classes/:classId/student-codes', ({ app, actor, params, body }) =>
+      app.write(async (change) => {
+        const { tx, now } = change;
+        const schoolClass = await accessRosterToManage(tx, actor, params.classId);
+        const items: StudentCard[] = [];
+        for (const studentId of new Set(body.studentIds)) {
+          const student = await accessEnrolledStudent(tx, schoolClass, studentId);
+          const code = randomCode(STUDENT_CODE_LENGTH);
+          const stored = { codeHash: hashCode(app, code), expiresAt: after(now, DAY) };
+          await tx
+            .insertInto('studentCodes')
+            .values({ studentId, ...stored })
+            .onConflict((conflict) => conflict.column('studentId').doUpdateSet(stored))
+            .execute();
+          await audit(change, { actorId: actor.userId, action: 'student_code_issued', subjectId: studentId });
+          items.push({ ...student, code, link: `${app.config.publicUrl}/join/${code}`, expiresAt: stored.expiresAt });
+        }
+        return { items };
+      }),
+    ),
+
+    route('POST /api/student-sessions', async (context) => {
+      const { app, body, request } = context;
+      return sessionFor(
+        context,
+        await guess(app, [perAddress('code', request.ip)], () =>
+          app.write((change) => redeem(change, hashCode(app, body.code))),
+        ),
+      );
+    }),
+
+    route('DELETE /api/classes/:classId/student-logins/:loginId', ({ app, actor, params: { classId, loginId } }) =>
+      changeRoster(app, actor, async (change) => {
+        await accessRosterToManage(change.tx, actor, classId);
+        const { userId } = await change.tx
+          .selectFrom('logins as l')
+          .innerJoin('access.classMembers as m', 'm.userId', 'l.userId')
+          .where((eb) => eb.and({ 'l.id': loginId, 'm.classId': classId, 'm.role': 'student' }))
+          .select('l.userId')
+          .executeTakeFirstOrThrow(notFound);
+        await endLogins(change, userId, { only: loginId });
+        return classId;
+      }),
+    ),
+  ],
+};

@@ -1,0 +1,34 @@
+import type { Role } from '@classroom/contract/roles';
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+export interface ClassroomTables {
+  albums: { id: string; classId: string; title: string; createdAt: Instant };
+  albumPhotos: { albumId: string; photoId: string; description: string; position: Generated<number> };
+  wishlistItems: {
+    id: string;
+    classId: string;
+    name: string;
+    photoId: string | null;
+    qtyNeeded: number;
+    createdAt: Instant;
+  };
+  claims: { id: string; itemId: string; parentId: string; qty: number; createdAt: Instant };
+  studentCodes: { studentId: string; codeHash: string; expiresAt: Instant };
+  skills: { id: Generated<string>; classId: string; name: string; value: number; position: Generated<number> };
+  awards: {
+    id: string;
+    studentId: string;
+    classId: string;
+    skillName: string;
+    value: number;
+    awardedBy: string;
+    source: 'phone' | 'watch';
+    createdAt: Instant;
+    summaryAt: Instant;
+    undone: Generated<boolean>;
+  };
+
+  'access.classAdults': { classId: string; userId: string; role: Role; studentId: string | null };
+  'access.pointReaders': { studentId: string; classId: string; userId: string; role: Role };
+}
