@@ -56,11 +56,33 @@ export function formatAgo(instant: Instant, now: Instant = Date.now()): string {
 }
 
 /** "3:05 PM" for "15:05". */
-export function formatTimeOfDay(time: string): string {
-  return format(`2000-01-01T${time}:00Z`, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+export function formatTimeOfDay(time: string, { hourOnly = false } = {}): string {
+  return format(`2000-01-01T${time}:00Z`, {
+    hour: 'numeric',
+    minute: hourOnly ? undefined : '2-digit',
+    timeZone: 'UTC',
+  });
 }
 
 /** "Mon" for 1, from 0 for Sunday. */
 export function formatWeekday(weekday: number): string {
   return format(Date.UTC(2000, 0, 2 + weekday), { weekday: 'short', timeZone: 'UTC' });
+}
+
+/** A plain date. It parses as midnight UTC, so it is formatted in UTC too, which keeps it on its day for every reader. */
+export function formatPlainDay(
+  plainDay: string,
+  options: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' },
+): string {
+  return format(plainDay, { ...options, timeZone: 'UTC' });
+}
+
+/** Today on this device, as a plain date. */
+export function today(): string {
+  return new Date(Date.now() - new Date().getTimezoneOffset() * minute).toISOString().slice(0, 10);
+}
+
+/** "+2" or "−1" */
+export function formatSigned(value: number): string {
+  return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
 }

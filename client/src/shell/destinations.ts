@@ -33,6 +33,10 @@ const destinations: Destination[] = [
     roles: ['principal', 'office'],
     useBadge: useUnreadMessages,
   },
+  { href: '/calendar', label: msg`Calendar`, icon: 'calendar-outline', roles: ['teacher', 'parent'] },
+  { href: '/points', label: msg`Points`, icon: 'star-outline', roles: ['teacher', 'parent', 'student'] },
+  { href: '/signups', label: msg`Sign-ups`, icon: 'hand-heart-outline', roles: ['teacher', 'parent'] },
+  { href: '/albums', label: msg`Albums`, icon: 'image-multiple-outline', roles: ['teacher', 'parent'] },
   {
     href: '/classes',
     label: msg`Classes`,

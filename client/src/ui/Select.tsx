@@ -2,14 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from './Dialog';
-import { Field, type FieldProps, useFieldStyles } from './Field';
-import { Icon } from './icons/Icon';
+import type { FieldProps } from './Field';
 import { Column } from './layout';
+import { PickedField } from './PickedField';
 import { Ruled } from './Sheet';
 import { matchesSearch } from './search';
 import { Text } from './Text';
 import { TextField } from './TextField';
-import { Touchable } from './Touchable';
 import { space } from './theme/metrics';
 import { RadioRow } from './toggles';
 
@@ -77,29 +76,17 @@ export function Picker<T extends string>(props: Choice<T> & { title: string; ope
 /** A form field that opens a `Picker`. */
 export function Select<T extends string>({ options, value, onChange, ...field }: Choice<T> & FieldProps) {
   const { t } = useLingui();
-  const fieldStyles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? t`Choose…`;
   return (
-    <Field {...field}>
-      <Touchable
-        aria-label={`${field.label}: ${shown}`}
-        onPress={() => setOpen(true)}
-        style={[fieldStyles.box, Boolean(field.error) && fieldStyles.invalid, styles.select]}
-      >
-        <Text color={chosen ? 'onSurface' : 'onSurfaceVariant'} style={styles.value}>
-          {shown}
-        </Text>
-        <Icon name="chevron-down" />
-      </Touchable>
+    <>
+      <PickedField {...field} shown={shown} empty={!chosen} onPress={() => setOpen(true)} />
       <Picker title={field.label} open={open} onClose={() => setOpen(false)} {...{ options, value, onChange }} />
-    </Field>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.s },
-  select: { paddingHorizontal: space.m, paddingVertical: space.s, gap: space.s },
-  value: { flex: 1 },
 });

@@ -48,6 +48,20 @@ const refusals: Record<ErrorCode, Wording> = {
   no_recipients: () => t`Choose at least one family that has joined.`,
   ends_before_start: () => t`The end must come after the start.`,
   thread_closed: () => t`This conversation is closed, because you no longer share a class.`,
+
+  // Classroom
+  last_teacher: () => t`A class needs a teacher. Add another first.`,
+  student_code_invalid: () => t`Code no longer valid.`,
+  event_closed: () => t`This event is over, or was cancelled.`,
+  slot_full: () => t`Slot just filled.`,
+  slot_booked: () => t`This would remove a slot that a family has booked. Free it first.`,
+  no_slots: () => t`No slot of this length fits in these hours.`,
+  already_booked: () => t`This child already has a conference booked.`,
+  mixed_time_zones: () => t`These classes are in different time zones. Make an event for each.`,
+  item_fulfilled: () => t`Someone has just claimed the last one.`,
+  undo_too_late: () => t`An award can be undone for 10 minutes only.`,
+  below_taken: ({ limit = 0 }) => t`Families have already taken ${limit}, so it can't be fewer.`,
+  too_many_days: ({ limit = 0 }) => t`An event can last ${limit} days at most.`,
 };
 
 const fieldWordings: Record<FieldProblem['problem'], Wording> = {

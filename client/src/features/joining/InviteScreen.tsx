@@ -3,7 +3,6 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { encode } from 'uqr';
 import { print } from '@/device/print';
 import { html } from '@/device/print/page';
 import { api } from '@/sync/api';
@@ -19,17 +18,9 @@ import { Text } from '@/ui/Text';
 import { toastError } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 import { CodeSlate } from './CodeSlate';
-
-function qrOf(text: string): { size: number; path: string } {
-  const { data, size } = encode(text, { border: 4, ecc: 'M' });
-  return {
-    size,
-    path: data.map((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')).join('')).join(''),
-  };
-}
+import { printedQr, qrOf } from './qr';
 
 function printHandout({ name, schoolName, teachers }: Roster, { code, joinLink }: ClassCode): Promise<void> {
-  const { size, path } = qrOf(joinLink);
   const address = joinLink.replace(/\/[^/]+$/, '');
   return print(
     name,
@@ -38,7 +29,7 @@ function printHandout({ name, schoolName, teachers }: Roster, { code, joinLink }
       <h1 style="font-size:30pt">${t`Join ${name}`}</h1>
       <p>${teachers.map((teacher) => teacher.name).join(', ')}</p>
       <p>${t`See photos and news from class, and message the teacher.`}</p>
-      <svg viewBox="0 0 ${size} ${size}" style="width:85mm" shape-rendering="crispEdges"><path d="${path}"/></svg>
+      ${printedQr(joinLink, 85)}
       <h2>${t`Point your phone's camera at this code`}</h2>
       <p>${t`Or open this address and enter the code. There is nothing to install.`}</p>
       <p dir="ltr">${address}</p>

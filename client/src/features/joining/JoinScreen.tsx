@@ -1,4 +1,5 @@
 import type { Reply } from '@classroom/contract/api';
+import { normalizeCode, STUDENT_CODE_LENGTH } from '@classroom/contract/codes';
 import { displayName } from '@classroom/contract/studentNames';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,12 +23,17 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme/metrics';
 import { RadioRow } from '@/ui/toggles';
+import { StudentSignIn } from './StudentSignIn';
 
 type OwnChild = Reply<'GET /api/children'>['items'][number];
 
 export function JoinScreen() {
+  const code = normalizeCode(useLocalSearchParams<{ code: string }>().code);
+  return code.length === STUDENT_CODE_LENGTH ? <StudentSignIn code={code} /> : <JoinClass code={code} />;
+}
+
+function JoinClass({ code }: { code: string }) {
   const { t } = useLingui();
-  const { code } = useLocalSearchParams<{ code: string }>();
   const { me } = useSession();
   const preview = useSWR(['class code', code], () => api('POST /api/class-codes/preview', { body: { code } }), {
     shouldRetryOnError: false,

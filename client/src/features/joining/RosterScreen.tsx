@@ -19,6 +19,7 @@ import { AddStudentsDialog } from './AddStudentsDialog';
 import { CodeSlate } from './CodeSlate';
 import { Requests } from './Requests';
 import { StudentDialog } from './StudentDialog';
+import { Teachers } from './Teachers';
 
 type Props = { roster: Roster; onChange: (roster: Roster) => void };
 
@@ -109,6 +110,17 @@ export function RosterScreen({ classId }: { classId: string }) {
               </CodeSlate>
             )}
             <Students {...{ roster, onChange }} />
+            {roster.can.manage && roster.students.length > 0 && (
+              <Section>
+                <Row
+                  icon="key-outline"
+                  title={t`Student codes`}
+                  detail={t`Let students sign in on a classroom device`}
+                  href={`/classes/${classId}/student-codes`}
+                />
+              </Section>
+            )}
+            {roster.can.manage && <Teachers roster={roster} />}
             {renaming && <RenameClassDialog {...{ roster, onChange }} onClose={() => setRenaming(false)} />}
           </>
         )}

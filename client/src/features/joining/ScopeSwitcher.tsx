@@ -8,9 +8,11 @@ import { Text } from '@/ui/Text';
 import { space, useIsWide } from '@/ui/theme/metrics';
 import { useScope } from './scope';
 
-function Choices({ stacked, onChosen }: { stacked?: boolean; onChosen?: () => void }) {
+const FILTERED = ['/', '/calendar', '/points', '/signups', '/signups/wishlist', '/albums'];
+
+function Choices({ stacked, oneOnly, onChosen }: { stacked?: boolean; oneOnly?: boolean; onChosen?: () => void }) {
   const { t } = useLingui();
-  const { choices, current, choose } = useScope();
+  const { choices, current, choose } = useScope({ oneOnly });
   const layout = stacked ? styles.stack : styles.line;
   return (
     <View style={layout}>
@@ -37,25 +39,25 @@ function Choices({ stacked, onChosen }: { stacked?: boolean; onChosen?: () => vo
 }
 
 /** The switcher on phones, for a screen's toolbar. */
-export function ScopeChips() {
+export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
   const { choices } = useScope();
   if (useIsWide() || choices.length === 0) return null;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-      <Choices />
+      <Choices oneOnly={oneOnly} />
     </ScrollView>
   );
 }
 
-/** The switcher in the sidebar. It filters Home, so a choice made elsewhere leads there. */
+/** The switcher in the sidebar. A choice made on a screen that it does not filter leads to Home. */
 export function SidebarSwitcher() {
   const { t } = useLingui();
   const { choices } = useScope();
-  const atHome = usePathname() === '/';
+  const path = usePathname();
   return (
     <View style={[styles.stack, styles.side]}>
       {choices.length > 0 && <Text variant="caption">{choices[1]?.filter.studentId ? t`Children` : t`Classes`}</Text>}
-      <Choices stacked onChosen={() => atHome || router.navigate('/')} />
+      <Choices stacked oneOnly={path === '/points'} onChosen={() => FILTERED.includes(path) || router.navigate('/')} />
     </View>
   );
 }

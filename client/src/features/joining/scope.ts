@@ -18,15 +18,19 @@ function choicesOf({ classes, role }: Me): Scope[] {
   return classes.length > 1 ? classes.map(({ id, name }) => ({ key: id, label: name, filter: { classId: id } })) : [];
 }
 
-/** What the switcher offers and has chosen. The choice is kept on the device, and lapses with the access behind it. */
-export function useScope(): { choices: Scope[]; current: Scope; choose: (key: string) => void } {
+/**
+ * What the switcher offers and has chosen. The choice is kept on the device, and lapses with the access behind it.
+ * `oneOnly` is for a screen that cannot show all at once.
+ */
+export function useScope({ oneOnly = false } = {}): {
+  choices: Scope[];
+  current: Scope;
+  choose: (key: string) => void;
+} {
   const me = useMe();
   const [key, choose] = useDraft(`scope ${me.role}`);
   const all: Scope = { key: '', label: t`All`, filter: {} };
   const narrower = choicesOf(me);
-  return {
-    choices: narrower.length > 0 ? [all, ...narrower] : [],
-    current: narrower.find((scope) => scope.key === key) ?? all,
-    choose,
-  };
+  const choices = oneOnly || narrower.length === 0 ? narrower : [all, ...narrower];
+  return { choices, current: choices.find((scope) => scope.key === key) ?? choices[0] ?? all, choose };
 }

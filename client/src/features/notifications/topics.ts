@@ -7,5 +7,8 @@ export const topicLooks: Record<Topic, { label: MessageDescriptor; icon: IconNam
   messages: { label: msg`Messages`, icon: 'message-outline' },
   stories: { label: msg`Stories`, icon: 'image-outline' },
   comments: { label: msg`Comments`, icon: 'comment-outline' },
+  calendar: { label: msg`Events and reminders`, icon: 'calendar-outline' },
+  signups: { label: msg`Wishlist and volunteers`, icon: 'hand-heart-outline' },
+  points: { label: msg`Daily summary of points`, icon: 'star-outline' },
   joining: { label: msg`Requests to join`, icon: 'account-plus-outline' },
 };

@@ -2,17 +2,29 @@ import type { Photo } from '@classroom/contract/photos';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { saving } from '@/device/saving';
 import { useDirection } from '@/i18n/direction';
 import { formatNumber } from '@/i18n/format';
+import { usePhotoBytes } from '@/sync/usePhotoBytes';
 import { IconButton } from '@/ui/Button';
 import { UserText } from '@/ui/Text';
+import { toastError } from '@/ui/toast';
 import { Darkroom } from './Darkroom';
 import { PhotoView } from './PhotoView';
 import { useZoom } from './useZoom';
 
 const ownGestures = Platform.select({ web: { touchAction: 'none', userSelect: 'none' } as ViewStyle });
 
-export function PhotoViewer({ photos, start, onClose }: { photos: Photo[]; start: number; onClose: () => void }) {
+function SaveButton({ photo }: { photo: Photo }) {
+  const { t } = useLingui();
+  const { uri } = usePhotoBytes(photo, 'full');
+  const save = () => uri && saving.saveFile(`${photo.id.slice(0, 8)}.jpg`, uri).catch(toastError);
+  return <IconButton icon="download-outline" label={t`Save photo`} disabled={!uri} onPress={save} />;
+}
+
+type Props = { photos: Photo[]; start: number; onClose: () => void; onRemove?: (photo: Photo) => void };
+
+export function PhotoViewer({ photos, start, onClose, onRemove }: Props) {
   const { t } = useLingui();
   const [wanted, setWanted] = useState(start);
   const index = Math.min(wanted, photos.length - 1);
@@ -41,7 +53,13 @@ export function PhotoViewer({ photos, start, onClose }: { photos: Photo[]; start
     <Darkroom
       title={t`Photo ${position} of ${count}`}
       onClose={onClose}
-      actions={<IconButton icon="magnify-plus-outline" label={t`Zoom`} onPress={zoom.toggle} />}
+      actions={
+        <>
+          <IconButton icon="magnify-plus-outline" label={t`Zoom`} onPress={zoom.toggle} />
+          <SaveButton photo={photo} />
+          {onRemove && <IconButton icon="delete-outline" label={t`Remove photo`} onPress={() => onRemove(photo)} />}
+        </>
+      }
       footer={
         <>
           <IconButton icon="chevron-left" label={t`Previous photo`} disabled={index === 0} onPress={() => step(-1)} />

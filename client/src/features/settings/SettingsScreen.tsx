@@ -20,6 +20,16 @@ export function SettingsScreen() {
   const { t } = useLingui();
   const { role, roles, can } = useMe();
   const sendsMail = useSendsMail();
+  if (role === 'student') {
+    return (
+      <Screen title={t`Settings`}>
+        <Section>
+          <DarkModeRow />
+          <SignOutRow />
+        </Section>
+      </Screen>
+    );
+  }
   return (
     <Screen title={t`Settings`}>
       <Section>

@@ -2,9 +2,9 @@ import type { Story } from '@classroom/contract/stories';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useAccount } from '@/sync/account';
-import { api, uploadPhoto } from '@/sync/api';
-import { dropKeptPhoto, openKeptPhoto } from '@/sync/keptPhotos';
+import { api } from '@/sync/api';
+import { dropKeptPhoto } from '@/sync/keptPhotos';
+import { uploadKeptPhoto } from '@/sync/uploadKeptPhoto';
 import { useDraft } from '@/sync/useDraft';
 import { refresh, useQuery } from '@/sync/useQuery';
 import { Loaded } from '@/ui/Loaded';
@@ -28,7 +28,6 @@ export function EditStoryScreen() {
 
 function Editor({ story }: { story: Story }) {
   const { t } = useLingui();
-  const account = useAccount();
   const [edits, setEdits, clearEdits] = useDraft<StoryDraft | null>(`story ${story.id}`, null);
   const [uploaded, setUploaded] = useState(0);
   const posted: StoryDraft = {
@@ -43,9 +42,7 @@ function Editor({ story }: { story: Story }) {
     try {
       for (const [index, { id: photoId }] of added.entries()) {
         setUploaded(index + 1);
-        const file = await openKeptPhoto(photoId, account);
-        if (file)
-          await uploadPhoto({ photoId, uri: file.uri, query: { classId: story.classes[0]?.id } }).finally(file.close);
+        await uploadKeptPhoto(photoId, { classId: story.classes[0]?.id });
       }
       await api('PUT /api/stories/:storyId', { params: { storyId: story.id }, body: draft });
     } finally {

@@ -12,6 +12,7 @@ import { FirstStep, JoinStatus } from '../joining/JoinStatus';
 import { ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
 import { Bell } from '../notifications/Bell';
+import { Greeting } from '../points/Greeting';
 import { StoryCard } from './StoryCard';
 import { UnsentStory } from './UnsentStory';
 
@@ -21,12 +22,13 @@ function Gap() {
 
 export function HomeScreen() {
   const { t } = useLingui();
-  const { can, classes } = useMe();
+  const { can, classes, role } = useMe();
   const feed = usePagedQuery('GET /api/stories', { query: useScope().current.filter }, { staleOn: ['stories'] });
   const unsent = useOutbox('story').filter(({ id }) => !feed.items?.some((story) => story.id === id));
 
   const header = (
     <View>
+      <Greeting />
       <JoinStatus />
       {[...unsent].reverse().map((story) => (
         <View key={story.id}>
@@ -52,7 +54,7 @@ export function HomeScreen() {
     <Screen
       title={t`Home`}
       layout="fill"
-      actions={<Bell />}
+      actions={role !== 'student' && <Bell />}
       toolbar={<ScopeChips />}
       mainAction={can.post ? { label: t`New story`, icon: 'pencil-outline', href: '/stories/new' } : undefined}
     >

@@ -71,7 +71,7 @@ function StoryMenu({ story: { id }, inFeed }: { story: Story; inFeed?: boolean }
     if (
       !(await confirm({
         title: t`Delete this story?`,
-        message: t`Its photos and comments go too.`,
+        message: t`Its comments go too, and any photo that no album holds.`,
         action: t`Delete`,
         danger: true,
       }))

@@ -1,16 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { discardUnsent, retryUnsent, takeBackUnsent, type Unsent } from '@/sync/outbox';
 import { Tag } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { Inline } from '@/ui/layout';
+import { Meter } from '@/ui/Meter';
 import { Sheet } from '@/ui/Sheet';
 import { Text, UserText } from '@/ui/Text';
 import { radius } from '@/ui/theme/metrics';
-import { makeStyles } from '@/ui/theme/theme';
 import { toastError } from '@/ui/toast';
 import { unsentStatus } from '@/ui/unsentStatus';
 import { KeptPhotoView } from '../photos/PhotoView';
@@ -18,7 +18,6 @@ import { isBlank, useNewStoryDraft } from './storyDraft';
 
 export function UnsentStory({ story }: { story: Unsent<'story'> }) {
   const { t } = useLingui();
-  const styles = useStyles();
   const [draft, setDraft] = useNewStoryDraft();
   const { id, status, photos, content, progress } = story;
   const { label, reason } = unsentStatus(story);
@@ -46,16 +45,7 @@ export function UnsentStory({ story }: { story: Unsent<'story'> }) {
         <Tag label={label} tone={status === 'failed' ? 'error' : 'waiting'} />
         <Text variant="detail">{detail}</Text>
       </Inline>
-      {uploading && (
-        <View
-          role="progressbar"
-          aria-label={t`Uploading photos`}
-          aria-valuenow={Math.round(progress * 100)}
-          style={styles.track}
-        >
-          <View style={[styles.done, { width: `${progress * 100}%` }]} />
-        </View>
-      )}
+      {uploading && <Meter label={t`Uploading photos`} value={progress} />}
       {photos.length > 0 && (
         <Inline>
           {photos.slice(0, 4).map((photo) => (
@@ -77,9 +67,4 @@ export function UnsentStory({ story }: { story: Unsent<'story'> }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  sheet: { gap: 12 },
-  thumb: { width: 64, height: 64, borderRadius: radius },
-  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
-  done: { height: 6, backgroundColor: colors.primary },
-}));
+const styles = StyleSheet.create({ sheet: { gap: 12 }, thumb: { width: 64, height: 64, borderRadius: radius } });

@@ -7,6 +7,7 @@ export interface StoryDraft {
   commentsOpen: boolean;
   /** Until they are chosen, the story goes to the class in the switcher. */
   classIds?: string[];
+  albumId?: string;
 }
 
 export function useNewStoryDraft(): Draft<StoryDraft> {

@@ -8,6 +8,7 @@ import type { Item } from './queue';
 export interface Contents {
   story: Omit<Body<'POST /api/stories'>, 'id' | 'photos'>;
   message: { threadId: string; body: string };
+  albumPhoto: { albumId: string; classId: string };
 }
 
 export type Kind = keyof Contents;
@@ -27,6 +28,14 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     async send({ id, content, photos }, signal) {
       await api('POST /api/stories', { body: { ...content, id, photos }, signal });
       await refresh('GET /api/stories');
+    },
+  },
+  albumPhoto: {
+    lane: ({ albumId }) => `album ${albumId}`,
+    photoPlace: ({ classId }) => ({ classId }),
+    async send({ content: { albumId }, photos }, signal) {
+      await api('POST /api/albums/:albumId/photos', { params: { albumId }, body: { photos }, signal });
+      await refresh('GET /api/albums/:albumId');
     },
   },
   message: {

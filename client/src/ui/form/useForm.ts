@@ -9,6 +9,8 @@ type Options<N extends Name> = (keyof Params<N> extends never ? unknown : { para
   initial: Body<N>;
   /** Shapes the values into the body, before they are checked. */
   prepare?: (values: Body<N>) => Body<N>;
+  /** Runs once the body has passed its check, as to upload a photo that it names. */
+  beforeSend?: (body: Body<N>) => Promise<unknown>;
   /** Runs once the server has accepted. The form stays busy until this settles. */
   onDone: (reply: Reply<N>) => unknown;
 };
@@ -52,9 +54,10 @@ export function useForm<N extends Name>(name: N, options: Options<N>): Form<Body
   // Each render attaches the refs anew, so this stays in the order of the screen.
   const inputs = useRef(new Map<Key<Body<N>>, TextInput>()).current;
 
+  // While the person types, and so never for a form that is only looked at.
   useEffect(() => {
-    void loadValidator();
-  }, []);
+    if (changed) void loadValidator();
+  }, [changed]);
 
   const belongsTo = (key: string) => (path: string) => path === key || path.startsWith(`${key}.`);
 
@@ -77,6 +80,7 @@ export function useForm<N extends Name>(name: N, options: Options<N>): Form<Body
       const body = options.prepare?.(values) ?? values;
       const fields = (await loadValidator())?.validate(name, body) ?? {};
       if (Object.keys(fields).length > 0) throw new ApiError('invalid', { fields });
+      await options.beforeSend?.(body);
       const reply = await callEndpoint(name, { params: (options as AnyInput).params, body });
       await options.onDone(reply as Reply<N>);
       setChanged(false);

@@ -1,1 +1,3 @@
-export { ClassesScreen as default } from '@/features/joining/ClassesScreen';
+import { sharedScreen } from '@/shell/sharedScreen';
+
+export default sharedScreen(async () => (await import('@/features/joining/ClassesScreen')).ClassesScreen);

@@ -1,1 +1,3 @@
-export { MessagesScreen as default } from '@/features/messages/MessagesScreen';
+import { sharedScreen } from '@/shell/sharedScreen';
+
+export default sharedScreen(async () => (await import('@/features/messages/MessagesScreen')).MessagesScreen);

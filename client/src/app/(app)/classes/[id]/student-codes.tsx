@@ -1,0 +1,1 @@
+export { StudentCodesScreen as default } from '@/features/studentCodes/StudentCodesScreen';

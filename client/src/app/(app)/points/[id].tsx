@@ -1,0 +1,3 @@
+import { sharedScreen } from '@/shell/sharedScreen';
+
+export default sharedScreen(async () => (await import('@/features/points/PointsScreen')).PointsScreen);

@@ -1,0 +1,1 @@
+export { VolunteerScreen as default } from '@/features/signups/VolunteerScreen';

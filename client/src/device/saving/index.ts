@@ -1,0 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Saving } from './types';
+
+export const saving: Saving = {
+  saveFile: (_name, uri) => shareAsync(uri),
+  async saveCsv(name, bytes) {
+    const file = new File(Paths.cache, name);
+    file.write(new Uint8Array(bytes));
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+};

@@ -1,0 +1,84 @@
+import type { CalendarEvent } from '@classroom/contract/calendar';
+import { plural, t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
+import { formatPlainDay } from '@/i18n/format';
+import { useMe } from '@/sync/session';
+import { Tag, type Tone } from '@/ui/Badge';
+import { Board } from '@/ui/Board';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { radius, space } from '@/ui/theme/metrics';
+import { describeHours, describeWhen } from './words';
+
+function statusOf(
+  { cancelled, slots, rsvp, counts, can }: CalendarEvent,
+  isParent: boolean,
+): { label: string; tone: Tone } | undefined {
+  const open = slots.reduce((sum, slot) => sum + slot.capacity - slot.taken, 0);
+  if (cancelled) return { label: t`Cancelled`, tone: 'error' };
+  if (isParent && slots.some(({ signups }) => signups.length > 0)) return { label: t`You're signed up`, tone: 'good' };
+  if (slots.length > 0)
+    return open > 0
+      ? { label: plural(open, { one: '# place open', other: '# places open' }), tone: 'waiting' }
+      : { label: t`Full`, tone: 'neutral' };
+  if (!isParent)
+    return counts.yes > 0
+      ? { label: plural(counts.yes, { one: '# going', other: '# going' }), tone: 'good' }
+      : undefined;
+  if (!rsvp) return can.answer ? { label: t`Can you come?`, tone: 'waiting' } : undefined;
+  return {
+    label: { yes: t`Going`, maybe: t`Maybe`, no: t`Not going` }[rsvp.answer],
+    tone: rsvp.answer === 'yes' ? 'good' : 'neutral',
+  };
+}
+
+export function EventRow({ event }: { event: CalendarEvent }) {
+  const isParent = useMe().role === 'parent';
+  const { id, title, hours, startDay, endDay, children, classes, slots, cancelled } = event;
+  const booked = (isParent && slots.find((slot) => slot.time && slot.signups.length > 0)?.time) || undefined;
+  const day = booked?.day ?? startDay;
+  const times = booked ?? hours;
+  const when =
+    startDay !== endDay && !booked
+      ? describeWhen(event)
+      : `${formatPlainDay(day, { weekday: 'long' })} · ${times ? describeHours(times) : t`All day`}`;
+  const status = statusOf(event, isParent);
+  return (
+    <Touchable href={`/calendar/${id}`} style={styles.row}>
+      <Board style={styles.date}>
+        <Text variant="caption" color="yellow">
+          {formatPlainDay(day, { month: 'short' })}
+        </Text>
+        <Text variant="title">{formatPlainDay(day, { day: 'numeric' })}</Text>
+      </Board>
+      <View style={styles.words}>
+        <Text variant="strong" style={cancelled && styles.struck}>
+          {title}
+        </Text>
+        <Text variant="detail">{when}</Text>
+        <Text variant="caption">
+          {[...children.map(({ firstName }) => firstName), ...classes.map(({ name }) => name)].join(' · ')}
+        </Text>
+        {status && (
+          <View style={styles.status}>
+            <Tag {...status} />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  date: { minWidth: 52, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius },
+  words: { flex: 1 },
+  status: { flexDirection: 'row', marginTop: space.xs },
+  struck: { textDecorationLine: 'line-through' },
+});

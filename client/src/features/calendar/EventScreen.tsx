@@ -1,0 +1,158 @@
+import type { CalendarEvent, Rsvp } from '@classroom/contract/calendar';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+import { api } from '@/sync/api';
+import { useQuery } from '@/sync/useQuery';
+import { AdultAvatar } from '@/ui/Avatar';
+import { Tag } from '@/ui/Badge';
+import { confirm } from '@/ui/confirm';
+import { LinkedText } from '@/ui/LinkedText';
+import { Loaded } from '@/ui/Loaded';
+import { Column } from '@/ui/layout';
+import { Menu } from '@/ui/Menu';
+import { Note } from '@/ui/Note';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Segmented } from '@/ui/Segmented';
+import { Section } from '@/ui/Sheet';
+import { Stepper } from '@/ui/Stepper';
+import { toastError } from '@/ui/toast';
+import { Slots } from './Slots';
+import { answerLabel, describeReminder, describeWhen, eventLooks } from './words';
+
+type Props = { event: CalendarEvent; onChange: (event: CalendarEvent) => void };
+
+function Answers({ event, onChange }: Props) {
+  const { t } = useLingui();
+  const [sending, setSending] = useState<Rsvp>();
+  const inTurn = useRef<Promise<unknown>>(Promise.resolve());
+  const rsvp = sending ?? event.rsvp;
+  const { yes, no, maybe, guests } = event.counts;
+
+  /** Quick taps go one after another, so that the last one stands. */
+  function answer(body: Rsvp) {
+    setSending(body);
+    inTurn.current = inTurn.current
+      .then(() => api('PUT /api/events/:eventId/rsvp', { params: { eventId: event.id }, body }))
+      .then(onChange, toastError)
+      .finally(() => setSending((latest) => (latest === body ? undefined : latest)));
+  }
+
+  return (
+    <Section title={event.can.answer ? t`Can you come?` : t`Answers`}>
+      {event.can.answer && (
+        <Column padded>
+          <Segmented<Rsvp['answer'] | ''>
+            label={t`Can you come?`}
+            options={(['yes', 'maybe', 'no'] as const).map((value) => ({ value, label: answerLabel(value) }))}
+            value={rsvp?.answer ?? ''}
+            onChange={(chosen) => chosen && answer({ answer: chosen, guests: rsvp?.guests ?? 0 })}
+          />
+          {rsvp && rsvp.answer !== 'no' && (
+            <Stepper
+              label={t`Guests coming with you`}
+              min={0}
+              max={20}
+              value={rsvp.guests}
+              onChange={(count) => answer({ ...rsvp, guests: count })}
+            />
+          )}
+        </Column>
+      )}
+      <Row
+        icon="account-group-outline"
+        title={t`${yes} yes · ${maybe} maybe · ${no} no`}
+        detail={guests > 0 ? plural(guests, { one: 'And # guest', other: 'And # guests' }) : undefined}
+      />
+      {event.answers.map((each) => (
+        <Row
+          key={each.id}
+          start={<AdultAvatar name={each.name} />}
+          title={each.name}
+          detail={each.guests > 0 ? plural(each.guests, { one: 'With # guest', other: 'With # guests' }) : undefined}
+          end={<Tag label={answerLabel(each.answer)} tone={each.answer === 'yes' ? 'good' : 'neutral'} />}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function Details({ event, onChange }: Props) {
+  const { t } = useLingui();
+  const { type, hours, location, notes, reminderMinutes, timeZone } = event;
+  const elsewhere =
+    hours &&
+    new Date(event.startsAt).toLocaleString('en', { timeZone }) !== new Date(event.startsAt).toLocaleString('en');
+  return (
+    <>
+      {event.cancelled && <Note tone="error" icon="alert-circle-outline" title={t`This event is cancelled`} />}
+      <Section>
+        <Row
+          icon="clock-outline"
+          bold
+          title={describeWhen(event)}
+          detail={elsewhere ? t`In the school's time zone (${timeZone})` : undefined}
+        />
+        {location !== '' && <Row icon="map-marker-outline" title={location} />}
+        <Row
+          icon={eventLooks[type].icon}
+          title={t(eventLooks[type].label)}
+          detail={event.children.map(({ firstName }) => firstName).join(', ')}
+        />
+        {reminderMinutes !== null && (
+          <Row
+            icon="bell-outline"
+            title={describeReminder(reminderMinutes, !hours)}
+            detail={t`A reminder goes to those who are coming, or might.`}
+          />
+        )}
+        {notes !== '' && (
+          <Column padded>
+            <LinkedText>{notes}</LinkedText>
+          </Column>
+        )}
+      </Section>
+      {event.type === 'volunteer' && <Slots {...{ event, onChange }} />}
+      {!event.slotMinutes && <Answers {...{ event, onChange }} />}
+      {event.type !== 'volunteer' && <Slots {...{ event, onChange }} />}
+    </>
+  );
+}
+
+export function EventScreen() {
+  const { t } = useLingui();
+  const params = { eventId: useLocalSearchParams<{ id: string }>().id };
+  const query = useQuery('GET /api/events/:eventId', { params }, { staleOn: ['calendar', 'volunteer_slot'] });
+
+  async function cancel() {
+    const question = {
+      title: t`Cancel this event?`,
+      message: t`Everyone who answered or signed up is told.`,
+      action: t`Cancel event`,
+      danger: true,
+    };
+    if (await confirm(question)) query.set(await api('POST /api/events/:eventId/cancel', { params }));
+  }
+
+  const menu = (
+    <Menu
+      label={t`Event options`}
+      items={[
+        { label: t`Edit`, icon: 'pencil-outline', onPress: () => router.push(`/calendar/${params.eventId}/edit`) },
+        { label: t`Cancel event`, icon: 'delete-outline', danger: true, onPress: () => cancel().catch(toastError) },
+      ]}
+    />
+  );
+  return (
+    <Screen
+      title={query.data?.title ?? t`Event`}
+      subtitle={query.data?.classes.map(({ name }) => name).join(', ')}
+      back="/calendar"
+      actions={query.data?.can.edit && menu}
+    >
+      <Loaded query={query}>{(event) => <Details event={event} onChange={query.set} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,161 @@
+import type { CalendarEvent, Slot } from '@classroom/contract/calendar';
+import type { Child } from '@classroom/contract/fields';
+import { displayName } from '@classroom/contract/studentNames';
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { print } from '@/device/print';
+import { html } from '@/device/print/page';
+import { api } from '@/sync/api';
+import { useMe } from '@/sync/session';
+import { ChildAvatar } from '@/ui/Avatar';
+import { Button, IconButton } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { confirm } from '@/ui/confirm';
+import { Inline } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Sheet';
+import { space } from '@/ui/theme/metrics';
+import { toast, toastError } from '@/ui/toast';
+import { describeWhen, slotName } from './words';
+
+type Props = { event: CalendarEvent; onChange: (event: CalendarEvent) => void };
+type Signup = Slot['signups'][number];
+
+const holderOf = ({ name, child }: Signup): string => (child ? `${name} (${displayName(child)})` : name);
+
+/** With an empty line for each open place, to be filled in by hand. */
+function printSheet(event: CalendarEvent): Promise<void> {
+  const rows = event.slots.flatMap((slot) =>
+    Array.from({ length: slot.capacity }, (_, place) => {
+      const signup = slot.signups[place];
+      return html`<tr><th style="width:45%">${place === 0 ? slotName(slot) : ''}</th><td>${signup ? holderOf(signup) : place < slot.taken ? t`Taken` : '\u00a0'}</td></tr>`;
+    }),
+  );
+  return print(
+    event.title,
+    html`<h1>${event.title}</h1><p>${describeWhen(event)}<br>${event.location}</p><table>${rows}</table>`,
+  );
+}
+
+function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?: Child }) {
+  const isParent = useMe().role === 'parent';
+  const { taken, capacity, signups, time } = slot;
+  const name = slotName(slot);
+  const own = isParent ? signups[0] : undefined;
+
+  async function signUp() {
+    const clash = {
+      title: t`This overlaps another conference of yours`,
+      message: t`You can't be at both. Book it anyway?`,
+      action: t`Book anyway`,
+    };
+    if (slot.clashes && !(await confirm(clash))) return;
+    onChange(
+      await api('PUT /api/slots/:slotId/signup', { params: { slotId: slot.id }, body: { studentId: child?.id } }),
+    );
+    toast(t`You're signed up`);
+  }
+  const giveUp = async ({ id }: Signup) =>
+    onChange(await api('DELETE /api/signups/:signupId', { params: { signupId: id } }));
+
+  async function remove(signup: Signup) {
+    const holder = signup.name;
+    if (
+      await confirm({
+        title: t`Free the place that ${holder} holds?`,
+        message: t`They are not told, so let them know.`,
+        action: t`Free it`,
+        danger: true,
+      })
+    )
+      await giveUp(signup);
+  }
+
+  const count = time ? (taken > 0 ? t`Booked` : t`Free`) : t`${taken} of ${capacity} taken`;
+  const mine = own && (own.child ? t`Your booking for ${own.child.firstName}` : t`You're signed up`);
+  const action = own ? (
+    <Button
+      label={t`Withdraw`}
+      aria-label={t`Withdraw from ${name}`}
+      variant="text"
+      compact
+      onPress={() => giveUp(own).catch(toastError)}
+    />
+  ) : (
+    <Button
+      label={t`Sign up`}
+      aria-label={t`Sign up for ${name}`}
+      variant={taken < capacity ? 'tonal' : 'text'}
+      compact
+      onPress={() => signUp().catch(toastError)}
+    />
+  );
+  return (
+    <View>
+      <Row
+        title={name}
+        bold={Boolean(own)}
+        current={Boolean(own)}
+        detail={[mine || count, slot.clashes && t`Overlaps your other conference`].filter(Boolean).join(' · ')}
+        actions={event.can.answer && action}
+      />
+      {!isParent &&
+        signups.map((signup) => {
+          const holder = holderOf(signup);
+          const removal = event.can.edit && (
+            <IconButton
+              icon="close"
+              color="onSurfaceVariant"
+              label={t`Free the place of ${holder}`}
+              onPress={() => remove(signup).catch(toastError)}
+            />
+          );
+          return <Row key={signup.id} icon="check" title={holder} actions={removal} />;
+        })}
+    </View>
+  );
+}
+
+export function Slots({ event, onChange }: Props) {
+  const teaches = useMe().role === 'teacher';
+  const { slots, children, slotMinutes } = event;
+  const [childId, setChildId] = useState<string>();
+  const child = slotMinutes ? (children.find(({ id }) => id === childId) ?? children[0]) : undefined;
+  if (slots.length === 0) return null;
+  return (
+    <Section
+      title={slotMinutes ? t`Conference times` : t`Volunteers`}
+      action={
+        teaches && (
+          <Button
+            label={t`Print`}
+            icon="printer-outline"
+            variant="text"
+            compact
+            onPress={() => printSheet(event).catch(toastError)}
+          />
+        )
+      }
+      hint={child && t`One time for each child. Choosing another moves your booking.`}
+    >
+      {child && children.length > 1 && (
+        <Inline wrap role="radiogroup" aria-label={t`Book for`} style={{ padding: space.m }}>
+          {children.map(({ id, firstName }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={firstName}
+              start={<ChildAvatar id={id} size={30} />}
+              selected={id === child.id}
+              onPress={() => setChildId(id)}
+            />
+          ))}
+        </Inline>
+      )}
+      {slots.map((slot) => (
+        <SlotRow key={slot.id} {...{ event, onChange, slot, child }} />
+      ))}
+    </Section>
+  );
+}

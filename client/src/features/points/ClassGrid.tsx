@@ -1,0 +1,272 @@
+import type { ClassPoints, Skill } from '@classroom/contract/points';
+import { displayName } from '@classroom/contract/studentNames';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatAgo, formatSigned } from '@/i18n/format';
+import { useQuery } from '@/sync/useQuery';
+import { ChildAvatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { EmptyState } from '@/ui/EmptyState';
+import { Grid } from '@/ui/Grid';
+import { Icon } from '@/ui/icons/Icon';
+import { Loaded } from '@/ui/Loaded';
+import { Inline } from '@/ui/layout';
+import { Menu } from '@/ui/Menu';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Section, Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { radius, space } from '@/ui/theme/metrics';
+import { makeStyles } from '@/ui/theme/theme';
+import { ScopeChips } from '../joining/ScopeSwitcher';
+import { giveAward, undoAward } from './awarding';
+import { PointsPill } from './PointsPill';
+import { ReportDialog } from './ReportDialog';
+import { SkillsDialog } from './SkillsDialog';
+
+type Student = ClassPoints['students'][number];
+
+function StudentTile({ student, selected, onPress }: { student: Student; selected?: boolean; onPress: () => void }) {
+  const styles = useStyles();
+  const name = displayName(student);
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={`${name}, ${plural(student.subtotal, { one: '# point', other: '# points' })}`}
+      onPress={onPress}
+      style={[styles.tile, selected && styles.selected]}
+    >
+      <View>
+        <ChildAvatar id={student.id} size={60} />
+        <PointsPill total value={student.subtotal} style={styles.count} />
+      </View>
+      <Inline gap="xs">
+        {selected && <Icon name="check" size={18} color="primary" />}
+        <Text variant="label" numberOfLines={1} style={{ flexShrink: 1 }}>
+          {name}
+        </Text>
+      </Inline>
+    </Touchable>
+  );
+}
+
+function AwardDialog({
+  classId,
+  skills,
+  students,
+  onClose,
+}: {
+  classId: string;
+  skills: Skill[];
+  students: Student[];
+  onClose: (awarded: boolean) => void;
+}) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const only = students.length === 1 ? students[0] : undefined;
+  const who = only ? displayName(only) : plural(students.length, { one: '# student', other: '# students' });
+
+  function award(skill: Skill) {
+    onClose(true);
+    void giveAward(
+      classId,
+      skill,
+      students.map(({ id }) => id),
+      who,
+    );
+  }
+
+  return (
+    <Dialog
+      title={who}
+      flush
+      onClose={() => onClose(false)}
+      actions={
+        only && (
+          <Button label={t`See history`} variant="text" href={`/points/${only.id}`} onPress={() => onClose(false)} />
+        )
+      }
+    >
+      <Grid minWidth={150} gap={space.s}>
+        {skills.map((skill) => (
+          <Touchable
+            key={skill.id}
+            aria-label={`${skill.name} ${formatSigned(skill.value)}`}
+            onPress={() => award(skill)}
+            style={styles.skill}
+          >
+            <PointsPill value={skill.value} />
+            <Text variant="label" style={{ flex: 1 }}>
+              {skill.name}
+            </Text>
+          </Touchable>
+        ))}
+      </Grid>
+    </Dialog>
+  );
+}
+
+function Recent({ recent }: Pick<ClassPoints, 'recent'>) {
+  const { t } = useLingui();
+  if (recent.length === 0) return null;
+  return (
+    <Section title={t`Latest`}>
+      {recent.map(({ id, skillName, value, studentNames, createdAt, undoUntil }) => {
+        const who =
+          studentNames.length > 3
+            ? plural(studentNames.length, { one: '# student', other: '# students' })
+            : studentNames.join(', ');
+        const undo = undoUntil && (
+          <Button
+            label={t`Undo`}
+            aria-label={t`Undo ${skillName} for ${who}`}
+            variant="text"
+            compact
+            onPress={() => undoAward(id)}
+          />
+        );
+        return (
+          <Row
+            key={id}
+            start={<PointsPill value={value} />}
+            title={who}
+            detail={`${skillName} · ${formatAgo(createdAt)}`}
+            actions={undo}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+export function ClassGrid({ classId, className }: { classId: string; className: string }) {
+  const { t } = useLingui();
+  const query = useQuery(
+    'GET /api/classes/:classId/points',
+    { params: { classId } },
+    { staleOn: ['points', 'roster'] },
+  );
+  const { students = [], skills = [], recent = [] } = query.data ?? {};
+  const [selection, setSelection] = useState<string[]>();
+  const [awarding, setAwarding] = useState<Student[]>();
+  const [tool, setTool] = useState<'skills' | 'report'>();
+
+  function press(student: Student) {
+    if (!selection) setAwarding([student]);
+    else
+      setSelection(
+        selection.includes(student.id) ? selection.filter((id) => id !== student.id) : [...selection, student.id],
+      );
+  }
+
+  function closeAward(awarded: boolean) {
+    setAwarding(undefined);
+    if (awarded) setSelection(undefined);
+  }
+
+  const chosen = students.filter(({ id }) => selection?.includes(id));
+  return (
+    <Screen
+      title={t`Points`}
+      subtitle={className}
+      wide
+      toolbar={<ScopeChips oneOnly />}
+      actions={
+        <Menu
+          label={t`Points options`}
+          items={[
+            { label: t`Edit skills`, icon: 'pencil-outline', onPress: () => setTool('skills') },
+            { label: t`Class report`, icon: 'chart-bar', onPress: () => setTool('report') },
+          ]}
+        />
+      }
+      mainAction={
+        chosen.length > 0
+          ? {
+              label: plural(chosen.length, { one: 'Award # student', other: 'Award # students' }),
+              icon: 'star-outline',
+              onPress: () => setAwarding(chosen),
+            }
+          : undefined
+      }
+    >
+      <Loaded query={query}>
+        {() =>
+          students.length === 0 ? (
+            <EmptyState
+              doodle="star"
+              title={t`No students yet`}
+              text={t`Add your class list, then tap a student to award a point.`}
+            >
+              <Button label={t`Add students`} onPress={() => router.push(`/classes/${classId}`)} />
+            </EmptyState>
+          ) : (
+            <Sheet>
+              <Inline wrap style={{ padding: space.m, paddingBottom: 0 }}>
+                <Button
+                  label={t`Whole class`}
+                  icon="account-group-outline"
+                  variant="tonal"
+                  compact
+                  onPress={() => setAwarding(students)}
+                />
+                <Button
+                  label={selection ? t`Cancel` : t`Select several`}
+                  variant="outlined"
+                  compact
+                  onPress={() => setSelection(selection ? undefined : [])}
+                />
+              </Inline>
+              <Grid minWidth={94} gap={space.xs}>
+                {students.map((student) => (
+                  <StudentTile
+                    key={student.id}
+                    student={student}
+                    selected={selection?.includes(student.id)}
+                    onPress={() => press(student)}
+                  />
+                ))}
+              </Grid>
+            </Sheet>
+          )
+        }
+      </Loaded>
+      <Recent recent={recent} />
+      {awarding && <AwardDialog {...{ classId, skills }} students={awarding} onClose={closeAward} />}
+      {tool === 'skills' && (
+        <SkillsDialog {...{ classId, skills }} onChange={query.set} onClose={() => setTool(undefined)} />
+      )}
+      {tool === 'report' && <ReportDialog classId={classId} onClose={() => setTool(undefined)} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tile: {
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.m,
+    paddingBottom: space.s,
+    paddingHorizontal: space.xs,
+    borderRadius: radius,
+  },
+  selected: { backgroundColor: colors.primaryContainer },
+  count: { position: 'absolute', top: -8, end: -14, minWidth: 28, minHeight: 28 },
+  skill: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.s,
+    borderRadius: radius,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+}));

@@ -1,0 +1,84 @@
+import type { ClassPoints, Skill } from '@classroom/contract/points';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { newId } from '@/device/ids';
+import { api } from '@/sync/api';
+import { Button, IconButton } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { FormDialog } from '@/ui/form/FormDialog';
+import { useForm } from '@/ui/form/useForm';
+import { Row } from '@/ui/Row';
+import { Ruled } from '@/ui/Sheet';
+import { Stepper } from '@/ui/Stepper';
+import { TextField } from '@/ui/TextField';
+import { toastError } from '@/ui/toast';
+import { PointsPill } from './PointsPill';
+
+type Props = { classId: string; onChange: (points: ClassPoints) => void; onClose: () => void };
+
+function SkillForm({ classId, skill: { id, name, value }, onChange, onClose }: Props & { skill: Skill }) {
+  const { t } = useLingui();
+  const form = useForm('PUT /api/classes/:classId/skills/:skillId', {
+    params: { classId, skillId: id },
+    initial: { name, value },
+    onDone(points) {
+      onChange(points);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={name ? t`Edit skill` : t`New skill`} action={t`Save`} form={form} onClose={onClose}>
+      <TextField label={t`Skill`} autoFocus {...form.text('name')} />
+      <Stepper
+        label={t`Points`}
+        hint={t`Past awards stay as they were.`}
+        signed
+        min={-5}
+        max={5}
+        {...form.field('value')}
+      />
+    </FormDialog>
+  );
+}
+
+export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) {
+  const { t } = useLingui();
+  const { classId, onChange, onClose } = props;
+  const [editing, setEditing] = useState<Skill>();
+  if (editing) return <SkillForm {...props} skill={editing} onClose={() => setEditing(undefined)} />;
+
+  const remove = (skillId: string) =>
+    api('DELETE /api/classes/:classId/skills/:skillId', { params: { classId, skillId } }).then(onChange, toastError);
+  return (
+    <Dialog
+      title={t`Skills`}
+      flush
+      onClose={onClose}
+      actions={
+        <Button label={t`New skill`} icon="plus" onPress={() => setEditing({ id: newId(), name: '', value: 1 })} />
+      }
+    >
+      <Ruled>
+        {skills.map((skill) => {
+          const { id, name, value } = skill;
+          return (
+            <Row
+              key={id}
+              start={<PointsPill value={value} />}
+              title={name}
+              onPress={() => setEditing(skill)}
+              actions={
+                <IconButton
+                  icon="delete-outline"
+                  color="onSurfaceVariant"
+                  label={t`Delete ${name}`}
+                  onPress={() => remove(id)}
+                />
+              }
+            />
+          );
+        })}
+      </Ruled>
+    </Dialog>
+  );
+}
