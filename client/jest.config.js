@@ -22,6 +22,8 @@ module.exports = {
   globalSetup: '<rootDir>/phone-tests/support/startDemo.js',
   globalTeardown: '<rootDir>/phone-tests/support/stopDemo.js',
   maxWorkers: 2,
+  // The app keeps timers for as long as it runs, and a phone never unloads it.
+  forceExit: true,
   // The first test of a file also compiles the app.
   testTimeout: 180_000,
 };

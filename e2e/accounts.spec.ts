@@ -47,7 +47,7 @@ test('a lone teacher sets up from the printed link and lands on their class', as
   await page.goto('/settings');
   await button(page, 'Switch role Teacher').click();
   await page.getByRole('radio', { name: 'District admin' }).click();
-  await expect(page).toHaveURL('/messages');
+  await expect(page).toHaveURL('/classes');
   await expect(link(page, 'Staff')).toBeVisible();
 
   await page.goto(setupLink);
@@ -152,7 +152,7 @@ test('the link from reset-password sets a new password, once', async ({ open, st
   await field(page, 'New password').fill('another long password');
   await expectAccessible(page);
   await button(page, 'Save and sign in').click();
-  await expect(page).toHaveURL('/messages');
+  await expect(page).toHaveURL('/classes');
   await server.api('POST /api/sessions', { body: { identifier: admin.identifier, password: 'another long password' } });
   await page.goto(path);
   await expect(title(page)).toHaveText('This link no longer works');
@@ -203,7 +203,7 @@ test('a parent adds an invited role to the account they have', async ({ open, sc
   await expect(title(page)).toHaveText('Welcome to class');
   await signIn(page, parent);
   await button(page, 'Accept invitation').click();
-  await expect(page).toHaveURL('/messages');
+  await expect(page).toHaveURL('/classes');
   expect((await parent.api('GET /api/me')).roles).toEqual(['teacher', 'parent']);
 });
 

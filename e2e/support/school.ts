@@ -77,7 +77,7 @@ export class School {
     const position = role === 'district_admin' ? { role } : { role, schoolId: this.schoolId };
     const { link } = await this.admin.api('POST /api/staff/invitations', { body: { name, ...position } });
     const account = newAccount(name);
-    const body = { ...account, token: lastSegment(link) };
+    const body = { ...account, token: lastSegment(link ?? '') };
     return personWith(this.server, (await this.server.api('POST /api/invitations/sign-up', { body })).token, account);
   }
 

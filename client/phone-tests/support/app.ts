@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@classroom/contract/api';
-import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { cleanup, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { server } from '@/device/server';
 import { signIn, signOut } from '@/sync/session';
 
@@ -9,7 +9,10 @@ export { screen, waitFor, within } from 'expo-router/testing-library';
 type Login = { identifier: string; password: string };
 
 configure({ asyncUtilTimeout: 20_000 });
-afterEach(() => act(signOut));
+afterEach(async () => {
+  cleanup();
+  await signOut();
+});
 
 /** Calls the server as nobody, apart from the app. */
 export const api = createApi(() => ({ baseUrl: server.url() }));

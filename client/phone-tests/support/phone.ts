@@ -36,3 +36,17 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void values.delete(key),
   };
 });
+
+// A phone whose owner has not yet been asked about notifications or the calendar.
+const mockUnasked = async () => ({ granted: false, canAskAgain: true });
+
+jest.mock('expo-calendar', () => ({ getCalendarPermissions: mockUnasked }));
+
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => {},
+  getPermissionsAsync: mockUnasked,
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+  dismissAllNotificationsAsync: async () => {},
+  unregisterForNotificationsAsync: async () => {},
+}));

@@ -106,7 +106,6 @@ export function MessageList({ thread, log }: { thread: Thread; log: ThreadMessag
     <>
       <List
         ref={list}
-        testID="messages"
         tabIndex={0}
         data={entries}
         extraData={`${thread.otherReadSeq} ${markerId} ${messages[0]?.seq}`}
