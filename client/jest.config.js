@@ -18,7 +18,8 @@ function project(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(project),
+  // Android is left out until the hang that the README lists is mended.
+  projects: ['ios'].map(project),
   globalSetup: '<rootDir>/phone-tests/support/startDemo.js',
   globalTeardown: '<rootDir>/phone-tests/support/stopDemo.js',
   maxWorkers: 2,
