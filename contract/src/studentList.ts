@@ -1,13 +1,28 @@
 import { initialOf, type StudentName, splitFullName } from './studentNames';
 
-const BULLET = /^\s*(?:[-–•*·]|\d+[.)]?(?=\s)|\d+[.)])\s*/;
-const FIRST = /^(student )?(first|given) ?(name)?$/i;
-const LAST = /^(student )?(last|family|sur) ?(name|initial)?$/i;
-const WHOLE = /^(students?|(student'?s? |full )?names?)$/i;
+const BULLET = /^(?:[^\p{L}]*[^\p{L}\d])?(?:[a-z][.)]\s+)?/u;
+const FIRST = /^(student[ _])?(first|given)[ _]?(name)?$/i;
+const LAST = /^(student[ _])?(last|family|sur)[ _]?(name|initial)?$/i;
+const WHOLE = /^(students?|(student'?s?[ _]|full[ _])?names?)$/i;
+const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
+/** A comma or semicolon with no odd quote after it, so one that is outside quotes. */
+const SEPARATOR = /[,;](?=[^"]*(?:"[^"]*"[^"]*)*$)/;
 
-const cellsOf = (line: string): string[] =>
-  line.split(line.includes('\t') ? '\t' : /[,;]/).map((cell) => cell.trim().replace(/^"|"$/g, ''));
+/** Without its quotes, its bullet or number, and any remark in brackets. An id or an address is left to be skipped. */
+function tidy(text: string): string {
+  if (text.includes('@')) return text;
+  return text
+    .replace(/"|\([^()]{2,}\)/g, '')
+    .replace(BULLET, '')
+    .replace(/(\p{L}\s+\p{L}+)\s+\d+\s*$/u, '$1')
+    .trim();
+}
+
+const cellsOf = (line: string): string[] => line.split(line.includes('\t') ? '\t' : SEPARATOR).map(tidy);
 const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[\d@]/.test(cell);
+const isInitial = (cell: string): boolean => /^\p{Lu}\.?$/u.test(cell);
+const isTwoWords = (cell: string): boolean => /^\S+\s+\S+$/.test(cell);
+const namesIn = (line: string): string[] => cellsOf(line).filter((cell) => isName(cell) && !SUFFIX.test(cell));
 
 /** Only a name typed all in one case is recased, so that "McKenna" and "DeShawn" stay. */
 function recase(name: string): string {
@@ -21,7 +36,7 @@ function underHeader(header: string[], lines: string[]): Parts[] {
   const [first = -1, last = -1, whole = -1] = [FIRST, LAST, WHOLE].map((heading) =>
     header.findIndex((cell) => heading.test(cell)),
   );
-  if (header.length === 1) return lines.map((line) => splitFullName(line.replace(BULLET, '')));
+  if (header.length === 1) return lines.map((line) => splitFullName(tidy(line)));
   return lines
     .map(cellsOf)
     .map((cells) =>
@@ -29,17 +44,24 @@ function underHeader(header: string[], lines: string[]): Parts[] {
     );
 }
 
-function withoutHeader(line: string): Parts[] {
-  if (line.includes('\t')) {
-    const [firstName = '', lastName] = cellsOf(line).filter(isName);
-    return [lastName && !firstName.includes(',') ? { firstName, lastName } : splitFullName(firstName)];
-  }
-  const text = line.replace(BULLET, '');
-  if (text.includes(';')) return text.split(';').map(splitFullName);
-  const parts = cellsOf(text).filter((part) => isName(part) && !/^(jr|sr|ii|iii)\.?$/i.test(part));
-  // "Reyes, Ana" is one child. "Ana R, Leo T" is two, and three parts are always a list.
-  const isList = parts.length > 2 || (parts.length === 2 && parts.every((part) => /\s\p{L}\.?$/u.test(part)));
-  return isList ? parts.map(splitFullName) : [splitFullName(parts.join(','))];
+/** A spreadsheet's row. Where most rows begin with several words, that column holds whole names. */
+function fromColumns([first = '', second]: string[], lines: string[]): Parts {
+  const isWhole = (cell = ''): boolean => /[\s,]/.test(cell);
+  const holdsWholeName = isWhole(first) && lines.filter((line) => isWhole(namesIn(line)[0])).length > lines.length / 2;
+  return second && !holdsWholeName ? { firstName: first, lastName: second } : splitFullName(first);
+}
+
+function withoutHeader(line: string, _index: number, lines: string[]): Parts[] {
+  const parts = namesIn(line);
+  if (line.includes('\t')) return [fromColumns(parts, lines)];
+  if (line.includes(';')) return line.split(';').map(tidy).map(splitFullName);
+  if (/(^|,)\s*\d+\s*(,|$)/.test(line) || line.includes('"')) return [fromColumns(parts, lines)];
+
+  const names = parts.filter((part, at) => at < 2 || !isInitial(part)).map((part) => part.replace(/^(and|&)\s+/, ''));
+  // "Reyes, Ana" is one child. "Ana R, Leo T" is two, as is "Ana Reyes, Leo Tran" when it is all that was typed.
+  const areWhole = (name: string): boolean => /\s\p{L}\.?$/u.test(name) || (lines.length === 1 && isTwoWords(name));
+  const isList = names.length > 2 || (names.length === 2 && names.every(areWhole));
+  return isList ? names.map(splitFullName) : [splitFullName(names.join(','))];
 }
 
 /** A class list as it is typed, or copied from a document or a spreadsheet. `swapped` is for lists with last names first. */
