@@ -1,6 +1,6 @@
 import { decodeQR } from 'qr/decode.js';
 import sharp from 'sharp';
-import { aStory, button, expect, expectAccessible, shown, storedOnDevice, test } from './support';
+import { aStory, button, demoPerson, expect, expectAccessible, shown, storedOnDevice, test } from './support';
 
 test('check 1: a parent joins with the code, and after approval the feed shows "No posts yet."', async ({
   school,
@@ -59,12 +59,13 @@ test('a teacher creates a class, pastes its list, and must choose between two st
   await school.join({ code }, await school.aParent('Rosa Reyes'), 'Ana R', { pending: true });
   await button(page, 'Approve Rosa Reyes').click();
   await expect(button(page, 'Approve')).toBeDisabled();
-  await page
-    .getByRole('radio', { name: /Ana R\./ })
-    .nth(1)
-    .click();
+  const namesakes = page.getByRole('radio', { name: /Ana R\. #/ });
+  await expect(namesakes).toHaveCount(2);
+  const [tag] = /#\w{4}/.exec(await namesakes.nth(1).innerText())!;
+  await namesakes.nth(1).click();
   await button(page, 'Approve').click();
   await expect(button(page, /Ana R\..*Rosa Reyes/)).toHaveCount(1);
+  await expect(button(page, /Ana R\..*Rosa Reyes · English/)).toContainText(tag);
   await expect(page.getByRole('heading', { name: '3 students' })).toBeVisible();
 });
 
@@ -157,4 +158,50 @@ test('a principal finds a class in the table and stands in for its teacher', asy
   await button(page, 'Approve Pat Doe').click();
   await button(page, 'Approve').click();
   await expect(button(page, /Max D\..*Pat Doe/)).toBeVisible();
+});
+
+test("a name alone never preselects another family's child", async ({ school, open }) => {
+  const room = await school.aClass();
+  await school.join(room, await school.aParent('Pat Doe'), 'Ana R', { pending: true });
+  const page = await open(room.teacher, `/classes/${room.classId}`);
+  await button(page, 'Approve Pat Doe').click();
+  await expect(page.getByRole('radio', { name: /Ana R\..*Rosa Reyes/ })).not.toBeChecked();
+  await expect(button(page, 'Approve')).toBeDisabled();
+});
+
+test('with the camera blocked, the code can still be typed', async ({ school, open }) => {
+  const { code, teacher } = await school.aClass({ parents: 0 });
+  const page = await open(school.server, '/join', {
+    prepare: (tab) =>
+      tab.addInitScript(() => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('No', 'NotAllowedError'));
+      }),
+  });
+  await button(page, 'Scan a QR code').click();
+  await expect(shown(page, 'The camera is blocked')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await page.getByLabel('Code', { exact: true }).fill(code);
+  await button(page, 'Continue').click();
+  await expect(shown(page, `Taught by ${teacher.name}`)).toBeVisible();
+});
+
+test('a teacher of 18 classes picks one from a list, and sees the choice after a reload', async ({ school, open }) => {
+  const room = await school.aClass({ name: 'Violins', parents: 0 });
+  for (let at = 1; at < 18; at += 1) await school.aClass({ name: `Music ${at}`, parents: 0, teacher: room.teacher });
+  const page = await open(room.teacher);
+  await button(page, 'All').click();
+  await expect(shown(page, 'Music 1')).toBeVisible();
+  await expectAccessible(page);
+  await shown(page, 'Violins').click();
+  await expect.poll(() => storedOnDevice(page)).toContain(`scope teacher`);
+  await page.reload();
+  await expect(button(page, 'Violins')).toBeInViewport();
+});
+
+test("the demo's teacher has students signed in", async ({ demo, open }) => {
+  const teacher = await demoPerson(demo, 'teacher');
+  const { classes } = await teacher.api('GET /api/me');
+  const page = await open(teacher, `/classes/${classes[0]!.id}/student-codes`);
+  await expect(button(page, 'Sign out Mateo H.')).toBeVisible();
 });

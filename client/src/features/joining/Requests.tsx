@@ -14,11 +14,11 @@ import { useForm } from '@/ui/form/useForm';
 import { Column, Inline } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Ruled, Section } from '@/ui/Sheet';
-import { matchesSearch } from '@/ui/search';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
 import { RadioRow } from '@/ui/toggles';
+import { likelyMatches, nameInClass } from './matching';
 
 type Props = { roster: Roster; onChange: (roster: Roster) => void };
 
@@ -29,13 +29,9 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
   const { t } = useLingui();
   const { knownStudentId, parent } = link;
   const [parentName, childName] = [parent.name, displayName(link)];
-  const isLikely = ({ id, firstName }: RosterStudent) =>
-    id === knownStudentId || matchesSearch(link.firstName, firstName) || matchesSearch(firstName, link.firstName);
-  const likely = roster.students.filter(isLikely);
+  const likely = likelyMatches(link, roster.students);
   const comesFromElsewhere = knownStudentId && !roster.students.some(({ id }) => id === knownStudentId);
-  const [choice, setChoice] = useState(
-    likely.length === 0 ? (knownStudentId ?? NEW_STUDENT) : likely.length === 1 ? likely[0]?.id : undefined,
-  );
+  const [choice, setChoice] = useState(knownStudentId ?? (likely.length === 0 ? NEW_STUDENT : undefined));
 
   const form = useForm('POST /api/links/:linkId/approve', {
     params: { linkId: link.linkId },
@@ -60,7 +56,7 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
   const onRoster = (student: RosterStudent) =>
     option(
       student.id,
-      displayName(student),
+      nameInClass(student, roster.students),
       student.guardians.map((guardian) => guardian.parent.name).join(', ') || t`No parent has joined`,
     );
 
@@ -81,7 +77,7 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
           {likely.map(onRoster)}
           {comesFromElsewhere && option(knownStudentId, childName, t`Already in another class. Adds them to this one.`)}
           {option(NEW_STUDENT, childName, t`Add as a new student`)}
-          {roster.students.filter((student) => !isLikely(student)).map(onRoster)}
+          {roster.students.filter((student) => !likely.includes(student)).map(onRoster)}
         </Ruled>
       </View>
     </Dialog>

@@ -1,8 +1,8 @@
-import type { Roster } from '@classroom/contract/joining';
-import { displayName } from '@classroom/contract/studentNames';
+import type { Roster, RosterStudent } from '@classroom/contract/joining';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { languageName } from '@/i18n/languages';
 import { useQuery } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Button, IconButton } from '@/ui/Button';
@@ -17,6 +17,7 @@ import { Section } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { AddStudentsDialog } from './AddStudentsDialog';
 import { CodeSlate } from './CodeSlate';
+import { nameInClass } from './matching';
 import { Requests } from './Requests';
 import { StudentDialog } from './StudentDialog';
 import { Teachers } from './Teachers';
@@ -38,6 +39,10 @@ function RenameClassDialog({ roster, onChange, onClose }: Props & { onClose: () 
       <TextField label={t`Class name`} kind="name" autoFocus {...form.text('name')} />
     </FormDialog>
   );
+}
+
+function parentsOf({ guardians }: RosterStudent): string {
+  return guardians.map(({ parent, language }) => `${parent.name} · ${languageName(language)}`).join('\n');
 }
 
 function Students({ roster, onChange }: Props) {
@@ -65,8 +70,8 @@ function Students({ roster, onChange }: Props) {
             <Row
               key={student.id}
               start={<ChildAvatar id={student.id} />}
-              title={displayName(student)}
-              detail={student.guardians.map(({ parent }) => parent.name).join(', ') || t`No parent has joined`}
+              title={nameInClass(student, students)}
+              detail={parentsOf(student) || t`No parent has joined`}
               end={
                 <Icon
                   name={student.guardians.length > 0 ? 'check' : 'chevron-right'}

@@ -1,14 +1,38 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, usePathname } from 'expo-router';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Chip } from '@/ui/Chip';
+import { Picker } from '@/ui/Select';
 import { Text } from '@/ui/Text';
 import { space, useIsWide } from '@/ui/theme/metrics';
 import { useScope } from './scope';
 
 const FILTERED = ['/', '/calendar', '/points', '/signups', '/signups/wishlist', '/albums'];
+
+/** Past this many, the chosen chip could sit out of sight. */
+const MOST_CHIPS = 6;
+
+function ChoiceList({ oneOnly }: { oneOnly?: boolean }) {
+  const { t } = useLingui();
+  const { choices, current, choose } = useScope({ oneOnly });
+  const [open, setOpen] = useState(false);
+  return (
+    <View style={[styles.line, styles.chips]}>
+      <Chip label={current.label} icon="chevron-down" onPress={() => setOpen(true)} />
+      <Picker
+        title={t`Show`}
+        open={open}
+        onClose={() => setOpen(false)}
+        options={choices.map(({ key, label }) => ({ value: key, label }))}
+        value={current.key}
+        onChange={choose}
+      />
+    </View>
+  );
+}
 
 function Choices({ stacked, oneOnly, onChosen }: { stacked?: boolean; oneOnly?: boolean; onChosen?: () => void }) {
   const { t } = useLingui();
@@ -42,6 +66,7 @@ function Choices({ stacked, oneOnly, onChosen }: { stacked?: boolean; oneOnly?: 
 export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
   const { choices } = useScope();
   if (useIsWide() || choices.length === 0) return null;
+  if (choices.length > MOST_CHIPS) return <ChoiceList oneOnly={oneOnly} />;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
       <Choices oneOnly={oneOnly} />

@@ -1,5 +1,4 @@
 import type { Roster, RosterStudent } from '@classroom/contract/joining';
-import { displayName } from '@classroom/contract/studentNames';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import { Row } from '@/ui/Row';
 import { Ruled } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { toastError } from '@/ui/toast';
+import { nameInClass } from './matching';
 
 type Props = { roster: Roster; student: RosterStudent; onChange: (roster: Roster) => void; onClose: () => void };
 
@@ -40,7 +40,7 @@ export function StudentDialog(props: Props) {
   const { roster, student, onChange, onClose } = props;
   const { t } = useLingui();
   const [renaming, setRenaming] = useState(false);
-  const child = displayName(student);
+  const child = nameInClass(student, roster.students);
   const { can } = roster;
   if (renaming) return <RenameDialog {...props} onClose={() => setRenaming(false)} />;
 

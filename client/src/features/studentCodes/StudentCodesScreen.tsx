@@ -1,6 +1,5 @@
 import type { Roster } from '@classroom/contract/joining';
 import type { StudentCard } from '@classroom/contract/studentCodes';
-import { displayName } from '@classroom/contract/studentNames';
 import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -18,22 +17,23 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { toastError } from '@/ui/toast';
+import { nameInClass } from '../joining/matching';
 import { printedQr } from '../joining/qr';
 
 const spaced = (code: string): string => `${code.slice(0, 4)} ${code.slice(4)}`;
 
-function printCards(className: string, cards: StudentCard[]): Promise<void> {
+function printCards({ name, students }: Roster, cards: StudentCard[]): Promise<void> {
   const cells = cards.map(
     (
       card,
     ) => html`<div style="display:inline-block;box-sizing:border-box;width:33%;padding:4mm;border:1px dashed #777;text-align:center;vertical-align:top;break-inside:avoid">
-      <h2 dir="auto" style="font-size:15pt;margin:0">${displayName(card)}</h2>
+      <h2 dir="auto" style="font-size:15pt;margin:0">${nameInClass(card, students)}</h2>
       ${printedQr(card.link, 36)}
       <div dir="ltr" style="font:bold 17pt monospace">${spaced(card.code)}</div>
       <div style="font-size:8pt;overflow-wrap:anywhere">${card.link.replace(/^\w+:\/\/|\/[^/]+$/g, '')}<br>${t`Works once, within 24 hours`}</div>
     </div>`,
   );
-  return print(className, html`${cells}`);
+  return print(name, html`${cells}`);
 }
 
 function Devices({ roster, onChange }: { roster: Roster; onChange: (roster: Roster) => void }) {
@@ -47,7 +47,7 @@ function Devices({ roster, onChange }: { roster: Roster; onChange: (roster: Rost
   return (
     <Section title={t`Signed in now`}>
       {devices.map(({ loginId, since, student }) => {
-        const [name, when] = [displayName(student), formatDateTime(since)];
+        const [name, when] = [nameInClass(student, roster.students), formatDateTime(since)];
         return (
           <Row
             key={loginId}
@@ -104,7 +104,7 @@ export function StudentCodesScreen() {
             <Button
               label={plural(cards.length, { one: 'Print # card', other: 'Print # cards' })}
               icon="printer-outline"
-              onPress={() => printCards(query.data?.name ?? '', cards).catch(toastError)}
+              onPress={() => query.data && printCards(query.data, cards).catch(toastError)}
             />
           )}
           {lacking.length > 0 && (
@@ -127,7 +127,7 @@ export function StudentCodesScreen() {
               hint={t`A code signs one student in on one device, to see their points and the class story. It works once, within 24 hours, and is shown only now.`}
             >
               {students.map((student) => {
-                const [name, card] = [displayName(student), cards.find(({ id }) => id === student.id)];
+                const [name, card] = [nameInClass(student, roster.students), cards.find(({ id }) => id === student.id)];
                 return (
                   <Row
                     key={student.id}
