@@ -76,7 +76,7 @@ export function Inbox({ openId }: { openId?: string }) {
       layout="fill"
       actions={
         <>
-          {atDesk && <Bell />}{' '}
+          {atDesk && <Bell />}
           <IconButton
             icon={typed === undefined ? 'magnify' : 'close'}
             label={typed === undefined ? t`Search` : t`Close search`}
