@@ -44,11 +44,14 @@ test('a notification opens its screen from a cold start, in the right role, and 
   await expect(shown(page, 'Leo’s class painted')).toBeVisible();
   await expect(page).toHaveURL(`/stories/${id}`);
 
-  await colleagues.teacher.api('POST /api/links/:linkId/revoke', { params: { linkId } });
   await page.goto('/notifications');
-  await expect(page.getByRole('link', { name: /shared a new story/ })).toBeVisible();
+  const listed = page.getByRole('link', { name: /shared a new story/ });
+  await expect(listed).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('link', { name: /shared a new story/ }).click();
+
+  await colleagues.teacher.api('POST /api/links/:linkId/revoke', { params: { linkId } });
+  await expect(listed).toBeHidden();
+  await page.goto(`/open/story/${id}`);
   await expect(shown(page, 'That is gone, or you no longer have access to it.')).toBeVisible();
   await expect(page).toHaveURL('/');
 });

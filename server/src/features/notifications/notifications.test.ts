@@ -147,6 +147,17 @@ test('a link opens in the role that can read it, and in none once access is lost
   expect(await open()).toEqual({ role: null });
 });
 
+test('the list drops what told of a class that was lost, and keeps a thread that stays readable', async () => {
+  const room = await aClass(server);
+  const { teacher, parent } = room;
+  await aStory(room);
+  await send(teacher, await aThread(teacher, parent), 'Hello');
+  await server.settle();
+  expect((await parent.api('GET /api/notifications')).unread).toBe(3);
+  await revoke(room, parent);
+  expect(await parent.api('GET /api/notifications')).toMatchObject({ unread: 1, items: [{ topic: 'messages' }] });
+});
+
 test('a muted topic is listed and not pushed', async () => {
   const { room, parent } = await aConversation();
   const browser = await aBrowser(parent);

@@ -33,6 +33,12 @@ const openers: Record<LinkType, AudienceKind> = {
   wishlist: 'class_adults',
 };
 
+/** A title may name a class, an event or a child, so it leaves the list when its reader can no longer open it. */
+const stillOpens = sql<boolean>`(
+  select true from access.audiences a
+  where a.kind = ${JSON.stringify(openers)}::jsonb ->> n.link_type and a.id = n.link_id and a.user_id = n.user_id limit 1
+) is true`;
+
 const sweepNotifications: Job = {
   name: 'sweep-notifications',
   every: DAY,
@@ -46,7 +52,7 @@ async function listPage(
   { userId }: Actor,
   before: string | undefined,
 ): Promise<Reply<'GET /api/notifications'>> {
-  const mine = app.db.selectFrom('notifications').where('userId', '=', userId);
+  const mine = app.db.selectFrom('notifications as n').where('userId', '=', userId).where(stillOpens);
   const [{ language }, rows, { unread }] = await Promise.all([
     loadUser(app.db, userId),
     mine
