@@ -140,6 +140,32 @@ test('a parent answers with guests; the teacher sees who, mends a bad time, move
   await expect(shown(phone, 'This event is cancelled')).toBeVisible();
 });
 
+test('a booked conference stands on its own day of the month, and on no other', async ({ school, open }) => {
+  const room = await school.aClass();
+  const parent = room.parents[0]!;
+  const month = addDays(`${new Date().toISOString().slice(0, 8)}01`, 31).slice(0, 8);
+  const { slots } = await anEvent(room, {
+    title: 'Talks',
+    startDay: `${month}10`,
+    endDay: `${month}16`,
+    hours: { starts: '15:00', ends: '16:00' },
+    slotMinutes: 30,
+  });
+  const page = await open(parent, '/calendar', { timezoneId: 'UTC' });
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await button(page, 'Next month').click();
+  const busyDays = page.getByRole('radio', { name: /1 event$/ });
+  await expect(busyDays).toHaveCount(7);
+
+  const { id, time } = slots[3];
+  const { children } = (await parent.api('GET /api/events', { query: { from: time.day, to: time.day } })).items[0];
+  await parent.api('PUT /api/slots/:slotId/signup', { params: { slotId: id }, body: { studentId: children[0].id } });
+  await expect(busyDays).toHaveText([time.day.slice(8)]);
+  await busyDays.click();
+  await expect(page.getByRole('link', { name: /Talks.*3:30.PM–4:00.PM.*You're signed up/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
 test("a teacher opens conferences for two classes, and a parent is warned of a clash with a sibling's", async ({
   school,
   open,

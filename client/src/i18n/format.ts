@@ -77,9 +77,13 @@ export function formatPlainDay(
   return format(plainDay, { ...options, timeZone: 'UTC' });
 }
 
-/** Today on this device, as a plain date. */
+/** The plain date of an instant, on this device's calendar. */
+export function localDayOf(instant: Date): string {
+  return new Date(instant.getTime() - instant.getTimezoneOffset() * minute).toISOString().slice(0, 10);
+}
+
 export function today(): string {
-  return new Date(Date.now() - new Date().getTimezoneOffset() * minute).toISOString().slice(0, 10);
+  return localDayOf(new Date());
 }
 
 /** "+2" or "−1" */

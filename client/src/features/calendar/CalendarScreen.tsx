@@ -1,4 +1,3 @@
-import type { CalendarEvent } from '@classroom/contract/calendar';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { formatPlainDay, today } from '@/i18n/format';
@@ -7,6 +6,7 @@ import { useDraft } from '@/sync/useDraft';
 import { EmptyState } from '@/ui/EmptyState';
 import { Loaded } from '@/ui/Loaded';
 import { Column } from '@/ui/layout';
+import { firstOfMonth, lastOfMonth, MonthGrid } from '@/ui/MonthGrid';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
@@ -15,14 +15,17 @@ import { space } from '@/ui/theme/metrics';
 import { SyncRows } from '../calendarSync/SyncRows';
 import { ScopeChips } from '../joining/ScopeSwitcher';
 import { EventRow } from './EventRow';
-import { firstOfMonth, lastOfMonth, MonthGrid } from './MonthGrid';
-import { useEvents, useUpcomingEvents } from './useEvents';
+import type { Occasion } from './occasions';
+import { useOccasions, useUpcoming } from './useOccasions';
 
-const isOn = (day: string) => (event: CalendarEvent) => event.startDay <= day && day <= event.endDay;
+const isOn =
+  (day: string) =>
+  ({ startDay, endDay }: Occasion) =>
+    startDay <= day && day <= endDay;
 
 function Month({ day, onDay }: { day: string; onDay: (day: string) => void }) {
   const { t } = useLingui();
-  const events = useEvents(firstOfMonth(day), lastOfMonth(day));
+  const events = useOccasions(firstOfMonth(day), lastOfMonth(day));
   return (
     <>
       <Sheet>
@@ -31,14 +34,14 @@ function Month({ day, onDay }: { day: string; onDay: (day: string) => void }) {
           onMonth={onDay}
           chosen={day}
           onChoose={onDay}
-          countOn={(each) => events.data?.items.filter(isOn(each)).length ?? 0}
+          countOn={(each) => events.data?.filter(isOn(each)).length ?? 0}
         />
       </Sheet>
       <Loaded query={events}>
-        {({ items }) => (
+        {(items) => (
           <Section title={formatPlainDay(day, { weekday: 'long', month: 'long', day: 'numeric' })}>
-            {items.filter(isOn(day)).map((event) => (
-              <EventRow key={event.id} event={event} />
+            {items.filter(isOn(day)).map((occasion) => (
+              <EventRow key={occasion.key} occasion={occasion} />
             ))}
             {!items.some(isOn(day)) && <Row title={t`Nothing on this day`} />}
           </Section>
@@ -51,8 +54,8 @@ function Month({ day, onDay }: { day: string; onDay: (day: string) => void }) {
 function Upcoming() {
   const { t } = useLingui();
   return (
-    <Loaded query={useUpcomingEvents()}>
-      {({ items }) => {
+    <Loaded query={useUpcoming()}>
+      {(items) => {
         if (items.length === 0)
           return (
             <EmptyState
@@ -65,8 +68,8 @@ function Upcoming() {
           <Section key={month} title={formatPlainDay(month, { month: 'long', year: 'numeric' })}>
             {items
               .filter(({ startDay }) => firstOfMonth(startDay) === month)
-              .map((event) => (
-                <EventRow key={event.id} event={event} />
+              .map((occasion) => (
+                <EventRow key={occasion.key} occasion={occasion} />
               ))}
           </Section>
         ));

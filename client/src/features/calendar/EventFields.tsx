@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { newId } from '@/device/ids';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { DaySelect } from '@/ui/DaySelect';
 import { FormError } from '@/ui/form/FormError';
 import type { Form } from '@/ui/form/useForm';
 import { Column, Inline } from '@/ui/layout';
@@ -21,7 +22,6 @@ import { TextField } from '@/ui/TextField';
 import { TimeSelect } from '@/ui/TimeSelect';
 import { space } from '@/ui/theme/metrics';
 import { CheckboxRow } from '@/ui/toggles';
-import { DaySelect } from './DaySelect';
 import { describeReminder, eventLooks } from './words';
 
 type Props = { form: Form<EventContent> };

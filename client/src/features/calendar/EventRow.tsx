@@ -1,4 +1,3 @@
-import type { CalendarEvent } from '@classroom/contract/calendar';
 import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { formatPlainDay } from '@/i18n/format';
@@ -8,15 +7,17 @@ import { Board } from '@/ui/Board';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space } from '@/ui/theme/metrics';
+import type { Occasion } from './occasions';
 import { describeHours, describeWhen } from './words';
 
 function statusOf(
-  { cancelled, slots, rsvp, counts, can }: CalendarEvent,
+  { booked, event: { cancelled, slots, rsvp, counts, can } }: Occasion,
   isParent: boolean,
 ): { label: string; tone: Tone } | undefined {
   const open = slots.reduce((sum, slot) => sum + slot.capacity - slot.taken, 0);
   if (cancelled) return { label: t`Cancelled`, tone: 'error' };
-  if (isParent && slots.some(({ signups }) => signups.length > 0)) return { label: t`You're signed up`, tone: 'good' };
+  if (booked || (isParent && slots.some(({ time, signups }) => !time && signups.length > 0)))
+    return { label: t`You're signed up`, tone: 'good' };
   if (slots.length > 0)
     return open > 0
       ? { label: plural(open, { one: '# place open', other: '# places open' }), tone: 'waiting' }
@@ -32,17 +33,14 @@ function statusOf(
   };
 }
 
-export function EventRow({ event }: { event: CalendarEvent }) {
-  const isParent = useMe().role === 'parent';
-  const { id, title, hours, startDay, endDay, children, classes, slots, cancelled } = event;
-  const booked = (isParent && slots.find((slot) => slot.time && slot.signups.length > 0)?.time) || undefined;
-  const day = booked?.day ?? startDay;
-  const times = booked ?? hours;
+export function EventRow({ occasion }: { occasion: Occasion }) {
+  const { event, startDay: day, endDay, hours, children } = occasion;
+  const { id, title, classes, cancelled } = event;
   const when =
-    startDay !== endDay && !booked
-      ? describeWhen(event)
-      : `${formatPlainDay(day, { weekday: 'long' })} · ${times ? describeHours(times) : t`All day`}`;
-  const status = statusOf(event, isParent);
+    day === endDay
+      ? `${formatPlainDay(day, { weekday: 'long' })} · ${hours ? describeHours(hours) : t`All day`}`
+      : describeWhen(event);
+  const status = statusOf(occasion, useMe().role === 'parent');
   return (
     <Touchable href={`/calendar/${id}`} style={styles.row}>
       <Board style={styles.date}>

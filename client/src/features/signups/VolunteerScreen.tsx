@@ -4,7 +4,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Loaded } from '@/ui/Loaded';
 import { Section } from '@/ui/Sheet';
 import { EventRow } from '../calendar/EventRow';
-import { useUpcomingEvents } from '../calendar/useEvents';
+import { useUpcoming } from '../calendar/useOccasions';
 import { SignupsFrame } from './SignupsFrame';
 
 export function VolunteerScreen() {
@@ -17,10 +17,10 @@ export function VolunteerScreen() {
         can.post ? { label: t`Ask for volunteers`, icon: 'plus', href: '/calendar/new?type=volunteer' } : undefined
       }
     >
-      <Loaded query={useUpcomingEvents()}>
-        {({ items }) => {
+      <Loaded query={useUpcoming()}>
+        {(items) => {
           const asking = items.filter(
-            ({ slots, type, cancelled }) => (slots.length > 0 || type === 'volunteer') && !cancelled,
+            ({ event: { slots, type, cancelled } }) => (slots.length > 0 || type === 'volunteer') && !cancelled,
           );
           if (asking.length === 0)
             return (
@@ -32,8 +32,8 @@ export function VolunteerScreen() {
             );
           return (
             <Section>
-              {asking.map((event) => (
-                <EventRow key={event.id} event={event} />
+              {asking.map((occasion) => (
+                <EventRow key={occasion.key} occasion={occasion} />
               ))}
             </Section>
           );

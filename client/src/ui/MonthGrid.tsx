@@ -4,12 +4,12 @@ import { useLingui } from '@lingui/react/macro';
 import { getCalendars } from 'expo-localization';
 import { View } from 'react-native';
 import { formatNumber, formatPlainDay, formatWeekday, today } from '@/i18n/format';
-import { IconButton } from '@/ui/Button';
-import { Inline } from '@/ui/layout';
-import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
-import { radius, space, touchTarget } from '@/ui/theme/metrics';
-import { makeStyles } from '@/ui/theme/theme';
+import { IconButton } from './Button';
+import { Inline } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { radius, space, touchTarget } from './theme/metrics';
+import { makeStyles } from './theme/theme';
 
 export const firstOfMonth = (day: string): string => `${day.slice(0, 8)}01`;
 export const lastOfMonth = (day: string): string => addDays(firstOfMonth(addDays(firstOfMonth(day), 31)), -1);
