@@ -10,7 +10,8 @@ import { changeRoster, describeRoster } from './roster';
 import { accessEnrolledStudent, addStudents, withdrawStudent } from './students';
 
 const teacherNames = sql<string[]>`array(
-  select u.name from access.teachers t join users u on u.id = t.user_id where t.class_id = c.id order by u.name
+  select u.name from access.teachers t join users u on u.id = t.user_id
+  where t.class_id = c.id order by ${alphabetical('u.name')}
 )`;
 const studentCount = sql<number>`(select count(*) from access.enrolled e where e.class_id = c.id)`;
 const pendingCount = sql<number>`(select count(*) from parent_links l where l.class_id = c.id and l.status = 'pending')`;

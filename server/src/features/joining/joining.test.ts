@@ -26,6 +26,15 @@ test('a code has six unmistakable characters, and may be typed in any case or wi
   }
 });
 
+test('classes are listed in natural order, whatever their case and accents', async () => {
+  const { teacher } = await aClass(server);
+  const [{ id: schoolId }] = (await teacher.api('GET /api/me')).schools;
+  const inOrder = ['2B', '10A', 'Étoiles', 'Period 1', 'period 2', 'Period 2, set 9', 'Period 2, set 11', 'Period 10'];
+  for (const name of [...inOrder].reverse()) await teacher.api('POST /api/classes', { body: { name, schoolId } });
+  for (const classes of [(await teacher.api('GET /api/classes')).items, (await teacher.api('GET /api/me')).classes])
+    expect(classes.map(({ name }) => name).filter((name) => inOrder.includes(name))).toEqual(inOrder);
+});
+
 test('a replaced or switched-off code lets nobody in', async () => {
   const room = await aClass(server);
   const params = { classId: room.classId };

@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
-import { pageOf, past } from '../../platform/database/paging';
+import { alphabetical, pageOf, past } from '../../platform/database/paging';
 import { notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
 import { presentPhoto, type StoredPhoto } from '../photos/links';
@@ -23,7 +23,7 @@ async function loadStories(app: App, actor: Actor, chosen: RawBuilder<unknown>):
           'id', f.id, 'width', f.width, 'height', f.height, 'placeholder', f.placeholder, 'description', pp.description
         ) order by pp.position), '[]')
         from post_photos pp join photos f on f.id = pp.photo_id where pp.post_id = p.id) as photos,
-      (select json_agg(json_build_object('id', c.id, 'name', c.name) order by c.name)
+      (select json_agg(json_build_object('id', c.id, 'name', c.name) order by ${alphabetical('c.name')})
         from classes c where c.id in (select r.class_id ${reading})) as classes,
       ${childrenAmong(sql`(select r.student_id ${reading})`)} as children,
       (select count(*) from likes l where l.post_id = p.id and ${reacts}) as like_count,

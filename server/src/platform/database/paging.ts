@@ -31,7 +31,8 @@ export function contains(search: string | undefined, ...texts: (string | Express
   return sql`strpos(lower(unaccent(concat_ws(' ', ${sql.join(parts)}))), lower(unaccent(${search}::text))) > 0`;
 }
 
-/** Orders names as readers expect, whatever collation the database was made with. */
+/** Orders names as readers expect, whatever collation the database was made with. Numbers are padded, so 2 precedes 10. */
 export function alphabetical(column: string): RawBuilder<string> {
-  return sql`lower(unaccent(${sql.ref(column)}))`;
+  const overPadded = sql`regexp_replace(lower(unaccent(${sql.ref(column)})), '[0-9]+', '000000000\\&', 'g')`;
+  return sql`regexp_replace(${overPadded}, '0*([0-9]{10})', '\\1', 'g')`;
 }
