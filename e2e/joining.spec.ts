@@ -48,9 +48,12 @@ test('a teacher creates a class, pastes its list, and must choose between two st
   await page.getByRole('textbox', { name: 'Class name' }).fill('Owls');
   await button(page, 'Create class').click();
   await button(page, 'Add students').click();
-  await page
-    .getByRole('textbox', { name: 'Names, one on each line' })
-    .fill('1. Reyes, Ana\n\n2. ana ruiz\n3. José Álvarez');
+  const names = page.getByRole('textbox', { name: 'Names, one on each line' });
+  await names.fill('Reyes, Ana');
+  await expect(button(page, 'Add 2 students')).toBeVisible();
+  await page.getByRole('checkbox', { name: /A comma separates two children/ }).click();
+  await expect(page.getByRole('group', { name: 'Preview' })).toHaveText('Ana R.');
+  await names.fill('1. Reyes, Ana\n\n2. ana ruiz\n3. José Álvarez');
   await expectAccessible(page);
   await button(page, 'Add 3 students').click();
   await expect(page.getByRole('heading', { name: '3 students' })).toBeVisible();

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { parseStudentList } from './studentList';
 import { displayName } from './studentNames';
 
-const read = (text, swapped?) => parseStudentList(text, swapped).map(displayName);
+const read = (text, reading?) => parseStudentList(text, reading).map(displayName);
 
 test.each([
   ['one a line', 'Ana Reyes\nJosé Álvarez'],
@@ -46,10 +46,22 @@ test('among other rows, two long names around a comma are one child', () => {
   expect(read('De La Cruz, Ana Maria\nTran, Bao')).toEqual(['Ana Maria D.', 'Bao T.']);
 });
 
+test('a pair around a comma is two children when alone or among lists, and one among other pairs', () => {
+  expect(read('Ana, Leo')).toEqual(['Ana', 'Leo']);
+  expect(read('Ana, Leo, Mia\nBao, Eli')).toEqual(['Ana', 'Leo', 'Mia', 'Bao', 'Eli']);
+  expect(read('Reyes, Ana\nTran, Bao')).toEqual(['Ana R.', 'Bao T.']);
+  expect(read('Ana, R.')).toEqual(['Ana R.']);
+});
+
+test("the teacher's word on pairs overrules the guess", () => {
+  expect(read('Reyes, Ana', { pairsAreTwo: false })).toEqual(['Ana R.']);
+  expect(read('Ana, Leo\nBao, Eli', { pairsAreTwo: true })).toEqual(['Ana', 'Leo', 'Bao', 'Eli']);
+});
+
 test('a first name of two words stays whole in a column of first names', () => {
   expect(read('Mary Jane\tWatson\nBao\tTran')).toEqual(['Mary Jane W.', 'Bao T.']);
 });
 
 test('a list can be read with last names first', () => {
-  expect(read('Reyes\tAna\nTran Bao', true)).toEqual(['Ana R.', 'Bao T.']);
+  expect(read('Reyes\tAna\nTran Bao', { swapped: true })).toEqual(['Ana R.', 'Bao T.']);
 });

@@ -21,7 +21,6 @@ function tidy(text: string): string {
 const cellsOf = (line: string): string[] => line.split(line.includes('\t') ? '\t' : SEPARATOR).map(tidy);
 const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[\d@]/.test(cell);
 const isInitial = (cell: string): boolean => /^\p{Lu}\.?$/u.test(cell);
-const isTwoWords = (cell: string): boolean => /^\S+\s+\S+$/.test(cell);
 const namesIn = (line: string): string[] => cellsOf(line).filter((cell) => isName(cell) && !SUFFIX.test(cell));
 
 /** Only a name typed all in one case is recased, so that "McKenna" and "DeShawn" stay. */
@@ -51,29 +50,57 @@ function fromColumns([first = '', second]: string[], lines: string[]): Parts {
   return second && !holdsWholeName ? { firstName: first, lastName: second } : splitFullName(first);
 }
 
-function withoutHeader(line: string, _index: number, lines: string[]): Parts[] {
-  const parts = namesIn(line);
-  if (line.includes('\t')) return [fromColumns(parts, lines)];
-  if (line.includes(';')) return line.split(';').map(tidy).map(splitFullName);
-  if (/(^|,)\s*\d+\s*(,|$)/.test(line) || line.includes('"')) return [fromColumns(parts, lines)];
-
-  const names = parts.filter((part, at) => at < 2 || !isInitial(part)).map((part) => part.replace(/^(and|&)\s+/, ''));
-  // "Reyes, Ana" is one child. "Ana R, Leo T" is two, as is "Ana Reyes, Leo Tran" when it is all that was typed.
-  const areWhole = (name: string): boolean => /\s\p{L}\.?$/u.test(name) || (lines.length === 1 && isTwoWords(name));
-  const isList = names.length > 2 || (names.length === 2 && names.every(areWhole));
-  return isList ? names.map(splitFullName) : [splitFullName(names.join(','))];
-}
-
-/** A class list as it is typed, or copied from a document or a spreadsheet. `swapped` is for lists with last names first. */
-export function parseStudentList(text: string, swapped = false): StudentName[] {
-  const lines = text
+const isTableRow = (line: string): boolean => /[\t"]|(^|,)\s*\d+\s*(,|$)/.test(line);
+const linesOf = (text: string): string[] =>
+  text
     .normalize()
     .split(/[\r\n]+/)
     .filter((line) => line.trim());
+
+/** The parts between commas, without a middle initial that is set off by one. */
+function commaParts(line: string): string[] {
+  return namesIn(line)
+    .filter((part, at) => at < 2 || !isInitial(part))
+    .map((part) => part.replace(/^(and|&)\s+/, ''));
+}
+
+function withoutHeader(line: string, lines: string[], pairsAreTwo: boolean): Parts[] {
+  if (line.includes(';') && !line.includes('\t')) return line.split(';').map(tidy).map(splitFullName);
+  if (isTableRow(line)) return [fromColumns(namesIn(line), lines)];
+
+  const names = commaParts(line);
+  const endsInInitial = (name: string): boolean => /\s\p{L}\.?$/u.test(name);
+  if (isInitial(names[1] ?? '')) return [{ firstName: names[0] ?? '', lastName: names[1] ?? '' }];
+  const isList = names.length > 2 || pairsAreTwo || names.every(endsInInitial);
+  return isList ? names.map(splitFullName) : [splitFullName(names.join(','))];
+}
+
+/**
+ * "Ana, Leo" and "Reyes, Ana" look alike. Such a pair is likelier two children when it is all that was typed, or when
+ * most other lines with commas are longer lists.
+ */
+export function pairsLookLikeTwo(text: string): boolean {
+  const lengths = linesOf(text).map((line) => commaParts(line).length);
+  return lengths.length === 1 || lengths.filter((n) => n > 2).length >= lengths.filter((n) => n === 2).length;
+}
+
+interface Reading {
+  /** The list has last names first. */
+  swapped?: boolean;
+  /** Two names around a comma are two children, and not "Last, First". */
+  pairsAreTwo?: boolean;
+}
+
+/** A class list as it is typed, or copied from a document or a spreadsheet. */
+export function parseStudentList(
+  text: string,
+  { swapped = false, pairsAreTwo = pairsLookLikeTwo(text) }: Reading = {},
+): StudentName[] {
+  const lines = linesOf(text);
   const headerAt = lines.findIndex((line) => cellsOf(line).some((cell) => FIRST.test(cell) || WHOLE.test(cell)));
   const names =
     headerAt < 0
-      ? lines.flatMap(withoutHeader)
+      ? lines.flatMap((line) => withoutHeader(line, lines, pairsAreTwo))
       : underHeader(cellsOf(lines[headerAt] ?? ''), lines.slice(headerAt + 1));
   return names
     .map((name) => (swapped && name.lastName ? { firstName: name.lastName, lastName: name.firstName } : name))

@@ -1,10 +1,11 @@
 import type { Roster } from '@classroom/contract/joining';
 import { limits } from '@classroom/contract/limits';
-import { parseStudentList } from '@classroom/contract/studentList';
+import { pairsLookLikeTwo, parseStudentList } from '@classroom/contract/studentList';
 import { displayName } from '@classroom/contract/studentNames';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { newId } from '@/device/ids';
 import { Tag } from '@/ui/Badge';
 import { FormDialog } from '@/ui/form/FormDialog';
@@ -21,11 +22,14 @@ export function AddStudentsDialog({ roster, onChange, onClose }: Props) {
   const { t } = useLingui();
   const [text, setText] = useState('');
   const [swapped, setSwapped] = useState(false);
+  const [pairsChoice, setPairsChoice] = useState<boolean>();
+  const pairsAreTwo = pairsChoice ?? pairsLookLikeTwo(text);
   // The ids last as long as the text, so that trying again after a lost reply adds nobody twice.
   const students = useMemo(
-    () => parseStudentList(text, swapped).map((name) => ({ ...name, id: newId() })),
-    [text, swapped],
+    () => parseStudentList(text, { swapped, pairsAreTwo }).map((name) => ({ ...name, id: newId() })),
+    [text, swapped, pairsAreTwo],
   );
+  const hasPairs = parseStudentList(text, { pairsAreTwo: !pairsAreTwo }).length !== students.length;
   const present = new Set(roster.students.map(displayName));
   const repeats = students
     .map(displayName)
@@ -70,12 +74,17 @@ export function AddStudentsDialog({ roster, onChange, onClose }: Props) {
               <Tag key={student.id} tone="good" label={displayName(student)} />
             ))}
           </Inline>
-          <CheckboxRow
-            title={t`Swap first and last names`}
-            value={swapped}
-            onChange={setSwapped}
-            style={{ marginHorizontal: -space.l }}
-          />
+          <View style={{ marginHorizontal: -space.l }}>
+            {hasPairs && (
+              <CheckboxRow
+                title={t`A comma separates two children`}
+                detail={t`Turn this off for names written as "Last, First".`}
+                value={pairsAreTwo}
+                onChange={setPairsChoice}
+              />
+            )}
+            <CheckboxRow title={t`Swap first and last names`} value={swapped} onChange={setSwapped} />
+          </View>
         </>
       )}
       {repeats !== '' && (
