@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { ChildAvatar } from '@/ui/Avatar';
+import { IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Picker } from '@/ui/Select';
 import { Text } from '@/ui/Text';
@@ -37,29 +38,31 @@ function ChoiceList({ oneOnly }: { oneOnly?: boolean }) {
 function Choices({ stacked, oneOnly, onChosen }: { stacked?: boolean; oneOnly?: boolean; onChosen?: () => void }) {
   const { t } = useLingui();
   const { choices, current, choose } = useScope({ oneOnly });
-  const layout = stacked ? styles.stack : styles.line;
   return (
-    <View style={layout}>
-      {choices.length > 0 && (
-        <View role="radiogroup" aria-label={t`Show`} style={layout}>
-          {choices.map(({ key, label, filter }) => (
-            <Chip
-              key={key}
-              role="radio"
-              label={label}
-              start={filter.studentId && <ChildAvatar id={filter.studentId} size={30} />}
-              selected={key === current.key}
-              onPress={() => {
-                choose(key);
-                onChosen?.();
-              }}
-            />
-          ))}
-        </View>
-      )}
-      {useMe().role === 'parent' && <Chip label={t`Join a class`} icon="plus" href="/join" />}
+    <View role="radiogroup" aria-label={t`Show`} style={stacked ? styles.stack : styles.line}>
+      {choices.map(({ key, label, filter }) => (
+        <Chip
+          key={key}
+          role="radio"
+          label={label}
+          start={filter.studentId && <ChildAvatar id={filter.studentId} size={30} />}
+          selected={key === current.key}
+          onPress={() => {
+            choose(key);
+            onChosen?.();
+          }}
+        />
+      ))}
     </View>
   );
+}
+
+/** For Home's top bar on phones. Wider screens have it in the sidebar. */
+export function JoinButton() {
+  const { t } = useLingui();
+  const { role } = useMe();
+  if (useIsWide() || role !== 'parent') return null;
+  return <IconButton icon="account-plus-outline" label={t`Join a class`} href="/join" />;
 }
 
 /** The switcher on phones, for a screen's toolbar. */
@@ -81,8 +84,17 @@ export function SidebarSwitcher() {
   const path = usePathname();
   return (
     <View style={[styles.stack, styles.side]}>
-      {choices.length > 0 && <Text variant="caption">{choices[1]?.filter.studentId ? t`Children` : t`Classes`}</Text>}
-      <Choices stacked oneOnly={path === '/points'} onChosen={() => FILTERED.includes(path) || router.navigate('/')} />
+      {choices.length > 0 && (
+        <>
+          <Text variant="caption">{choices[1]?.filter.studentId ? t`Children` : t`Classes`}</Text>
+          <Choices
+            stacked
+            oneOnly={path === '/points'}
+            onChosen={() => FILTERED.includes(path) || router.navigate('/')}
+          />
+        </>
+      )}
+      {useMe().role === 'parent' && <Chip label={t`Join a class`} icon="plus" href="/join" />}
     </View>
   );
 }

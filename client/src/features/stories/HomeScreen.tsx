@@ -9,7 +9,7 @@ import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { space } from '@/ui/theme/metrics';
 import { FirstStep, JoinStatus } from '../joining/JoinStatus';
-import { ScopeChips } from '../joining/ScopeSwitcher';
+import { JoinButton, ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
 import { Bell } from '../notifications/Bell';
 import { Greeting } from '../points/Greeting';
@@ -54,7 +54,14 @@ export function HomeScreen() {
     <Screen
       title={t`Home`}
       layout="fill"
-      actions={role !== 'student' && <Bell />}
+      actions={
+        role !== 'student' && (
+          <>
+            <JoinButton />
+            <Bell />
+          </>
+        )
+      }
       toolbar={<ScopeChips />}
       mainAction={can.post ? { label: t`New story`, icon: 'pencil-outline', href: '/stories/new' } : undefined}
     >
