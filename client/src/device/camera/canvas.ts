@@ -1,4 +1,5 @@
 import { ApiError } from '@classroom/contract/errors';
+import { HEIC_HEADER_BYTES, isHeic } from '@classroom/contract/heic';
 import { limits } from '@classroom/contract/limits';
 import type { PickedPhoto } from './types';
 
@@ -27,8 +28,20 @@ export async function toJpeg({ canvas }: CanvasRenderingContext2D): ReturnType<P
   // Safari holds a canvas's memory until it is emptied.
   canvas.width = 0;
   if (!blob) throw new ApiError('not_a_picture');
+  return opened(blob);
+}
+
+function opened(blob: Blob): Awaited<ReturnType<PickedPhoto['shrink']>> {
   const uri = URL.createObjectURL(blob);
   return { uri, close: () => URL.revokeObjectURL(uri) };
+}
+
+/** Most browsers cannot decode HEIC, so it goes as it is and the server converts it. */
+async function leaveToServer(file: File): ReturnType<PickedPhoto['shrink']> {
+  if (!isHeic(new Uint8Array(await file.slice(0, HEIC_HEADER_BYTES).arrayBuffer())))
+    throw new ApiError('not_a_picture');
+  if (file.size > limits.photoBytes) throw new ApiError('too_large', { limit: limits.photoBytes });
+  return opened(file);
 }
 
 /** An image element turns a photo upright by itself, and knows its size before it is decoded. */
@@ -36,10 +49,11 @@ export async function shrinkFile(file: File): ReturnType<PickedPhoto['shrink']> 
   const image = new Image();
   image.src = URL.createObjectURL(file);
   try {
-    await new Promise((resolve, reject) => {
-      image.onload = resolve;
-      image.onerror = () => reject(new ApiError('not_a_picture'));
+    const readable = await new Promise<boolean>((resolve) => {
+      image.onload = () => resolve(true);
+      image.onerror = () => resolve(false);
     });
+    if (!readable) return await leaveToServer(file);
     const { naturalWidth: width, naturalHeight: height } = image;
     if (width * height > limits.photoMegapixels * 1e6)
       throw new ApiError('too_many_pixels', { limit: limits.photoMegapixels });

@@ -8,7 +8,8 @@ const SCAN_SIDE = 720;
 function chooseFiles(attributes: { multiple?: boolean; capture?: string }): Promise<PickedPhoto[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: 'image/*',
+    // Some systems do not count HEIC among images. Naming it for the camera would bring up a file picker instead.
+    accept: attributes.capture ? 'image/*' : 'image/*,.heic,.heif',
     multiple: attributes.multiple,
   });
   if (attributes.capture) input.setAttribute('capture', attributes.capture);

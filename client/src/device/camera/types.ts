@@ -2,7 +2,10 @@ import type { ComponentType, Ref } from 'react';
 
 export interface PickedPhoto {
   name: string;
-  /** An upright JPEG of at most 2,048 px. It fails with an `ApiError` that says why the file will not do. */
+  /**
+   * An upright JPEG of at most 2,048 px, or the original of a HEIC that this browser cannot decode.
+   * It fails with an `ApiError` that says why the file will not do.
+   */
   shrink(): Promise<{ uri: string; close(): void }>;
 }
 

@@ -1,6 +1,7 @@
 import type { PhotoSize } from '@classroom/contract/photoSizes';
 import type { Photo } from '@classroom/contract/photos';
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useKeptPhoto } from '@/sync/outbox';
 import { usePhotoBytes } from '@/sync/usePhotoBytes';
@@ -13,6 +14,7 @@ type FrameProps = Look & { uri?: string; label?: string; colour: string; failed?
 /** Its size comes from its style and never from the picture, so nothing jumps when that arrives. */
 function Frame({ uri, label, colour, failed, whole, style }: FrameProps) {
   const { t } = useLingui();
+  const [unreadable, setUnreadable] = useState<string>();
   return (
     <View
       role="img"
@@ -21,8 +23,15 @@ function Frame({ uri, label, colour, failed, whole, style }: FrameProps) {
       style={[styles.frame, !whole && { backgroundColor: colour }, style]}
     >
       {uri && (
-        <Image aria-hidden source={{ uri }} resizeMode={whole ? 'contain' : 'cover'} style={StyleSheet.absoluteFill} />
+        <Image
+          aria-hidden
+          source={{ uri }}
+          resizeMode={whole ? 'contain' : 'cover'}
+          onError={() => setUnreadable(uri)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
+      {uri && uri === unreadable && <Icon name="image-outline" color="onSurfaceVariant" size={32} />}
       {failed && <Icon name="cloud-off-outline" color="backdrop" size={32} />}
     </View>
   );

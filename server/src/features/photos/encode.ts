@@ -1,8 +1,10 @@
 import { ApiError } from '@classroom/contract/errors';
+import { isHeic } from '@classroom/contract/heic';
 import { limits } from '@classroom/contract/limits';
 import { type PhotoSize, photoSizes } from '@classroom/contract/photoSizes';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
+import { decodeHeic } from './heic';
 
 const MOST_PIXELS = limits.photoMegapixels * 1_000_000;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
@@ -21,15 +23,25 @@ function within(image: Sharp, side: number): Sharp {
   return image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
 }
 
-async function encode(upload: Buffer): Promise<EncodedPhoto> {
+const tooManyPixels = (): ApiError => new ApiError('too_many_pixels', { limit: limits.photoMegapixels });
+
+async function openUpright(upload: Buffer): Promise<Sharp> {
+  if (isHeic(upload)) {
+    const { data, width, height } = await decodeHeic(upload, MOST_PIXELS);
+    if (!data) throw tooManyPixels();
+    return sharp(data, { raw: { width, height, channels: 4 } });
+  }
   // Reads the header alone, so the pixel limit can wait for the check below, which names it.
   const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
   if (!PHOTO_FORMATS.includes(format)) throw new ApiError('not_a_picture');
-  if (width * height > MOST_PIXELS) throw new ApiError('too_many_pixels', { limit: limits.photoMegapixels });
+  if (width * height > MOST_PIXELS) throw tooManyPixels();
+  // Phones write JPEGs that draw warnings.
+  return sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
+}
 
-  // Going through bare pixels leaves location and every other tag behind. Phones write JPEGs that draw warnings.
-  const decoded = sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
-  const { data, info } = await within(decoded, photoSizes.full)
+async function encode(upload: Buffer): Promise<EncodedPhoto> {
+  // Going through bare pixels leaves location and every other tag behind.
+  const { data, info } = await within(await openUpright(upload), photoSizes.full)
     .flatten({ background: '#fff' })
     .raw()
     .toBuffer({ resolveWithObject: true });

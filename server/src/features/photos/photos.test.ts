@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { CLOSE_SIGNED_OUT } from '@classroom/contract/live';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { MINUTE } from '../../platform/clock';
+import { DAY, MINUTE } from '../../platform/clock';
 import { aJpeg, aStory, aThread, send, upload } from '../../testing/content';
 import { aClass, revoke } from '../../testing/people';
 import { NOT_FOUND, refusalOf } from '../../testing/refusal';
@@ -121,6 +121,36 @@ test('what is no picture, or past a limit, is refused with the reason and leaves
   await expect(readdir(folderOf(room))).rejects.toMatchObject({ code: 'ENOENT' });
 });
 
+// Made with heif-enc: 2400x1600, red on the left and blue on the right, with a location. An added `irot` box turns it
+// a quarter clockwise, as in an iPhone's upright photos.
+const aHeic = () => readFile(new URL('../../testing/sideways.heic', import.meta.url));
+
+test('HEIC is stored as an upright JPEG with no tags', async () => {
+  const photo = await uploadTo(await aClass(server), await aHeic());
+  const stored = sharp(await bytesOf(photo.links.full));
+  const { format, width, height, exif } = await stored.metadata();
+  expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 1365, height: 2048, exif: undefined });
+  const topAndBottom = await stored.resize(1, 2, { fit: 'fill' }).raw().toBuffer();
+  expect(Array.from(topAndBottom, (value) => Math.round(value / 255))).toEqual([1, 0, 0, 0, 0, 1]);
+});
+
+test('a HEIC that is cut short or has too many pixels is refused, and AVIF still works', async () => {
+  const room = await aClass(server);
+  const heic = await aHeic();
+  for (const length of [40, heic.length / 2])
+    expect(await refusalOf(uploadTo(room, heic.subarray(0, length)))).toEqual({ error: 'not_a_picture' });
+  for (const side of [8, 12]) heic.writeUInt32BE(11_000, heic.indexOf('ispe') + side);
+  expect(await refusalOf(uploadTo(room, heic))).toEqual({ error: 'too_many_pixels', limit: 120 });
+  expect(
+    await uploadTo(
+      room,
+      await sharp(await aJpeg(64, 48))
+        .avif()
+        .toBuffer(),
+    ),
+  ).toMatchObject({ width: 64 });
+});
+
 test("a repeated upload returns the first, and nobody can replace another's photo", async () => {
   const [room, other] = [await aClass(server), await aClass(server)];
   const id = randomUUID();
@@ -193,4 +223,15 @@ test('a photo taken out of its story leaves the disk', async () => {
   await server.settle();
   expect(await statusOf(photo.links.full)).toBe(404);
   expect(await readdir(folderOf(room))).toEqual([]);
+});
+
+test('an upload that nothing came to hold leaves the disk after three weeks, and a posted photo stays', async () => {
+  const { room, photo } = await aSharedPhoto();
+  await uploadTo(room);
+  server.clock.advance(20 * DAY);
+  await server.settle();
+  expect(await readdir(folderOf(room))).toHaveLength(6);
+  server.clock.advance(2 * DAY);
+  await server.settle();
+  expect(await readdir(folderOf(room))).toEqual(Array(3).fill(expect.stringContaining(photo.id)));
 });

@@ -6,7 +6,7 @@ import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { accessPhoto, accessUploadFolder } from './access';
 import { encodePhoto } from './encode';
-import { allSizes, type PhotoPlace, pathOf, removePhotoFiles } from './files';
+import { allSizes, type PhotoPlace, pathOf, removePhotoFiles, sweepUnusedUploads } from './files';
 import { isCurrentLink, presentPhoto } from './links';
 
 /** Files first, so that no row is ever without its photo. */
@@ -21,7 +21,7 @@ async function storePhoto({ db, storage, clock }: App, actor: Actor, place: Phot
 }
 
 export const photos: Feature = {
-  jobs: [removePhotoFiles],
+  jobs: [removePhotoFiles, sweepUnusedUploads],
   routes: [
     route('PUT /api/photos/:photoId', async ({ app, actor, params: { photoId: id }, query, body }) => {
       const folder = await accessUploadFolder(app.db, actor, query);
