@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { aStory, button, chooseFiles, expect, expectAccessible, expectPhotos, jpeg, shown, test } from './support';
 
 const words = (page) => page.getByRole('textbox', { name: "What's happening in class?" });
@@ -175,4 +176,119 @@ test('the feed pages as it scrolls', async ({ school, open }) => {
     await page.mouse.wheel(0, 1500);
     await expect(shown(page, 'Story 1')).toBeInViewport({ timeout: 300 });
   }).toPass();
+});
+
+test('a HEIC that the browser cannot decode is posted, and one over the limit is refused by name', async ({
+  school,
+  open,
+}) => {
+  const { teacher } = await school.aClass();
+  const page = await open(teacher, '/stories/new');
+  const heic = await readFile(new URL('../server/src/testing/sideways.heic', import.meta.url));
+  await chooseFiles(page, button(page, 'Gallery'), [
+    { name: 'huge.heic', buffer: Buffer.concat([heic, Buffer.alloc(15 * 1024 * 1024)]) },
+    { name: 'sideways.heic', buffer: heic },
+  ]);
+  await expect(shown(page, "huge.heic: That's too large. The limit is 15 MB.")).toBeVisible();
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Post').click();
+  await expectPhotos(page.getByRole('article').filter({ hasText: teacher.name }), 1);
+  expect((await teacher.api('GET /api/stories')).items).toMatchObject([{ photos: [{ width: 1365, height: 2048 }] }]);
+});
+
+test("the browser's Back closes the viewer and the camera, and the screen stays as it was", async ({
+  school,
+  open,
+}) => {
+  const room = await school.aClass();
+  await aStory(room, 'Art day', ['A red kite']);
+  for (let number = 1; number <= 6; number++) await aStory(room, `Story ${number}`);
+  const page = await open(room.teacher);
+  await shown(page, 'Story 6').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(shown(page, 'Art day')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await button(page, 'A red kite').click();
+  await expect(shown(page, 'Photo 1 of 1')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(shown(page, 'Art day')).toBeInViewport();
+
+  await page.getByRole('link', { name: 'New story' }).click();
+  await words(page).fill('Kept');
+  for (const close of [() => page.goBack(), () => button(page, 'Done').click()]) {
+    await button(page, 'Camera').click();
+    await expect(button(page, 'Take photo')).toBeEnabled();
+    await close();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(words(page)).toHaveValue('Kept');
+  }
+  // Neither way of closing leaves a step behind in the history.
+  await page.goBack();
+  await expect(shown(page, 'Art day')).toBeInViewport();
+});
+
+test('a draft waits until it is discarded', async ({ school, open }) => {
+  const { teacher } = await school.aClass();
+  const page = await open(teacher);
+  const compose = () => page.getByRole('link', { name: 'New story' }).click();
+  await compose();
+  await words(page).fill('Second thoughts');
+  await page.goBack();
+  await compose();
+  await expect(words(page)).toHaveValue('Second thoughts');
+  await button(page, 'Discard draft').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await compose();
+  await expect(words(page)).toHaveValue('');
+});
+
+test('a refused story is marked failed, and can be retried, edited and discarded', async ({ school, open }) => {
+  const { teacher } = await school.aClass();
+  const page = await open(teacher);
+  let refusing = true;
+  await page.route('**/api/stories', (route) =>
+    refusing && route.request().method() === 'POST'
+      ? route.fulfill({ status: 404, json: { error: 'not_found' } })
+      : route.fallback(),
+  );
+  async function postAndFail(text: string) {
+    await words(page).fill(text);
+    await button(page, 'Post').click();
+    await expect(page.getByRole('article').filter({ hasText: text })).toContainText('Failed');
+  }
+
+  await page.getByRole('link', { name: 'New story' }).click();
+  await postAndFail('Unwanted');
+  await expectAccessible(page);
+  await button(page, 'Discard').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expect(shown(page, 'No posts yet.')).toBeVisible();
+
+  await page.getByRole('link', { name: 'New story' }).click();
+  await postAndFail('First try');
+  await button(page, 'Edit').click();
+  await expect(words(page)).toHaveValue('First try');
+  await postAndFail('Second try');
+  refusing = false;
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('article')).toHaveText([/Priya Shah.*Second try/]);
+  expect((await teacher.api('GET /api/stories')).items).toMatchObject([{ text: 'Second try' }]);
+});
+
+test('a teacher removes a photo from an album, and it leaves the open album of a parent', async ({ school, open }) => {
+  const { teacher, parents } = await school.aClass();
+  const desk = await open(teacher, '/albums');
+  await button(desk, 'New album').click();
+  await desk.getByRole('textbox', { name: 'Title' }).fill('Spring');
+  await button(desk, 'Create album').click();
+  await chooseFiles(desk, button(desk, 'Add photos'), [{ name: 'one.jpg', buffer: await jpeg() }]);
+  const phone = await open(parents[0]!, new URL(desk.url()).pathname);
+  await expect(button(phone, 'Open photo')).toHaveCount(1);
+  await button(desk, 'Open photo').click();
+  await button(desk, 'Remove photo').click();
+  await button(desk, 'Remove').click();
+  for (const page of [desk, phone]) await expect(shown(page, 'No photos yet')).toBeVisible();
 });

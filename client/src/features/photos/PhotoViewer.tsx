@@ -2,6 +2,7 @@ import type { Photo } from '@classroom/contract/photos';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useBackCloses } from '@/device/back';
 import { saving } from '@/device/saving';
 import { useDirection } from '@/i18n/direction';
 import { formatNumber } from '@/i18n/format';
@@ -31,6 +32,7 @@ export function PhotoViewer({ photos, start, onClose, onRemove }: Props) {
   const photo = photos[index];
   const rightward = useDirection() === 'rtl' ? -1 : 1;
   const zoom = useZoom((side) => step(-side * rightward));
+  useBackCloses(onClose);
 
   function step(by: number) {
     zoom.reset();

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef, useState } from 'react';
+import { useBackCloses } from '@/device/back';
 import { camera } from '@/device/camera';
 import { CameraError, type CameraFault, type PickedPhoto, type ViewfinderHandle } from '@/device/camera/types';
 import { keepPhoto } from '@/sync/outbox';
@@ -102,6 +103,7 @@ function LiveCamera({ taken, onShot, onFault, onClose }: LiveProps) {
   const { t } = useLingui();
   const viewfinder = useRef<ViewfinderHandle>(null);
   const [ready, setReady] = useState(false);
+  useBackCloses(onClose);
 
   function shoot() {
     const shot = viewfinder.current?.snap();

@@ -14,7 +14,8 @@ import { radius, space } from '@/ui/theme/metrics';
 import { KeptPhotoView, PhotoView } from '../photos/PhotoView';
 
 type Props = {
-  photos: OutboxPhoto[] /** Those already posted. */;
+  photos: OutboxPhoto[];
+  /** Those already posted. */
   stored: Photo[];
   onChange: (photos: OutboxPhoto[]) => void;
 };

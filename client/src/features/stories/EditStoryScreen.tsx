@@ -66,6 +66,7 @@ function Editor({ story }: { story: Story }) {
         clearEdits,
       ]}
       stored={story.photos}
+      changed={edits !== null}
       onSubmit={save}
     />
   );

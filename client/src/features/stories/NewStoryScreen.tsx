@@ -9,7 +9,7 @@ import { Sheet } from '@/ui/Sheet';
 import { goBack } from '@/ui/TopBar';
 import { ClassChoice, useLikelyClassIds } from '../joining/ClassChoice';
 import { StoryForm } from './StoryForm';
-import { useNewStoryDraft } from './storyDraft';
+import { isBlank, useNewStoryDraft } from './storyDraft';
 
 export function NewStoryScreen() {
   const { t } = useLingui();
@@ -38,7 +38,7 @@ export function NewStoryScreen() {
   }
 
   return (
-    <StoryForm title={t`New story`} action={t`Post`} draft={saved} onSubmit={post}>
+    <StoryForm title={t`New story`} action={t`Post`} draft={saved} changed={!isBlank(draft)} onSubmit={post}>
       {(classes.length > 1 || albums.length > 0) && (
         <Sheet padded>
           <ClassChoice

@@ -3,13 +3,15 @@ import type { Photo } from '@classroom/contract/photos';
 import { t } from '@lingui/core/macro';
 import { type ReactNode, useRef, useState } from 'react';
 import type { Draft } from '@/sync/useDraft';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
 import { errorMessage, fieldMessage } from '@/ui/errorMessage';
 import { Column, Inline } from '@/ui/layout';
 import { Note } from '@/ui/Note';
 import { Screen } from '@/ui/Screen';
 import { Section, Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
+import { goBack } from '@/ui/TopBar';
 import { SwitchRow } from '@/ui/toggles';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { DraftPhotos } from './DraftPhotos';
@@ -20,6 +22,8 @@ type Props = {
   action: string;
   draft: Draft<StoryDraft>;
   stored?: Photo[];
+  /** Whether the draft holds anything that is not posted. */
+  changed: boolean;
   /** The choice of classes. */
   children?: ReactNode;
   onSubmit: () => Promise<void>;
@@ -35,7 +39,15 @@ function problemWith(draft: StoryDraft): string | undefined {
     : undefined;
 }
 
-export function StoryForm({ title, action, draft: [draft, setDraft], stored = [], children, onSubmit }: Props) {
+export function StoryForm({
+  title,
+  action,
+  draft: [draft, setDraft, clearDraft],
+  stored = [],
+  changed,
+  children,
+  onSubmit,
+}: Props) {
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -58,10 +70,21 @@ export function StoryForm({ title, action, draft: [draft, setDraft], stored = []
     setBusy(false);
   }
 
+  async function discard() {
+    if (!(await confirm({ title: t`Discard what you entered?`, action: t`Discard`, danger: true }))) return;
+    clearDraft();
+    goBack('/');
+  }
+
   return (
     <Screen
       title={title}
       back="/"
+      actions={
+        changed && (
+          <IconButton icon="delete-outline" label={t`Discard draft`} disabled={busy || picker.busy} onPress={discard} />
+        )
+      }
       footer={
         <Column gap="s" padded>
           {failure && <Note tone="error" text={failure} />}
