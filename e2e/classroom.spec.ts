@@ -19,7 +19,7 @@ test('check 6: a claim of 2 where 1 is left is saved as 1, fulfils the item, and
   school,
   open,
 }) => {
-  const { teacher, parents } = await school.aClass({ parents: 2 });
+  const { teacher, parents, classId } = await school.aClass({ parents: 2 });
   const desk = await open(teacher, '/signups');
   await desk.getByRole('radio', { name: 'Wishlist' }).click();
   await button(desk, 'Add an item').click();
@@ -39,7 +39,8 @@ test('check 6: a claim of 2 where 1 is left is saved as 1, fulfils the item, and
     body: { id: randomUUID(), qty: 2 },
   });
 
-  const phone = await open(parents[0]!, '/signups/wishlist');
+  const phone = await open(parents[0]!, `/open/wishlist/${classId}`);
+  await expect(phone).toHaveURL(`/signups/wishlist?classId=${classId}`);
   await expectPhotos(phone.getByRole('article'), 1);
   await button(phone, 'Claim Glue sticks').click();
   await button(phone, 'How many will you bring?: more').click();
@@ -67,7 +68,7 @@ test('check 9: +2 raises the total that the parent sees, and an undo after three
   await expect(shown(phone, '2 points')).toBeVisible();
   await expect(phone.getByRole('img', { name: 'Sprout: earned' })).toBeVisible();
   await expectAccessible(phone);
-  await button(desk, 'Undo Being kind for Ana').click();
+  await button(desk, 'Undo Being kind for Ana R.').click();
   await expect(shown(phone, '0 points')).toBeVisible();
 
   // An award that is three minutes old when it arrives, as one from a device that was offline.
@@ -81,9 +82,31 @@ test('check 9: +2 raises the total that the parent sees, and an undo after three
   await room.teacher.api('POST /api/classes/:classId/awards', { params: { classId: room.classId }, body });
   await expect(shown(phone, '2 points')).toBeVisible();
   await expect(desk.getByText('Not giving up · 3 min ago')).toBeVisible();
-  await button(desk, 'Undo Not giving up for Ana').click();
+  await button(desk, 'Undo Not giving up for Ana R.').click();
   await expect(shown(phone, '0 points')).toBeVisible();
   await expect(phone.getByRole('img', { name: 'Sprout: not yet' })).toBeVisible();
+});
+
+test('an award gets a cheer, and its Undo goes when the ten minutes end', async ({ school, open }) => {
+  const room = await school.aClass();
+  const desk = await open(room.teacher, '/points', {
+    reducedMotion: 'no-preference',
+    prepare: (page) => page.clock.install(),
+  });
+  await button(desk, 'Ana R., 0 points').click();
+  // Watched from inside the page, since the stars last under a second.
+  const stars = await desk.evaluateHandle(() => {
+    const seen = { most: 0 };
+    new MutationObserver(() => {
+      seen.most = Math.max(seen.most, document.querySelectorAll('[data-testid=cheer-star]').length);
+    }).observe(document.body, { childList: true, subtree: true });
+    return seen;
+  });
+  await button(desk, 'Teamwork +1').click();
+  await expect.poll(() => stars.evaluate(({ most }) => most)).toBe(6);
+  await expect(button(desk, 'Undo Teamwork for Ana R.')).toBeVisible();
+  await desk.clock.fastForward('10:00');
+  await expect(button(desk, 'Undo Teamwork for Ana R.')).toBeHidden();
 });
 
 test('a teacher adds a skill, awards several and the whole class, and exports the report', async ({ school, open }) => {
@@ -106,12 +129,15 @@ test('a teacher adds a skill, awards several and the whole class, and exports th
   await expectAccessible(page);
   await button(page, 'Award 2 students').click();
   await button(page, 'Off task −1').click();
-  await expect(button(page, 'Undo Off task for Ana, Eli')).toBeVisible();
+  await expect(button(page, 'Undo Off task for Ana R., Eli C.')).toBeVisible();
 
   await button(page, 'Points options').click();
   await button(page, 'Class report').click();
-  await expect(page.getByRole('row')).toHaveCount(4);
+  await page.getByRole('radio', { name: 'Dates' }).click();
+  await expect(button(page, /^Last day/)).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole('radio', { name: 'All', exact: true }).click();
+  await expect(page.getByRole('row')).toHaveCount(4);
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
   expect((await readFile(await download.path(), 'utf8')).split('\r\n').slice(1, 4)).toEqual([
     'Ana,R,2,1,1',

@@ -21,7 +21,12 @@ export function pathOf({ type, id }: DeepLink): string {
   return screens[type](id);
 }
 
-/** Where a tap on a notification leads first: it checks access and picks the role, then goes on to `pathOf`. */
+/** `pathOf`, with the class where one screen serves several. */
+export function addressOf(link: DeepLink): string {
+  return link.type === 'wishlist' ? `${pathOf(link)}?classId=${link.id}` : pathOf(link);
+}
+
+/** Where a tap on a notification leads first: it checks access and picks the role, then goes on to `addressOf`. */
 export function openingPathOf({ type, id }: DeepLink): string {
   return `/open/${type}/${id}`;
 }

@@ -3,22 +3,22 @@ import { defineEndpoints } from './endpoint';
 import { Child, Cursor, Day, Id, Instant, requiredText } from './fields';
 import { limits } from './limits';
 
-export const Skill = type({ id: Id, name: 'string', value: 'number' });
+/** A starter skill has one until it is renamed, so that each reader can see it in their own language. */
+const SkillKey = type("'helping' | 'on_task' | 'taking_part' | 'teamwork' | 'kindness' | 'persistence' | 'off_task'");
+export type SkillKey = typeof SkillKey.infer;
+
+export const Skill = type({ id: Id, name: 'string', key: SkillKey.or('null'), value: 'number' });
 export type Skill = typeof Skill.infer;
+
+/** With its skill as it was at the time. */
+const Award = type({ id: Id, skillName: 'string', skillKey: SkillKey.or('null'), value: 'number', createdAt: Instant });
 
 export const ClassPoints = type({
   /** By name, never by points: there is no leaderboard. */
   students: Child.merge({ subtotal: 'number' }).array(),
   skills: Skill.array(),
-  /** `undoUntil` is set on the viewer's own, while they can be undone. */
-  recent: type({
-    id: Id,
-    skillName: 'string',
-    value: 'number',
-    studentNames: 'string[]',
-    createdAt: Instant,
-    undoUntil: Instant.or('null'),
-  }).array(),
+  /** `undoMs` is how long the viewer can still undo one, else 0: a span, which no wrong clock can skew. */
+  recent: Award.merge({ students: Child.array(), undoMs: 'number' }).array(),
 });
 export type ClassPoints = typeof ClassPoints.infer;
 
@@ -31,14 +31,7 @@ export const StudentPoints = type({
   achievements: 'number[]',
   /** The last eight, oldest first, each by its Monday. */
   weeks: type({ day: 'string', points: 'number' }).array(),
-  items: type({
-    id: Id,
-    skillName: 'string',
-    value: 'number',
-    className: 'string',
-    createdAt: Instant,
-    source: "'phone' | 'watch'",
-  }).array(),
+  items: Award.merge({ className: 'string', source: "'phone' | 'watch'" }).array(),
   next: 'string | null',
 });
 export type StudentPoints = typeof StudentPoints.infer;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { space } from './theme/metrics';
 
@@ -16,5 +17,16 @@ export function Inline({ gap = 's', wrap, style, ...props }: Props & { wrap?: bo
       style={[{ flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
       {...props}
     />
+  );
+}
+
+/** Two fields side by side, or stacked where there is no room. */
+export function Pair({ children }: { children: [ReactNode, ReactNode] }) {
+  const half = { flexGrow: 1, flexBasis: 150 };
+  return (
+    <Inline wrap gap="m" style={{ alignItems: 'flex-start' }}>
+      <View style={half}>{children[0]}</View>
+      <View style={half}>{children[1]}</View>
+    </Inline>
   );
 }

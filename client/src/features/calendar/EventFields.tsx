@@ -1,18 +1,17 @@
 import type { EventContent, EventType } from '@classroom/contract/calendar';
-import { conferenceSlots } from '@classroom/contract/conferences';
+import { conferenceSlots, movedTo } from '@classroom/contract/conferences';
 import { addDays, daysBetween } from '@classroom/contract/days';
 import { limits } from '@classroom/contract/limits';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { newId } from '@/device/ids';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { DaySelect } from '@/ui/DaySelect';
 import { FormError } from '@/ui/form/FormError';
 import type { Form } from '@/ui/form/useForm';
-import { Column, Inline } from '@/ui/layout';
+import { Column, Inline, Pair } from '@/ui/layout';
 import { Note } from '@/ui/Note';
 import { Screen } from '@/ui/Screen';
 import { Select } from '@/ui/Select';
@@ -28,16 +27,6 @@ type Props = { form: Form<EventContent> };
 
 const REMINDERS = { timed: [30, 60, 120, 1_440, 10_080], allDay: [360, 900, 9_540] };
 const AFTERNOON = { starts: '15:00', ends: '18:00' };
-
-function Pair({ children }: { children: [ReactNode, ReactNode] }) {
-  const half = { flexGrow: 1, flexBasis: 150 };
-  return (
-    <Inline wrap gap="m" style={{ alignItems: 'flex-start' }}>
-      <View style={half}>{children[0]}</View>
-      <View style={half}>{children[1]}</View>
-    </Inline>
-  );
-}
 
 function When({ form }: Props) {
   const { t } = useLingui();
@@ -86,7 +75,7 @@ function When({ form }: Props) {
           <TimeSelect
             label={t`Starts`}
             value={times.starts}
-            onChange={(starts) => hours.onChange({ ...times, starts })}
+            onChange={(starts) => hours.onChange(movedTo(times, starts))}
           />
           <TimeSelect
             label={t`Ends`}

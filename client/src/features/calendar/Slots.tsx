@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { print } from '@/device/print';
 import { html } from '@/device/print/page';
+import { formatPlainDay } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
 import { ChildAvatar } from '@/ui/Avatar';
@@ -15,9 +16,10 @@ import { confirm } from '@/ui/confirm';
 import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
-import { describeWhen, slotName } from './words';
+import { describeHours, describeWhen, slotName } from './words';
 
 type Props = { event: CalendarEvent; onChange: (event: CalendarEvent) => void };
 type Signup = Slot['signups'][number];
@@ -64,7 +66,7 @@ function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?:
     if (
       await confirm({
         title: t`Free the place that ${holder} holds?`,
-        message: t`They are not told, so let them know.`,
+        message: t`They will be told.`,
         action: t`Free it`,
         danger: true,
       })
@@ -94,7 +96,7 @@ function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?:
   return (
     <View>
       <Row
-        title={name}
+        title={time ? describeHours(time) : name}
         bold={Boolean(own)}
         current={Boolean(own)}
         detail={[mine || count, slot.clashes && t`Overlaps your other conference`].filter(Boolean).join(' · ')}
@@ -153,9 +155,19 @@ export function Slots({ event, onChange }: Props) {
           ))}
         </Inline>
       )}
-      {slots.map((slot) => (
-        <SlotRow key={slot.id} {...{ event, onChange, slot, child }} />
-      ))}
+      {slots.flatMap((slot, index) => [
+        slot.time && slot.time.day !== slots[index - 1]?.time?.day && (
+          <Text
+            key={slot.time.day}
+            variant="strong"
+            level={3}
+            style={{ paddingHorizontal: space.l, paddingVertical: space.m }}
+          >
+            {formatPlainDay(slot.time.day, { weekday: 'long', month: 'long', day: 'numeric' })}
+          </Text>
+        ),
+        <SlotRow key={slot.id} {...{ event, onChange, slot, child }} />,
+      ])}
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { type DeepLink, linkTypes, pathOf } from '@classroom/contract/links';
+import { addressOf, type DeepLink, linkTypes } from '@classroom/contract/links';
 import type { Role } from '@classroom/contract/roles';
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -19,7 +19,7 @@ async function destinationOf(link: DeepLink, current: Role): Promise<string | un
   } catch (error) {
     if (isRefusal(error, 'invalid')) return undefined;
   }
-  return pathOf(link);
+  return addressOf(link);
 }
 
 /** Every notification passes through here. It takes its own place in the history, so it opens its target once. */

@@ -18,6 +18,7 @@ import { space } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import { PointsPill } from './PointsPill';
 import { Scoreboard } from './Scoreboard';
+import { skillLabel } from './skillLabel';
 
 const BAR_HEIGHT = 72;
 
@@ -115,11 +116,11 @@ export function ChildPoints({ studentId }: { studentId: string }) {
             <>
               <Weeks {...points} />
               <Section title={t`History`}>
-                {query.items.map(({ id, skillName, value, className, createdAt }) => (
+                {query.items.map(({ id, skillName, skillKey, value, className, createdAt }) => (
                   <Row
                     key={id}
                     start={<PointsPill value={value} />}
-                    title={skillName}
+                    title={skillLabel(skillName, skillKey)}
                     detail={`${className} · ${formatAgo(createdAt)}`}
                   />
                 ))}

@@ -1,11 +1,10 @@
 import type { ClassPoints, Skill } from '@classroom/contract/points';
-import { displayName } from '@classroom/contract/studentNames';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatAgo, formatSigned } from '@/i18n/format';
+import { formatSigned } from '@/i18n/format';
 import { useQuery } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -16,24 +15,27 @@ import { Icon } from '@/ui/icons/Icon';
 import { Loaded } from '@/ui/Loaded';
 import { Inline } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { Section, Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
+import { nameInClass } from '../joining/matching';
 import { ScopeChips } from '../joining/ScopeSwitcher';
-import { giveAward, undoAward } from './awarding';
+import { giveAward } from './awarding';
+import { Cheer } from './Cheer';
+import { LatestAwards } from './LatestAwards';
 import { PointsPill } from './PointsPill';
 import { ReportDialog } from './ReportDialog';
 import { SkillsDialog } from './SkillsDialog';
+import { skillLabel } from './skillLabel';
 
-type Student = ClassPoints['students'][number];
+type Student = ClassPoints['students'][number] & { name: string };
 
 function StudentTile({ student, selected, onPress }: { student: Student; selected?: boolean; onPress: () => void }) {
   const styles = useStyles();
-  const name = displayName(student);
+  const { name } = student;
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -43,12 +45,14 @@ function StudentTile({ student, selected, onPress }: { student: Student; selecte
       style={[styles.tile, selected && styles.selected]}
     >
       <View>
-        <ChildAvatar id={student.id} size={60} />
+        <Cheer points={student.subtotal}>
+          <ChildAvatar id={student.id} size={60} />
+        </Cheer>
         <PointsPill total value={student.subtotal} style={styles.count} />
       </View>
       <Inline gap="xs">
         {selected && <Icon name="check" size={18} color="primary" />}
-        <Text variant="label" numberOfLines={1} style={{ flexShrink: 1 }}>
+        <Text variant="label" numberOfLines={2} centered style={{ flexShrink: 1 }}>
           {name}
         </Text>
       </Inline>
@@ -70,7 +74,7 @@ function AwardDialog({
   const { t } = useLingui();
   const styles = useStyles();
   const only = students.length === 1 ? students[0] : undefined;
-  const who = only ? displayName(only) : plural(students.length, { one: '# student', other: '# students' });
+  const who = only ? only.name : plural(students.length, { one: '# student', other: '# students' });
 
   function award(skill: Skill) {
     onClose(true);
@@ -97,51 +101,18 @@ function AwardDialog({
         {skills.map((skill) => (
           <Touchable
             key={skill.id}
-            aria-label={`${skill.name} ${formatSigned(skill.value)}`}
+            aria-label={`${skillLabel(skill.name, skill.key)} ${formatSigned(skill.value)}`}
             onPress={() => award(skill)}
             style={styles.skill}
           >
             <PointsPill value={skill.value} />
             <Text variant="label" style={{ flex: 1 }}>
-              {skill.name}
+              {skillLabel(skill.name, skill.key)}
             </Text>
           </Touchable>
         ))}
       </Grid>
     </Dialog>
-  );
-}
-
-function Recent({ recent }: Pick<ClassPoints, 'recent'>) {
-  const { t } = useLingui();
-  if (recent.length === 0) return null;
-  return (
-    <Section title={t`Latest`}>
-      {recent.map(({ id, skillName, value, studentNames, createdAt, undoUntil }) => {
-        const who =
-          studentNames.length > 3
-            ? plural(studentNames.length, { one: '# student', other: '# students' })
-            : studentNames.join(', ');
-        const undo = undoUntil && (
-          <Button
-            label={t`Undo`}
-            aria-label={t`Undo ${skillName} for ${who}`}
-            variant="text"
-            compact
-            onPress={() => undoAward(id)}
-          />
-        );
-        return (
-          <Row
-            key={id}
-            start={<PointsPill value={value} />}
-            title={who}
-            detail={`${skillName} · ${formatAgo(createdAt)}`}
-            actions={undo}
-          />
-        );
-      })}
-    </Section>
   );
 }
 
@@ -152,7 +123,8 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
     { params: { classId } },
     { staleOn: ['points', 'roster'] },
   );
-  const { students = [], skills = [], recent = [] } = query.data ?? {};
+  const { students: roster = [], skills = [], recent = [] } = query.data ?? {};
+  const students = roster.map((student) => ({ ...student, name: nameInClass(student, roster) }));
   const [selection, setSelection] = useState<string[]>();
   const [awarding, setAwarding] = useState<Student[]>();
   const [tool, setTool] = useState<'skills' | 'report'>();
@@ -237,7 +209,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
           )
         }
       </Loaded>
-      <Recent recent={recent} />
+      <LatestAwards {...{ recent, students }} />
       {awarding && <AwardDialog {...{ classId, skills }} students={awarding} onClose={closeAward} />}
       {tool === 'skills' && (
         <SkillsDialog {...{ classId, skills }} onChange={query.set} onClose={() => setTool(undefined)} />

@@ -6,12 +6,15 @@ import { Board } from '@/ui/Board';
 import { useIsFlush } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { radius, space } from '@/ui/theme/metrics';
+import { Cheer } from './Cheer';
 
 /** A child's creature and points, in chalk. */
 export function Scoreboard({ child, heading, total }: { child: Child; heading: string; total: number }) {
   return (
     <Board style={[styles.slate, useIsFlush() && styles.inset]}>
-      <ChildAvatar id={child.id} size={84} />
+      <Cheer points={total}>
+        <ChildAvatar id={child.id} size={84} />
+      </Cheer>
       <View style={{ flex: 1 }}>
         <Text variant="heading">{heading}</Text>
         <Text variant="display" color="yellow" role="status">

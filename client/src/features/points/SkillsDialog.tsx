@@ -13,10 +13,11 @@ import { Stepper } from '@/ui/Stepper';
 import { TextField } from '@/ui/TextField';
 import { toastError } from '@/ui/toast';
 import { PointsPill } from './PointsPill';
+import { skillLabel } from './skillLabel';
 
 type Props = { classId: string; onChange: (points: ClassPoints) => void; onClose: () => void };
 
-function SkillForm({ classId, skill: { id, name, value }, onChange, onClose }: Props & { skill: Skill }) {
+function SkillForm({ classId, skill: { id, name, key, value }, onChange, onClose }: Props & { skill: Skill }) {
   const { t } = useLingui();
   const form = useForm('PUT /api/classes/:classId/skills/:skillId', {
     params: { classId, skillId: id },
@@ -26,9 +27,17 @@ function SkillForm({ classId, skill: { id, name, value }, onChange, onClose }: P
       onClose();
     },
   });
+  // A starter skill shows translated but is saved under its stored name, since any other name would rename it.
+  const [field, label] = [form.text('name'), skillLabel(name, key)];
   return (
     <FormDialog title={name ? t`Edit skill` : t`New skill`} action={t`Save`} form={form} onClose={onClose}>
-      <TextField label={t`Skill`} autoFocus {...form.text('name')} />
+      <TextField
+        label={t`Skill`}
+        autoFocus
+        {...field}
+        value={field.value === name ? label : field.value}
+        onChange={(typed) => field.onChange(typed === label ? name : typed)}
+      />
       <Stepper
         label={t`Points`}
         hint={t`Past awards stay as they were.`}
@@ -55,12 +64,17 @@ export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) 
       flush
       onClose={onClose}
       actions={
-        <Button label={t`New skill`} icon="plus" onPress={() => setEditing({ id: newId(), name: '', value: 1 })} />
+        <Button
+          label={t`New skill`}
+          icon="plus"
+          onPress={() => setEditing({ id: newId(), name: '', key: null, value: 1 })}
+        />
       }
     >
       <Ruled>
         {skills.map((skill) => {
-          const { id, name, value } = skill;
+          const { id, key, value } = skill;
+          const name = skillLabel(skill.name, key);
           return (
             <Row
               key={id}

@@ -6,6 +6,7 @@ import { api, isNoAnswer } from '@/sync/api';
 import { optimistic, refresh } from '@/sync/useQuery';
 import { errorMessage } from '@/ui/errorMessage';
 import { toast, toastError } from '@/ui/toast';
+import { skillLabel } from './skillLabel';
 
 export function undoAward(awardId: string): Promise<void> {
   return api('DELETE /api/awards/:awardId', { params: { awardId } }).then(
@@ -35,7 +36,7 @@ export async function giveAward(
     await optimistic({ 'GET /api/classes/:classId/points': raise }, () =>
       api('POST /api/classes/:classId/awards', { params: { classId }, body: { id, skillId: skill.id, studentIds } }),
     );
-    toast(`${who}: ${formatSigned(skill.value)} ${skill.name}`, {
+    toast(`${who}: ${formatSigned(skill.value)} ${skillLabel(skill.name, skill.key)}`, {
       action: { label: t`Undo`, onPress: () => undoAward(id) },
     });
   } catch (error) {

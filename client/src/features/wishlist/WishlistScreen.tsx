@@ -1,6 +1,8 @@
+import type { Me } from '@classroom/contract/accounts';
 import type { WishlistItem } from '@classroom/contract/wishlist';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { newId } from '@/device/ids';
 import { api } from '@/sync/api';
@@ -100,7 +102,7 @@ function ItemRow({ item }: { item: WishlistItem }) {
         <Inline>
           <View style={styles.fill}>
             <Text variant="strong">{name}</Text>
-            <Text variant="caption">{`${progress} · ${item.className}`}</Text>
+            <Text variant="caption">{progress}</Text>
           </View>
           {item.status === 'fulfilled' && <Tag label={t`Fulfilled`} tone="good" />}
           {can.claim && (
@@ -153,7 +155,23 @@ function ItemRow({ item }: { item: WishlistItem }) {
   );
 }
 
+/** The viewer's classes. One that a notification names comes first, and the switcher lets it through. */
+function useClassesInOrder(): Me['classes'] {
+  const { classes } = useMe();
+  const { classId } = useLocalSearchParams<{ classId?: string }>();
+  const { current, choose } = useScope();
+  const named = classes.find(({ id }) => id === classId);
+  const reveal = useEffectEvent((id: string) => {
+    if (current.key !== id && !named?.children.some((child) => child.id === current.key)) choose('');
+  });
+  useEffect(() => {
+    if (classId) reveal(classId);
+  }, [classId]);
+  return named ? [named, ...classes.filter((each) => each !== named)] : classes;
+}
+
 export function WishlistScreen() {
+  const classes = useClassesInOrder();
   const { t } = useLingui();
   const { can } = useMe();
   const [adding, setAdding] = useState(false);
@@ -176,11 +194,18 @@ export function WishlistScreen() {
               }
             />
           ) : (
-            <Section>
-              {items.map((item) => (
-                <ItemRow key={item.id} item={item} />
-              ))}
-            </Section>
+            classes.map(({ id, name }) => {
+              const rows = items
+                .filter(({ classId }) => classId === id)
+                .map((item) => <ItemRow key={item.id} item={item} />);
+              return (
+                rows.length > 0 && (
+                  <Section key={id} title={name}>
+                    {rows}
+                  </Section>
+                )
+              );
+            })
           )
         }
       </Loaded>

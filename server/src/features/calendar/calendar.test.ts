@@ -132,6 +132,18 @@ test("twenty parents take the last place together: one gets it, and the winner's
   await signUp(room.parents[outcomes.indexOf('slot_full')], job.id);
 });
 
+test('the teacher hears of a withdrawal, and a parent of a place that the teacher frees', async () => {
+  const room = await aClass(server);
+  const { teacher, parent } = room;
+  const [slot] = (await anEvent(room, { jobs: [aJob(1)] })).slots;
+  for (const by of [parent, teacher]) {
+    const [{ id: signupId }] = (await signUp(parent, slot.id)).slots[0].signups;
+    await by.api('DELETE /api/signups/:signupId', { params: { signupId } });
+  }
+  const endings = async (person) => (await noticesOf(server, person)).filter((kind) => /slot_(left|freed)/.test(kind));
+  expect([await endings(teacher), await endings(parent)]).toEqual([['slot_left'], ['slot_freed']]);
+});
+
 test('bad input is named beside its field, and changes nothing', async () => {
   const [room, other] = [await aClass(server, { parents: 2 }), await aClass(server)];
   const job = aJob(2);

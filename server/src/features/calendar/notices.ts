@@ -49,3 +49,16 @@ export const slotTaken: NoticeKind<{ parent: string; title: string }> = {
   topic: 'signups',
   word: (i18n, values) => i18n._({ id: 'notice.slot_taken', message: '{parent} signed up for {title}', values }),
 };
+
+export const slotFreed: NoticeKind<{ title: string }> = {
+  name: 'slot_freed',
+  topic: 'signups',
+  word: (i18n, values) =>
+    i18n._({ id: 'notice.slot_freed', message: 'The teacher cancelled your sign-up for {title}', values }),
+};
+
+export const slotLeft: NoticeKind<{ parent: string; title: string }> = {
+  name: 'slot_left',
+  topic: 'signups',
+  word: (i18n, values) => i18n._({ id: 'notice.slot_left', message: '{parent} withdrew from {title}', values }),
+};

@@ -4,12 +4,12 @@ import { route } from '../../platform/http/route';
 import { accessScope } from '../joining/scope';
 import { accessEventToAnswer, accessEventToEdit } from './access';
 import { announceEvent, cancelEvent, createEvent, editEvent } from './editing';
-import { eventAdded, eventCancelled, eventChanged, reminder, slotTaken } from './notices';
+import { eventAdded, eventCancelled, eventChanged, reminder, slotFreed, slotLeft, slotTaken } from './notices';
 import { describeEvent, loadEvents } from './queries';
 import { signUp, withdraw } from './slots';
 
 export const calendar: Feature = {
-  notices: [eventAdded, eventChanged, eventCancelled, reminder, slotTaken],
+  notices: [eventAdded, eventChanged, eventCancelled, reminder, slotTaken, slotLeft, slotFreed],
   routes: [
     route('GET /api/events', async ({ app, actor, query }) => {
       const classIds = await accessScope(app.db, actor, query);

@@ -12,7 +12,7 @@ import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
 import { loadUser } from '../accounts/users';
 import { accessEventToAnswer, accessEventToChange, type EventRow } from './access';
-import { slotTaken } from './notices';
+import { slotFreed, slotLeft, slotTaken } from './notices';
 import { remindOfSlot } from './reminders';
 
 interface WantedSlot {
@@ -107,6 +107,20 @@ function announceSlots({ announce }: Change, eventId: string): void {
   announce({ kind: 'event', id: eventId }, { channel: 'volunteer_slot', eventId });
 }
 
+async function tellTeachers(
+  change: Change,
+  news: typeof slotTaken,
+  { id, title }: EventRow,
+  parentId: string,
+): Promise<void> {
+  await change.notify(news, {
+    audience: { kind: 'event_editors', id },
+    link: { type: 'event', id },
+    params: { parent: (await loadUser(change.tx, parentId)).name, title },
+    actorId: parentId,
+  });
+}
+
 /** Answers with the slot's event. */
 export async function signUp(
   change: Change,
@@ -132,15 +146,11 @@ export async function signUp(
   await tx.insertInto('signups').values({ slotId, userId, studentId }).execute();
   if (slot.time) await remindOfSlot(change, event, slot);
   announceSlots(change, event.id);
-  await change.notify(slotTaken, {
-    audience: { kind: 'event_editors', id: event.id },
-    link: { type: 'event', id: event.id },
-    params: { parent: (await loadUser(tx, userId)).name, title: event.title },
-    actorId: userId,
-  });
+  await tellTeachers(change, slotTaken, event, userId);
   return event.id;
 }
 
+/** The other side is told, while the event is still to come. */
 export async function withdraw(change: Change, actor: Actor, signupId: string): Promise<string> {
   const { tx } = change;
   const { eventId, userId } = await tx
@@ -149,9 +159,18 @@ export async function withdraw(change: Change, actor: Actor, signupId: string): 
     .where('g.id', '=', signupId)
     .select(['s.eventId', 'g.userId'])
     .executeTakeFirstOrThrow(notFound);
-  await accessEventToChange(tx, actor, eventId);
+  const event = await accessEventToChange(tx, actor, eventId);
   if (actor.role === 'parent' && userId !== actor.userId) throw notFound();
-  await tx.deleteFrom('signups').where('id', '=', signupId).execute();
+  const removed = await tx.deleteFrom('signups').where('id', '=', signupId).returning('id').executeTakeFirst();
   announceSlots(change, eventId);
+  if (!removed || event.cancelled || event.endsAt <= change.now) return eventId;
+  if (actor.role === 'parent') await tellTeachers(change, slotLeft, event, userId);
+  else
+    await change.notify(slotFreed, {
+      audience: { kind: 'parent', id: userId },
+      link: { type: 'event', id: eventId },
+      params: { title: event.title },
+      actorId: actor.userId,
+    });
   return eventId;
 }

@@ -20,6 +20,25 @@ test('a class starts with mostly positive skills, and takes none past 5', async 
   expect(await refusalOf(aSkill(await aClass(server), 1, skills[0].id))).toEqual(NOT_FOUND);
 });
 
+test('a starter skill keeps its key through a new value, and loses it with a new name, though not in past awards', async () => {
+  const room = await aClass(server);
+  const { teacher, parent, classId } = room;
+  const [{ id: skillId, name }] = (await teacher.api('GET /api/classes/:classId/points', { params: { classId } }))
+    .skills;
+  for (const body of [
+    { name, value: 3 },
+    { name: 'Lending a hand', value: 3 },
+  ]) {
+    await teacher.api('PUT /api/classes/:classId/skills/:skillId', { params: { classId, skillId }, body });
+    await award(room, skillId, [parent.studentId]);
+    server.clock.advance(1_000);
+  }
+  expect((await pointsFor(parent)).items).toMatchObject([
+    { skillName: 'Lending a hand', skillKey: null },
+    { skillName: 'Helping others', skillKey: 'helping' },
+  ]);
+});
+
 test('award +2, change the skill to +5, undo twice at 9:59: the total falls by 2. At 10:01, or by a co-teacher, it is refused', async () => {
   const room = await aClass(server);
   const { teacher, parent, classId } = room;
@@ -89,7 +108,7 @@ test('achievements count positive points only, and an undo takes them back', asy
   expect((await pointsFor(room.parent)).achievements).toEqual([1]);
 });
 
-test('a family gets one summary after school, which follows undos', async () => {
+test('a family gets one summary after school, which waits for the last undo and calls no earlier day today', async () => {
   server.clock.set('2027-02-02T09:00:00-05:00');
   const room = await aClass(server, { parents: 2 });
   const [first, second] = room.parents.map(({ studentId }) => studentId);
@@ -107,10 +126,13 @@ test('a family gets one summary after school, which follows undos', async () => 
   };
 
   expect(await summariesAt('2027-02-02T15:59:00-05:00')).toEqual([[], []]);
-  expect(await summariesAt('2027-02-02T16:00:00-05:00')).toEqual([['Child0 earned 4 points today'], []]);
+  const mistake = await award(room, skillId, [first, second]);
+  expect(await summariesAt('2027-02-02T16:08:00-05:00')).toEqual([[], []]);
+  await undo(room.teacher, mistake);
+  expect(await summariesAt('2027-02-02T16:10:00-05:00')).toEqual([['Child0 earned 4 points today'], []]);
   await award(room, skillId, [second]);
   expect((await summariesAt('2027-02-03T15:59:00-05:00'))[1]).toEqual([]);
-  expect((await summariesAt('2027-02-03T16:00:00-05:00'))[1]).toHaveLength(1);
+  expect((await summariesAt('2027-02-03T16:10:00-05:00'))[1]).toEqual(['Child1 has 2 new points']);
 });
 
 test("the report counts the school's own days, and its CSV keeps a name as text and a loss as a number", async () => {
@@ -127,4 +149,8 @@ test("the report counts the school's own days, and its CSV keeps a name as text 
 
   expect(await csvOf('2027-03-02')).toBe(`First name,Last initial,Earned,Lost,Total\r\n"'=1+1,""José""",R,0,2,-2\r\n`);
   expect(await csvOf('2027-03-03')).toContain(',R,0,0,0');
+  const backwards = { params, query: { from: '2027-03-03', to: '2027-03-02' } };
+  expect((await refusalOf(room.teacher.api('GET /api/classes/:classId/points/report', backwards))).fields).toEqual({
+    to: { problem: 'ends_before_start' },
+  });
 });

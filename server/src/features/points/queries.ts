@@ -1,6 +1,7 @@
 import { milestones, UNDO_MINUTES } from '@classroom/contract/achievements';
 import type { Reply } from '@classroom/contract/api';
 import { addDays } from '@classroom/contract/days';
+import type { Child } from '@classroom/contract/fields';
 import { pageSizes } from '@classroom/contract/limits';
 import type { ClassPoints, StudentPoints } from '@classroom/contract/points';
 import { type RawBuilder, sql } from 'kysely';
@@ -12,6 +13,7 @@ import type { Db } from '../../platform/database/database';
 import { alphabetical, pageOf, past } from '../../platform/database/paging';
 import { instantAt } from '../../platform/database/wallClock';
 import { notFound } from '../../platform/http/route';
+import { invalidField } from '../../platform/http/validation';
 import { accessClassAsTeacher } from '../joining/access';
 
 const RECENT_AWARDS = 10;
@@ -38,6 +40,7 @@ export async function classReport(
   { from, to }: { from: string; to: string },
 ): Promise<ReportRow[]> {
   const { timeZone } = await accessClassAsTeacher(db, actor, classId);
+  if (to < from) throw invalidField('to', 'ends_before_start');
   return sumsOf(
     db,
     classId,
@@ -66,19 +69,21 @@ export async function classPoints({ db, clock }: App, actor: Actor, classId: str
       .select([
         'a.id',
         'a.skillName',
+        'a.skillKey',
         'a.value',
         'a.createdAt',
         'a.awardedBy',
-        sql<string[]>`array_agg(s.first_name order by s.first_name)`.as('studentNames'),
+        sql<Child[]>`json_agg(json_build_object('id', s.id, 'firstName', s.first_name, 'lastInitial', s.last_initial)
+          order by ${alphabetical('s.firstName')})`.as('students'),
       ])
-      .groupBy(['a.id', 'a.skillName', 'a.value', 'a.createdAt', 'a.awardedBy'])
+      .groupBy(['a.id', 'a.skillName', 'a.skillKey', 'a.value', 'a.createdAt', 'a.awardedBy'])
       .orderBy('a.createdAt', 'desc')
       .limit(RECENT_AWARDS)
       .execute(),
   ]);
   const recent = latest.map((each) => {
-    const until = after(each.createdAt, UNDO_MINUTES * MINUTE);
-    return { ...each, undoUntil: each.awardedBy === actor.userId && until >= now ? until : null };
+    const left = Date.parse(each.createdAt) + UNDO_MINUTES * MINUTE - Date.parse(now);
+    return { ...each, undoMs: each.awardedBy === actor.userId ? Math.max(0, left) : 0 };
   });
   return { students: sums.map((student) => ({ ...student, subtotal: student.net })), skills, recent };
 }
@@ -126,7 +131,7 @@ export async function studentPoints(
     inMyClasses
       .innerJoin('classes as c', 'c.id', 'a.classId')
       .where(before ? past(before, '<', 'a.createdAt', 'a.id') : sql<boolean>`true`)
-      .select(['a.id', 'a.skillName', 'a.value', 'a.createdAt', 'a.source', 'c.name as className'])
+      .select(['a.id', 'a.skillName', 'a.skillKey', 'a.value', 'a.createdAt', 'a.source', 'c.name as className'])
       .orderBy('a.createdAt', 'desc')
       .orderBy('a.id', 'desc')
       .limit(pageSizes.feed + 1)

@@ -1,6 +1,7 @@
 import { limits } from '@classroom/contract/limits';
 import type { ClassPoints } from '@classroom/contract/points';
 import { stringify } from 'csv-stringify/sync';
+import { sql } from 'kysely';
 import type { App } from '../../platform/app';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
@@ -8,8 +9,9 @@ import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
 import { accessClassAsTeacher } from '../joining/access';
-import { award, pointsSummary, undo } from './awards';
+import { award, undo } from './awards';
 import { classPoints, classReport, studentPoints } from './queries';
+import { pointsSummary } from './summary';
 
 async function changeSkills(
   app: App,
@@ -44,7 +46,12 @@ export const points: Feature = {
         await tx
           .insertInto('skills')
           .values({ id, classId, ...body })
-          .onConflict((conflict) => conflict.column('id').doUpdateSet(body).where('skills.classId', '=', classId))
+          .onConflict((conflict) =>
+            conflict
+              .column('id')
+              .doUpdateSet({ ...body, key: sql`case when skills.name = excluded.name then skills.key end` })
+              .where('skills.classId', '=', classId),
+          )
           .returning('id')
           .executeTakeFirstOrThrow(notFound);
         const all = await tx.selectFrom('skills').select('id').where('classId', '=', classId).execute();

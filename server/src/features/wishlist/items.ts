@@ -19,9 +19,10 @@ export async function loadItems(app: App, actor: Actor, which: RawBuilder<unknow
   const teaches = actor.role === 'teacher';
   const { rows } = await sql<Omit<WishlistItem, 'photo' | 'status' | 'can'> & { photo: StoredPhoto | null }>`
     select i.id, i.class_id, c.name as class_name, i.name, i.qty_needed, ${storedPhoto('i.photoId')} as photo,
-      (select coalesce(sum(qty), 0) from claims where item_id = i.id) as qty_claimed,
+      (select coalesce(sum(qty), 0) from claims where item_id = i.id and not cancelled) as qty_claimed,
       (select coalesce(json_agg(json_build_object('id', k.id, 'name', u.name, 'qty', k.qty) order by k.created_at), '[]')
-        from claims k join users u on u.id = k.parent_id where k.item_id = i.id and (${teaches} or k.parent_id = ${actor.userId})) as claims
+        from claims k join users u on u.id = k.parent_id
+        where k.item_id = i.id and not k.cancelled and (${teaches} or k.parent_id = ${actor.userId})) as claims
     from wishlist_items i join classes c on c.id = i.class_id
     where ${which} and ${inMyClasses(actor)}
     order by i.created_at desc`.execute(app.db);
@@ -53,7 +54,7 @@ export async function accessItemToChange(tx: Db, actor: Actor, itemId: string): 
     .executeTakeFirstOrThrow(notFound);
   const claimed = await tx
     .selectFrom('claims')
-    .where('itemId', '=', itemId)
+    .where((eb) => eb.and({ itemId, cancelled: false }))
     .select(sql<number>`coalesce(sum(qty), 0)`.as('qtyClaimed'))
     .executeTakeFirstOrThrow();
   return { ...item, ...claimed };

@@ -12,7 +12,7 @@ import { accessClassAsTeacher } from '../joining/access';
 import { accessScope } from '../joining/scope';
 import { requireOwnPhotos } from '../photos/access';
 import { discardUnheldPhotos } from '../photos/files';
-import { accessItemToChange, announceWishlist, describeItem, loadItems } from './items';
+import { accessItemToChange, announceWishlist, describeItem, type LockedItem, loadItems } from './items';
 
 const itemAdded: NoticeKind<{ className: string; item: string }> = {
   name: 'item_added',
@@ -25,6 +25,31 @@ const itemClaimed: NoticeKind<{ parent: string; item: string }> = {
   topic: 'signups',
   word: (i18n, values) => i18n._({ id: 'notice.item_claimed', message: '{parent} will bring: {item}', values }),
 };
+
+const itemUnneeded: NoticeKind<{ item: string }> = {
+  name: 'item_unneeded',
+  topic: 'signups',
+  word: (i18n, values) =>
+    i18n._({ id: 'notice.item_unneeded', message: 'You no longer need to bring: {item}', values }),
+};
+
+/** A parent who did not cancel it themselves is told, before they go shopping. */
+async function cancelClaim(change: Change, actor: Actor, item: LockedItem, id: string): Promise<void> {
+  const cancelled = await change.tx
+    .updateTable('claims')
+    .set({ cancelled: true })
+    .where((eb) => eb.and({ id, cancelled: false }))
+    .returning('parentId')
+    .executeTakeFirst();
+  if (!cancelled) return;
+  announceWishlist(change, item.classId);
+  await change.notify(itemUnneeded, {
+    audience: { kind: 'parent', id: cancelled.parentId },
+    link: { type: 'wishlist', id: item.classId },
+    params: { item: item.name },
+    actorId: actor.userId,
+  });
+}
 
 async function saveItem(
   change: Change,
@@ -85,7 +110,7 @@ async function claim(
 }
 
 export const wishlist: Feature = {
-  notices: [itemAdded, itemClaimed],
+  notices: [itemAdded, itemClaimed, itemUnneeded],
   routes: [
     route('GET /api/wishlist', async ({ app, actor, query }) => ({
       items: await loadItems(app, actor, sql`i.class_id = any (${await accessScope(app.db, actor, query)})`),
@@ -120,8 +145,7 @@ export const wishlist: Feature = {
           .executeTakeFirstOrThrow(notFound);
         const item = await accessItemToChange(change.tx, actor, found.itemId);
         if (actor.role !== 'teacher' && found.parentId !== actor.userId) throw notFound();
-        await change.tx.deleteFrom('claims').where('id', '=', found.id).execute();
-        announceWishlist(change, item.classId);
+        await cancelClaim(change, actor, item, found.id);
         return item.id;
       });
       return describeItem(app, actor, itemId);

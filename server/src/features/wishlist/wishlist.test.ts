@@ -40,6 +40,26 @@ test('a repeated claim counts once, and tells the teacher once', async () => {
   expect(await noticesOf(server, room.teacher)).toEqual(['link_requested', 'item_claimed']);
 });
 
+test('a late repeat of a cancelled claim does not bring it back', async () => {
+  const room = await aClass(server);
+  const [{ id }, claimId] = [await anItem(room, 2), randomUUID()];
+  await claim(room.parent, id, 2, claimId);
+  for (const _ of [1, 2]) await room.parent.api('DELETE /api/claims/:claimId', { params: { claimId } });
+  expect((await claim(room.parent, id, 2, claimId)).item).toMatchObject({ status: 'open', qtyClaimed: 0, claims: [] });
+  expect((await claim(room.parent, id, 2)).qty).toBe(2);
+});
+
+test('a parent is told when the teacher cancels their claim, and not when they do', async () => {
+  const room = await aClass(server);
+  const { id } = await anItem(room);
+  for (const by of [room.parent, room.teacher]) {
+    const claimId = randomUUID();
+    await claim(room.parent, id, 1, claimId);
+    await by.api('DELETE /api/claims/:claimId', { params: { claimId } });
+  }
+  expect((await noticesOf(server, room.parent)).filter((kind) => kind === 'item_unneeded')).toHaveLength(1);
+});
+
 test("bad quantities, another's photo and another class's item are refused, and change nothing", async () => {
   const [room, other] = [await aClass(server), await aClass(server)];
   const { id } = await anItem(room, 3, undefined, {

@@ -27,12 +27,14 @@ create table wishlist_items (
 create index on wishlist_items (class_id);
 create index on wishlist_items (photo_id) where photo_id is not null;
 
+-- A cancelled claim stays, so that a late retry cannot bring it back.
 create table claims (
   id uuid primary key,
   item_id uuid not null references wishlist_items on delete cascade,
   parent_id uuid not null references users,
   qty integer not null check (qty > 0),
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  cancelled boolean not null default false
 );
 create index on claims (item_id);
 

@@ -2,6 +2,8 @@ create table skills (
   id uuid primary key default gen_random_uuid(),
   class_id uuid not null references classes,
   name text not null,
+  -- Marks a starter skill that has not been renamed. Readers see those in their own language.
+  key text,
   value integer not null check (value between -5 and 5),
   position bigint generated always as identity
 );
@@ -10,11 +12,12 @@ create index on skills (class_id);
 -- A trigger, so that a class has its starter skills however it was made.
 create function add_starter_skills() returns trigger language plpgsql as $$
 begin
-  insert into skills (class_id, name, value)
-  select new.id, name, value from (values
-    ('Helping others', 1), ('On task', 1), ('Taking part', 1), ('Teamwork', 1),
-    ('Being kind', 2), ('Not giving up', 2), ('Off task', -1)
-  ) starter (name, value);
+  insert into skills (class_id, key, name, value)
+  select new.id, key, name, value from (values
+    ('helping', 'Helping others', 1), ('on_task', 'On task', 1), ('taking_part', 'Taking part', 1),
+    ('teamwork', 'Teamwork', 1), ('kindness', 'Being kind', 2), ('persistence', 'Not giving up', 2),
+    ('off_task', 'Off task', -1)
+  ) starter (key, name, value);
   return null;
 end $$;
 create trigger starter_skills after insert on classes for each row execute function add_starter_skills();
@@ -25,6 +28,7 @@ create table awards (
   student_id uuid not null references students,
   class_id uuid not null references classes,
   skill_name text not null,
+  skill_key text,
   value integer not null,
   awarded_by uuid not null references users,
   source text not null check (source in ('phone', 'watch')),

@@ -1,3 +1,4 @@
+import type { SkillKey } from '@classroom/contract/points';
 import type { Role } from '@classroom/contract/roles';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
@@ -13,14 +14,29 @@ export interface ClassroomTables {
     qtyNeeded: number;
     createdAt: Instant;
   };
-  claims: { id: string; itemId: string; parentId: string; qty: number; createdAt: Instant };
+  claims: {
+    id: string;
+    itemId: string;
+    parentId: string;
+    qty: number;
+    createdAt: Instant;
+    cancelled: Generated<boolean>;
+  };
   studentCodes: { studentId: string; codeHash: string; expiresAt: Instant };
-  skills: { id: Generated<string>; classId: string; name: string; value: number; position: Generated<number> };
+  skills: {
+    id: Generated<string>;
+    classId: string;
+    name: string;
+    key: SkillKey | null;
+    value: number;
+    position: Generated<number>;
+  };
   awards: {
     id: string;
     studentId: string;
     classId: string;
     skillName: string;
+    skillKey: SkillKey | null;
     value: number;
     awardedBy: string;
     source: 'phone' | 'watch';
