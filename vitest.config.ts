@@ -17,7 +17,11 @@ const server = {
 
 const logic = {
   resolve: { alias: { '@': fileURLToPath(new URL('client/src', import.meta.url)) } },
-  test: { name: 'logic', include: ['contract/src/**/*.test.ts', 'client/src/**/*.test.ts'], testTimeout: 60_000 },
+  test: {
+    name: 'logic',
+    include: ['contract/src/**/*.test.ts', 'client/src/**/*.test.ts', 'scripts/*.test.ts'],
+    testTimeout: 60_000,
+  },
 };
 
 export default defineConfig({ test: { projects: embedded ? [server] : [server, logic] } });

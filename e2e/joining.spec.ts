@@ -87,6 +87,7 @@ test('the QR code holds the join link, which the scanner reads; a replaced or sw
   const link = decodeQR({ ...picture.info, data: picture.data });
   expect(link).toBe(`${school.server.url}/join/${code}`);
   await button(desk, 'Print a handout').click();
+  await desk.getByRole('button', { name: 'Print', exact: true }).click();
   await expect(desk.frameLocator('iframe').locator('h1')).toHaveText('Join <b>Owls</b>');
 
   const phone = await open(school.server, '/join', { cameraQr: link });

@@ -1,4 +1,5 @@
 import { chmod, cp, rm } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import manifest from '../package.json';
@@ -29,8 +30,12 @@ export async function buildServer(outDir = `${root}dist`): Promise<void> {
     logLevel: 'warning',
   });
   await chmod(`${outDir}/classroom.js`, 0o755);
-  for (const folder of ['migrations', 'access']) {
-    await rm(`${outDir}/${folder}`, { recursive: true, force: true });
-    await cp(`${root}server/src/platform/database/${folder}`, `${outDir}/${folder}`, { recursive: true });
+  for (const folder of ['database/migrations', 'database/access', 'catalogs']) {
+    const copy = `${outDir}/${basename(folder)}`;
+    await rm(copy, { recursive: true, force: true });
+    await cp(`${root}server/src/platform/${folder}`, copy, {
+      recursive: true,
+      filter: (path) => !path.endsWith('.ts'),
+    });
   }
 }

@@ -2,6 +2,7 @@
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { checkCatalogs } from './catalogs';
 import { installChromiumIfMissing } from './chromium';
 import { filesUnder } from './files';
 import { type Env, expoEnv, root, run } from './run';
@@ -48,6 +49,7 @@ async function exportPhoneBundles(): Promise<void> {
 
 const usualSteps: Record<string, Step> = {
   'Generated files': () => run(['npm', 'run', 'generate', '-w', 'client'], { quiet: true }),
+  Catalogs: checkCatalogs,
   Lint: () => run(['npm', 'run', '--silent', 'lint']),
   Types: () => run(['npm', 'run', '--silent', 'types']),
   'Server and logic tests': vitest(),

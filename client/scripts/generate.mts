@@ -24,7 +24,7 @@ async function writeIconPaths(): Promise<void> {
 async function compileCatalogs(): Promise<void> {
   const cli = join(dirname(require.resolve('@lingui/cli')), 'lingui.js');
   const lingui = (...args: string[]) => promisify(execFile)(process.execPath, [cli, ...args, '--workers', '1']);
-  await lingui('extract', '--clean');
+  await lingui('extract', '--clean', '--locale', 'en');
   await lingui('compile', '--typescript');
 }
 

@@ -43,6 +43,7 @@ export const Me = type({
   emailVerified: 'boolean',
   username: 'string | null',
   language: 'string',
+  alwaysTranslate: 'boolean',
   role: Role,
   roles: Role.array(),
   premium: Entitlement,
@@ -71,7 +72,11 @@ export const accountEndpoints = defineEndpoints({
     reply: Session,
   },
   'GET /api/me': { summary: 'The account, its classes and what it may do', reply: Me },
-  'PATCH /api/me': { summary: 'Change the profile', body: type({ 'name?': Name, 'language?': Language }), reply: Me },
+  'PATCH /api/me': {
+    summary: 'Change the profile',
+    body: type({ 'name?': Name, 'language?': Language, 'alwaysTranslate?': 'boolean' }),
+    reply: Me,
+  },
   'PUT /api/me/password': {
     summary: 'Change the password, and sign out every other device',
     body: type({ currentPassword: TypedPassword, newPassword: NewPassword }),

@@ -52,6 +52,7 @@ export const CalendarEvent = type({
   title: 'string',
   location: 'string',
   notes: 'string',
+  lang: 'string',
   startDay: 'string',
   endDay: 'string',
   hours: type({ starts: 'string', ends: 'string' }).or('null'),

@@ -15,6 +15,7 @@ import { staffEndpoints } from './staff';
 import { storyEndpoints } from './stories';
 import { studentCodeEndpoints } from './studentCodes';
 import { systemEndpoints } from './system';
+import { translationEndpoints } from './translation';
 import { wishlistEndpoints } from './wishlist';
 
 export const endpoints = {
@@ -23,6 +24,7 @@ export const endpoints = {
   ...setupEndpoints,
   ...staffEndpoints,
   ...premiumEndpoints,
+  ...translationEndpoints,
   ...joiningEndpoints,
   ...photoEndpoints,
   ...storyEndpoints,

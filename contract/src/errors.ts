@@ -18,6 +18,15 @@ export const errorStatus = {
 
   // Premium
   premium_required: 402,
+  translation_unavailable: 422,
+  store_off: 409,
+  store_unreachable: 503,
+  purchase_invalid: 400,
+  purchase_expired: 410,
+  purchase_revoked: 410,
+  purchase_owned_elsewhere: 409,
+  family_full: 409,
+  own_invitation: 409,
 
   // Joining
   code_unknown: 404,

@@ -61,6 +61,8 @@ export const Thread = type({
   otherReadSeq: 'number',
   unread: 'number',
   last: type({
+    id: Id,
+    lang: 'string',
     mine: 'boolean',
     senderName: 'string',
     fromFamily: 'boolean',

@@ -10,7 +10,7 @@ export const setupEndpoints = defineEndpoints({
     public: true,
     body: type({ token: LinkToken }),
     /** Phones cannot list time zones themselves. */
-    reply: type({ timeZones: 'string[]' }),
+    reply: type({ timeZones: 'string[]', engineHost: 'string | null' }),
   },
   'POST /api/setup': {
     summary: 'Create the first admin, the district and its first school',

@@ -8,6 +8,7 @@ export const Story = type({
   id: Id,
   author: Person,
   text: 'string',
+  lang: 'string',
   photos: Photo.array(),
   postedAt: Instant,
   edited: 'boolean',
@@ -32,6 +33,7 @@ export const Comment = type({
   fromTeacher: 'boolean',
   mine: 'boolean',
   text: 'string',
+  lang: 'string',
   createdAt: Instant,
   /** Seen by the class's teachers and one family only. */
   private: 'boolean',

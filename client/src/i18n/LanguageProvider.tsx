@@ -1,39 +1,38 @@
 import './plurals';
+import type { OwnLanguage } from '@classroom/contract/languages';
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
-import { getLocales } from 'expo-localization';
 import { LocaleProvider } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { type Direction, DirectionContext } from './direction';
-import { english, findLanguage, sameLanguage } from './languages';
+import { DirectionContext } from './direction';
+import { interfaceLanguage, languages, regionalLocale } from './languages';
 
 /** Loads the reader's catalog, and lays its children out in that language's direction. */
 export function LanguageProvider({ language, children }: { language: string; children: ReactNode }) {
-  const [direction, setDirection] = useState<Direction>();
+  const [active, setActive] = useState<OwnLanguage>();
   const [failure, setFailure] = useState<unknown>();
+  const locale = interfaceLanguage(language);
 
   useEffect(() => {
     let wanted = true;
-    const found = findLanguage(language);
-    const { tag, direction = 'ltr', loadCatalog } = found?.loadCatalog ? found : english;
-    loadCatalog?.().then(({ messages }) => {
+    const { direction, loadCatalog } = languages[locale];
+    loadCatalog().then(({ messages }) => {
       if (!wanted) return;
-      // The device's region decides between "May 12" and "12 May".
-      const regional = getLocales().find(({ languageTag }) => sameLanguage(languageTag, tag));
-      i18n.loadAndActivate({ locale: tag, locales: [regional?.languageTag ?? tag], messages });
-      if (Platform.OS === 'web') Object.assign(document.documentElement, { lang: tag, dir: direction });
-      setDirection(direction);
+      i18n.loadAndActivate({ locale, locales: [regionalLocale(locale)], messages });
+      if (Platform.OS === 'web') Object.assign(document.documentElement, { lang: locale, dir: direction });
+      setActive(locale);
     }, setFailure);
     return () => {
       wanted = false;
     };
-  }, [language]);
+  }, [locale]);
 
-  if (!direction) {
+  if (!active) {
     if (failure) throw failure;
     return null;
   }
+  const { direction } = languages[active];
   return (
     <I18nProvider i18n={i18n}>
       <DirectionContext value={direction}>

@@ -1,39 +1,39 @@
-import type { Messages } from '@lingui/core';
+import { nearestLanguage, type OwnLanguage, ownLanguages, sameLanguage } from '@classroom/contract/languages';
+import { type I18n, type Messages, setupI18n } from '@lingui/core';
 import { getLocales } from 'expo-localization';
 import type { Direction } from './direction';
 
-type Language = {
-  tag: string;
+interface Language {
   /** In the language itself, so that its readers can find it. */
   name: string;
-  direction?: Direction;
-  /** Without a catalog the interface stays in English. */
-  loadCatalog?: () => Promise<{ messages: Messages }>;
+  direction: Direction;
+  loadCatalog(): Promise<{ messages: Messages }>;
+}
+
+export const languages: Record<OwnLanguage, Language> = {
+  en: { name: 'English', direction: 'ltr', loadCatalog: () => import('./catalogs/en') },
+  es: { name: 'Español', direction: 'ltr', loadCatalog: () => import('./catalogs/es') },
+  'zh-Hans': { name: '简体中文', direction: 'ltr', loadCatalog: () => import('./catalogs/zh-Hans') },
+  vi: { name: 'Tiếng Việt', direction: 'ltr', loadCatalog: () => import('./catalogs/vi') },
+  ar: { name: 'العربية', direction: 'rtl', loadCatalog: () => import('./catalogs/ar') },
 };
 
-export const english: Language = { tag: 'en', name: 'English', loadCatalog: () => import('./catalogs/en') };
-
-export const languages: readonly Language[] = [
-  english,
-  { tag: 'es', name: 'Español' },
-  { tag: 'zh-Hans', name: '简体中文' },
-  { tag: 'vi', name: 'Tiếng Việt' },
-  { tag: 'ar', name: 'العربية', direction: 'rtl' },
-];
-
-export function sameLanguage(a: string, b: string): boolean {
-  return a.split('-')[0] === b.split('-')[0];
+/** The first of the device's languages that the interface speaks. */
+export function deviceLanguage(): OwnLanguage {
+  return getLocales().flatMap(({ languageTag }) => nearestLanguage(languageTag, ownLanguages) ?? [])[0] ?? 'en';
 }
 
-export function findLanguage(tag: string): Language | undefined {
-  return languages.find((language) => sameLanguage(language.tag, tag));
+/** For a reader of a language that only an engine offers, the device's language is the next best. */
+export function interfaceLanguage(tag: string): OwnLanguage {
+  return nearestLanguage(tag, ownLanguages) ?? deviceLanguage();
 }
 
-export function languageName(tag: string): string {
-  return findLanguage(tag)?.name ?? tag;
+/** The device's region decides between "May 12" and "12 May". */
+export function regionalLocale(language: OwnLanguage): string {
+  return getLocales().find(({ languageTag }) => sameLanguage(languageTag, language))?.languageTag ?? language;
 }
 
-/** The first of the device's languages that the app offers. */
-export function deviceLanguage(): string {
-  return (getLocales().flatMap(({ languageTag }) => findLanguage(languageTag) ?? [])[0] ?? english).tag;
+/** Words in another language than the screen's, as for a printout. */
+export async function i18nIn(locale: OwnLanguage): Promise<I18n> {
+  return setupI18n({ locale, messages: { [locale]: (await languages[locale].loadCatalog()).messages } });
 }

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
-import { deviceLanguage } from '@/i18n/languages';
+import { useLanguage } from '@/sync/language';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { useSession } from '@/sync/session';
 import { ConfirmHost } from '@/ui/confirm';
@@ -28,8 +28,7 @@ export function Root() {
 }
 
 function InReadersLanguage({ children }: { children: ReactNode }) {
-  const { me, status } = useSession();
-  return (
-    <LanguageProvider language={me?.language ?? deviceLanguage()}>{status !== 'loading' && children}</LanguageProvider>
-  );
+  const { status } = useSession();
+  const language = useLanguage();
+  return language && status !== 'loading' ? <LanguageProvider language={language}>{children}</LanguageProvider> : null;
 }

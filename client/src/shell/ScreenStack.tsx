@@ -1,6 +1,7 @@
-import { Stack } from 'expo-router';
+import { useLingui } from '@lingui/react';
+import { Stack, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode, useRef } from 'react';
 import { Platform } from 'react-native';
 import { isTopRoute } from './destinations';
 
@@ -9,13 +10,20 @@ export function ScreenStack() {
   return (
     <Stack
       screenOptions={({ route }) => ({ headerShown: false, animation: isTopRoute(route.name) ? 'none' : 'default' })}
-      screenLayout={
-        Platform.OS === 'web'
-          ? ({ route, children }) => <WhileRecent routeKey={route.key}>{children}</WhileRecent>
-          : undefined
-      }
+      screenLayout={({ route, children }) => {
+        const screen = route.name === '(app)' ? children : <InCurrentLanguage>{children}</InCurrentLanguage>;
+        return Platform.OS === 'web' ? <WhileRecent routeKey={route.key}>{screen}</WhileRecent> : screen;
+      }}
     />
   );
+}
+
+/** Lists keep the rows that they have drawn, so a screen behind the open one starts afresh in a new language. */
+function InCurrentLanguage({ children }: { children: ReactNode }) {
+  const { locale } = useLingui().i18n;
+  const drawnIn = useRef(locale);
+  if (!useIsFocused()) drawnIn.current = locale;
+  return <Fragment key={drawnIn.current}>{children}</Fragment>;
 }
 
 /** A browser's history grows all day. Only the screen behind the open one stays mounted, to keep its place. */

@@ -1,10 +1,14 @@
 import { ACCOUNT_HEADER, type AnyInput, createApi, type Name, type Reply } from '@classroom/contract/api';
+import { limits } from '@classroom/contract/limits';
 import { server } from '@/device/server';
 import { isRefusal, NoAnswerError } from './failures';
 import { useNetwork } from './network';
 
 const ANSWER_MS = 15_000;
 const FILE_ANSWER_MS = 10 * 60_000;
+/** For these the server waits on another: a place in the engine's queue and then its answer, or Apple's. */
+const RELAYED: Name[] = ['GET /api/translations/:kind/:sourceId', 'POST /api/purchases'];
+const RELAYED_ANSWER_MS = 2 * limits.engineSeconds * 1000 + ANSWER_MS;
 
 export interface Credentials {
   userId?: string;
@@ -57,7 +61,8 @@ type AnyApi = (name: Name, input: AnyInput) => Promise<unknown>;
 /** A call with the given credentials. Screens use `api`, which supplies the current ones. */
 export function request<N extends Name>(credentials: Credentials, name: N, input: AnyInput = {}): Promise<Reply<N>> {
   const call = createApi(() => ({ baseUrl: server.url(), headers: headersFor(credentials) })) as AnyApi;
-  return exchange({ waitMs: input.file ? FILE_ANSWER_MS : ANSWER_MS, signal: input.signal }, async (signal) => {
+  const waitMs = input.file ? FILE_ANSWER_MS : RELAYED.includes(name) ? RELAYED_ANSWER_MS : ANSWER_MS;
+  return exchange({ waitMs, signal: input.signal }, async (signal) => {
     const reply = await call(name, { ...input, signal });
     const mediaType = (reply as Partial<Response> | undefined)?.headers?.get?.('content-type');
     if (mediaType?.startsWith('text/html')) throw new Error("A network's own sign-in page answered");

@@ -8,6 +8,7 @@ import type { DoodleName } from './art/doodles';
 import { Board } from './Board';
 import { IconButton } from './Button';
 import { FormScrollView } from './keyboard/keyboard';
+import { LanguageButton } from './LanguagePicker';
 import { Text } from './Text';
 import { goBack } from './TopBar';
 import { floatingShadow, radius, space, useIsWide } from './theme/metrics';
@@ -49,6 +50,7 @@ export function BoardScreen({ doodle, title, text, back, onBoard, children }: Pr
           {onBoard ? <View style={styles.onBoard}>{onBoard}</View> : null}
         </View>
         {back && <IconButton icon="arrow-left" label={t`Back`} onPress={() => goBack(back)} style={styles.back} />}
+        <LanguageButton style={styles.language} />
         <Ground is="paper">
           <View
             style={[
@@ -72,6 +74,7 @@ const useStyles = makeStyles((colors) => ({
   chalk: { alignItems: 'center', gap: space.s, padding: space.xl },
   onBoard: { alignSelf: 'stretch', marginTop: space.m },
   back: { position: 'absolute', top: space.s, start: space.xs },
+  language: { position: 'absolute', top: space.s, end: space.xs },
   paper: { gap: space.l, padding: space.xl, backgroundColor: colors.surface },
   pinned: { borderRadius: radius, boxShadow: floatingShadow },
   foot: { flexGrow: 1, borderTopStartRadius: radius, borderTopEndRadius: radius },

@@ -32,6 +32,15 @@ const refusals: Record<ErrorCode, Wording> = {
 
   // Premium
   premium_required: () => t`This needs premium.`,
+  translation_unavailable: () => t`Translation unavailable`,
+  store_off: () => t`Your school does not sell premium.`,
+  store_unreachable: () => t`Apple can't confirm the purchase right now. It is safe: tap Restore purchases in a while.`,
+  purchase_invalid: () => t`This purchase could not be verified.`,
+  purchase_expired: () => t`This subscription has ended.`,
+  purchase_revoked: () => t`This purchase was refunded or replaced.`,
+  purchase_owned_elsewhere: () => t`This purchase belongs to another Classroom account. Sign in as that one to use it.`,
+  family_full: ({ limit = 0 }) => t`This family plan is full. It has ${limit} places.`,
+  own_invitation: () => t`This link is for your own plan. Send it to someone else.`,
 
   // Joining
   code_unknown: () => t`No class has this code. Check it, or ask the teacher for a new one.`,

@@ -16,6 +16,7 @@ import { staff } from './staff/routes';
 import { stories } from './stories/routes';
 import { studentCodes } from './studentCodes/routes';
 import { system } from './system/routes';
+import { translation } from './translation/routes';
 import { wishlist } from './wishlist/routes';
 
 export const features: Feature[] = [
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   setup,
   staff,
   premium,
+  translation,
   joining,
   photos,
   stories,

@@ -15,6 +15,7 @@ import { type SendMail, smtpSender } from './mail';
 import { OperatorError } from './operatorError';
 import { storedSecret } from './secrets';
 import { diskStorage, type Storage } from './storage';
+import { Translators } from './translation';
 
 interface Parts {
   db: Db;
@@ -34,6 +35,7 @@ export class App {
   readonly storage: Storage;
   /** Absent until SMTP is configured. */
   readonly sendMail: SendMail | undefined;
+  readonly translators: Translators;
   readonly tokens: Tokens;
   readonly live: Live;
   readonly dispatcher: Dispatcher;
@@ -58,6 +60,7 @@ export class App {
     this.log = log;
     this.storage = diskStorage(config.dataDir);
     this.sendMail = smtpSender(config);
+    this.translators = new Translators(config.engine, log);
     this.tokens = new Tokens(secret);
     this.live = new Live(this);
     this.dispatcher = new Dispatcher(this, [sweepExpired, ...features.flatMap((feature) => feature.jobs ?? [])]);

@@ -3,13 +3,15 @@ import { ApiError } from '@classroom/contract/errors';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { allParents, buildWorld, CLASS_ONLY, classMembers, everyone } from './accessTable';
+import { useAppStore } from './appStore';
 import { useMailbox, useService } from './outside';
 import { signedIn } from './people';
 import { useServer } from './server';
 
 const mailbox = useMailbox();
 const expo = useService(() => ({ status: 400 }));
-const server = useServer(() => ({ ...mailbox.settings, EXPO_PUSH_URL: expo.url }));
+const store = useAppStore();
+const server = useServer(() => ({ ...mailbox.settings, ...store.settings, EXPO_PUSH_URL: expo.url }));
 const files = Object.values(import.meta.glob('../features/**/*.access.ts', { eager: true, import: 'default' }));
 const rows = files.flatMap((file) => Object.entries(file));
 

@@ -11,12 +11,17 @@ export interface Received {
   body: Buffer;
 }
 
+interface Answer {
+  status: number;
+  json?: unknown;
+}
+
 /** An outside HTTP service on loopback, for one test file. */
-export function useService(answer: (request: Received) => { status: number; json?: unknown }): { url: string } {
+export function useService(answer: (request: Received) => Answer | Promise<Answer>): { url: string } {
   const service = { url: '' };
   beforeAll(async () => {
     const server = createServer(async (request, response) => {
-      const { status, json } = answer({
+      const { status, json } = await answer({
         path: request.url ?? '',
         headers: request.headers,
         body: await buffer(request),

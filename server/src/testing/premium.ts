@@ -6,7 +6,12 @@ export async function grantPremium(
   { app, clock }: TestServer,
   { id: userId }: { id: string },
   days = 365,
+  plan = 'annual',
 ): Promise<void> {
   const expiresAt = after(clock.now(), days * DAY);
-  await app.db.insertInto('subscriptions').values({ id: randomUUID(), userId, plan: 'annual', expiresAt }).execute();
+  const id = randomUUID();
+  await app.db
+    .insertInto('purchases')
+    .values({ id, subscriptionId: id, userId, plan, expiresAt, signedAt: clock.now() })
+    .execute();
 }

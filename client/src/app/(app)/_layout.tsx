@@ -1,6 +1,7 @@
 import { DeviceMirror } from '@/features/calendarSync/DeviceMirror';
 import { SidebarSwitcher } from '@/features/joining/ScopeSwitcher';
 import { Alerts } from '@/features/notifications/Alerts';
+import { ReceiptWatcher } from '@/features/premium/receipts';
 import { Shell } from '@/shell/Shell';
 
 export default function SignedInLayout() {
@@ -11,6 +12,7 @@ export default function SignedInLayout() {
         <>
           <Alerts />
           <DeviceMirror />
+          <ReceiptWatcher />
         </>
       }
     />

@@ -1,17 +1,24 @@
 import type { NewAccount } from '@classroom/contract/accounts';
 import { limits } from '@classroom/contract/limits';
 import { useLingui } from '@lingui/react/macro';
-import { deviceLanguage } from '@/i18n/languages';
+import { useEffect } from 'react';
+import { useLanguage } from '@/sync/language';
 import type { Form } from '@/ui/form/useForm';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
 export function blankAccount(): NewAccount {
-  return { name: '', identifier: '', password: '', language: deviceLanguage() };
+  return { name: '', identifier: '', password: '', language: 'en' };
 }
 
 /** The fields that every new account needs. */
-export function AccountFields({ form }: { form: Pick<Form<NewAccount>, 'text' | 'problems'> }) {
+export function AccountFields({ form }: { form: Pick<Form<NewAccount>, 'text' | 'field' | 'problems'> }) {
   const { t } = useLingui();
+  const language = useLanguage();
+  const { value, onChange } = form.field('language');
+  // The account starts in whatever language the screen is in when it is made.
+  useEffect(() => {
+    if (language !== value) onChange(language);
+  });
   const malformed = form.problems.identifier?.problem === 'malformed';
   return (
     <>

@@ -9,7 +9,11 @@ import { errorMessage } from '@/ui/errorMessage';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 
-type Preview = 'POST /api/setup/preview' | 'POST /api/invitations/preview' | 'POST /api/password-resets/preview';
+type Preview =
+  | 'POST /api/setup/preview'
+  | 'POST /api/invitations/preview'
+  | 'POST /api/password-resets/preview'
+  | 'POST /api/family/invitations/preview';
 
 type Props<N extends Preview> = {
   preview: N;

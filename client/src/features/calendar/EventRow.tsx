@@ -7,6 +7,7 @@ import { Board } from '@/ui/Board';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space } from '@/ui/theme/metrics';
+import { Translatable } from '../translation/Translatable';
 import type { Occasion } from './occasions';
 import { describeHours, describeWhen } from './words';
 
@@ -35,7 +36,7 @@ function statusOf(
 
 export function EventRow({ occasion }: { occasion: Occasion }) {
   const { event, startDay: day, endDay, hours, children } = occasion;
-  const { id, title, classes, cancelled } = event;
+  const { id, classes, cancelled } = event;
   const when =
     day === endDay
       ? `${formatPlainDay(day, { weekday: 'long' })} · ${hours ? describeHours(hours) : t`All day`}`
@@ -50,9 +51,16 @@ export function EventRow({ occasion }: { occasion: Occasion }) {
         <Text variant="title">{formatPlainDay(day, { day: 'numeric' })}</Text>
       </Board>
       <View style={styles.words}>
-        <Text variant="strong" style={cancelled && styles.struck}>
-          {title}
-        </Text>
+        <Translatable kind="event" source={{ ...event, text: event.notes }}>
+          {({ title, translated }) => (
+            <>
+              <Text variant="strong" style={cancelled && styles.struck}>
+                {title}
+              </Text>
+              {translated && <Text variant="caption">{t`Machine translation`}</Text>}
+            </>
+          )}
+        </Translatable>
         <Text variant="detail">{when}</Text>
         <Text variant="caption">
           {[...children.map(({ firstName }) => firstName), ...classes.map(({ name }) => name)].join(' · ')}

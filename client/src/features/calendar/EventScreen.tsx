@@ -16,9 +16,12 @@ import { Note } from '@/ui/Note';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
-import { Section } from '@/ui/Sheet';
+import { Section, Sheet } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
+import { UserText } from '@/ui/Text';
+import { space } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
+import { Translatable } from '../translation/Translatable';
 import { Slots } from './Slots';
 import { answerLabel, describeReminder, describeWhen, eventLooks } from './words';
 
@@ -79,15 +82,33 @@ function Answers({ event, onChange }: Props) {
   );
 }
 
+/** The top bar keeps the title as written, so a translation brings its own. */
+function Notes({ event }: Pick<Props, 'event'>) {
+  return (
+    <Translatable kind="event" source={{ ...event, text: event.notes }}>
+      {({ title, text, toggle }) =>
+        (text !== '' || toggle) && (
+          <Sheet padded style={[{ gap: space.xs }, toggle !== null && { paddingBottom: space.xs }]}>
+            {toggle && <UserText variant="strong">{title}</UserText>}
+            {text !== '' && <LinkedText>{text}</LinkedText>}
+            {toggle}
+          </Sheet>
+        )
+      }
+    </Translatable>
+  );
+}
+
 function Details({ event, onChange }: Props) {
   const { t } = useLingui();
-  const { type, hours, location, notes, reminderMinutes, timeZone } = event;
+  const { type, hours, location, reminderMinutes, timeZone } = event;
   const elsewhere =
     hours &&
     new Date(event.startsAt).toLocaleString('en', { timeZone }) !== new Date(event.startsAt).toLocaleString('en');
   return (
     <>
       {event.cancelled && <Note tone="error" icon="alert-circle-outline" title={t`This event is cancelled`} />}
+      <Notes event={event} />
       <Section>
         <Row
           icon="clock-outline"
@@ -107,11 +128,6 @@ function Details({ event, onChange }: Props) {
             title={describeReminder(reminderMinutes, !hours)}
             detail={t`A reminder goes to those who are coming, or might.`}
           />
-        )}
-        {notes !== '' && (
-          <Column padded>
-            <LinkedText>{notes}</LinkedText>
-          </Column>
         )}
       </Section>
       {event.type === 'volunteer' && <Slots {...{ event, onChange }} />}

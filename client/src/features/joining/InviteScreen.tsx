@@ -1,10 +1,9 @@
 import type { ClassCode, Roster } from '@classroom/contract/joining';
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { print } from '@/device/print';
-import { html } from '@/device/print/page';
 import { api } from '@/sync/api';
 import { useQuery } from '@/sync/useQuery';
 import { CopyButton } from '@/ui/CopyButton';
@@ -18,25 +17,8 @@ import { Text } from '@/ui/Text';
 import { toastError } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 import { CodeSlate } from './CodeSlate';
-import { printedQr, qrOf } from './qr';
-
-function printHandout({ name, schoolName, teachers }: Roster, { code, joinLink }: ClassCode): Promise<void> {
-  const address = joinLink.replace(/\/[^/]+$/, '');
-  return print(
-    name,
-    html`<div style="text-align:center">
-      <p>${schoolName}</p>
-      <h1 style="font-size:30pt">${t`Join ${name}`}</h1>
-      <p>${teachers.map((teacher) => teacher.name).join(', ')}</p>
-      <p>${t`See photos and news from class, and message the teacher.`}</p>
-      ${printedQr(joinLink, 85)}
-      <h2>${t`Point your phone's camera at this code`}</h2>
-      <p>${t`Or open this address and enter the code. There is nothing to install.`}</p>
-      <p dir="ltr">${address}</p>
-      <p dir="ltr" style="font:bold 40pt Georgia,serif;letter-spacing:6pt;margin:0;font-variant-numeric:lining-nums">${code}</p>
-    </div>`,
-  );
-}
+import { HandoutDialog } from './Handout';
+import { qrOf } from './qr';
 
 function Invitation({
   roster,
@@ -47,6 +29,7 @@ function Invitation({
   code: ClassCode;
   onChange: (roster: Roster) => void;
 }) {
+  const [printing, setPrinting] = useState(false);
   const params = { classId: roster.id };
   const { size, path } = qrOf(code.joinLink);
 
@@ -87,13 +70,7 @@ function Invitation({
         </Sheet>
       )}
       <Section>
-        {code.active && (
-          <Row
-            icon="printer-outline"
-            title={t`Print a handout`}
-            onPress={() => printHandout(roster, code).catch(toastError)}
-          />
-        )}
+        {code.active && <Row icon="printer-outline" title={t`Print a handout`} onPress={() => setPrinting(true)} />}
         <SwitchRow
           icon="account-plus-outline"
           title={t`Families can ask to join`}
@@ -104,6 +81,7 @@ function Invitation({
         />
         <Row icon="refresh" title={t`Replace the code`} onPress={() => replace().catch(toastError)} />
       </Section>
+      {printing && <HandoutDialog {...{ roster, code }} onClose={() => setPrinting(false)} />}
     </>
   );
 }

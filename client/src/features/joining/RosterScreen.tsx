@@ -2,7 +2,7 @@ import type { Roster, RosterStudent } from '@classroom/contract/joining';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { languageName } from '@/i18n/languages';
+import { useLanguageName } from '@/sync/language';
 import { useQuery } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Button, IconButton } from '@/ui/Button';
@@ -41,12 +41,13 @@ function RenameClassDialog({ roster, onChange, onClose }: Props & { onClose: () 
   );
 }
 
-function parentsOf({ guardians }: RosterStudent): string {
+function parentsOf({ guardians }: RosterStudent, languageName: (tag: string) => string): string {
   return guardians.map(({ parent, language }) => `${parent.name} · ${languageName(language)}`).join('\n');
 }
 
 function Students({ roster, onChange }: Props) {
   const { t } = useLingui();
+  const languageName = useLanguageName();
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const { students, can } = roster;
@@ -71,7 +72,7 @@ function Students({ roster, onChange }: Props) {
               key={student.id}
               start={<ChildAvatar id={student.id} />}
               title={nameInClass(student, students)}
-              detail={parentsOf(student) || t`No parent has joined`}
+              detail={parentsOf(student, languageName) || t`No parent has joined`}
               end={
                 <Icon
                   name={student.guardians.length > 0 ? 'check' : 'chevron-right'}

@@ -2,8 +2,8 @@ import type { Roster, RosterStudent } from '@classroom/contract/joining';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { languageName } from '@/i18n/languages';
 import { api } from '@/sync/api';
+import { useLanguageName } from '@/sync/language';
 import { AdultAvatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
@@ -37,6 +37,7 @@ function RenameDialog({ roster, student: { id, firstName, lastInitial }, onChang
 }
 
 export function StudentDialog(props: Props) {
+  const languageName = useLanguageName();
   const { roster, student, onChange, onClose } = props;
   const { t } = useLingui();
   const [renaming, setRenaming] = useState(false);

@@ -21,19 +21,21 @@ import { toastError } from '@/ui/toast';
 import { unsentStatus } from '@/ui/unsentStatus';
 import { KeptPhotoView, PhotoView } from '../photos/PhotoView';
 import { PhotoViewer } from '../photos/PhotoViewer';
+import { Translatable } from '../translation/Translatable';
 
 type BubbleProps = {
   ours: boolean;
   author?: string;
   photo?: ReactNode;
-  body: string;
+  /** Its words, and whatever belongs with them. */
+  children?: ReactNode;
   caption: string;
   icon?: IconName;
   beside?: ReactNode;
   below?: ReactNode;
 };
 
-function Bubble({ ours, author, photo, body, caption, icon, beside, below }: BubbleProps) {
+function Bubble({ ours, author, photo, children, caption, icon, beside, below }: BubbleProps) {
   const styles = useStyles();
   const quiet = ours ? 'onPrimary' : 'onSurfaceVariant';
   return (
@@ -47,7 +49,7 @@ function Bubble({ ours, author, photo, body, caption, icon, beside, below }: Bub
             </Text>
           )}
           {photo}
-          {body !== '' && <LinkedText color={ours ? 'onPrimary' : 'onSurface'}>{body}</LinkedText>}
+          {children}
           <Inline gap="xs" style={styles.caption}>
             <Text variant="caption" color={quiet}>
               {caption}
@@ -85,12 +87,11 @@ export function MessageBubble({ message, read, named }: MessageProps) {
     liveEvents.emit({ channel: 'threads', threadId, unsent: true });
   }
 
-  if (unsent) return <Bubble ours={ours} body="" caption={t`Message unsent`} icon="undo" />;
+  if (unsent) return <Bubble ours={ours} caption={t`Message unsent`} icon="undo" />;
   return (
     <Bubble
       ours={ours}
       author={named && !message.fromFamily && !mine ? message.senderName : undefined}
-      body={message.body}
       caption={[formatTime(message.sentAt), status].filter(Boolean).join(' · ')}
       icon={status ? (read ? 'check-all' : 'check') : undefined}
       beside={
@@ -115,7 +116,16 @@ export function MessageBubble({ message, read, named }: MessageProps) {
         )
       }
       below={viewing && photo && <PhotoViewer photos={[photo]} start={0} onClose={() => setViewing(false)} />}
-    />
+    >
+      <Translatable kind="message" source={{ id, lang: message.lang, text: message.body }} own={ours}>
+        {({ text, toggle }) => (
+          <>
+            {text !== '' && <LinkedText color={ours ? 'onPrimary' : 'onSurface'}>{text}</LinkedText>}
+            {toggle}
+          </>
+        )}
+      </Translatable>
+    </Bubble>
   );
 }
 
@@ -127,7 +137,6 @@ export function OutboxBubble({ item }: { item: Unsent<'message'> }) {
   return (
     <Bubble
       ours
-      body={content.body}
       photo={photos[0] && <KeptPhotoView id={photos[0].id} style={[styles.photo, { aspectRatio: 4 / 3 }]} />}
       caption={label}
       icon={status === 'failed' ? 'alert-circle-outline' : 'clock-outline'}
@@ -163,7 +172,9 @@ export function OutboxBubble({ item }: { item: Unsent<'message'> }) {
           </Inline>
         )
       }
-    />
+    >
+      {content.body !== '' && <LinkedText color="onPrimary">{content.body}</LinkedText>}
+    </Bubble>
   );
 }
 

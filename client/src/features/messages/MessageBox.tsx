@@ -2,6 +2,7 @@ import { isWithinHours } from '@classroom/contract/hours';
 import { limits } from '@classroom/contract/limits';
 import type { Thread } from '@classroom/contract/messages';
 import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
 import { dropKeptPhoto } from '@/sync/outbox';
 import { useDraft } from '@/sync/useDraft';
 import type { ThreadMessages } from '@/sync/useThreadMessages';
@@ -15,6 +16,7 @@ import { radius } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
 import { KeptPhotoView } from '../photos/PhotoView';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { PhraseButton } from '../translation/PhraseButton';
 import { describeHours } from './words';
 
 function HoursNote({ hours, name }: { hours: NonNullable<Thread['workingHours']>; name: string }) {
@@ -56,14 +58,17 @@ export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessa
       attached={photoId !== ''}
       error={picker.error}
       start={
-        <Menu
-          label={t`Add a photo`}
-          icon="camera-outline"
-          items={[
-            { label: t`Camera`, icon: 'camera-outline', onPress: picker.openCamera },
-            { label: t`Gallery`, icon: 'image-outline', onPress: picker.openGallery },
-          ]}
-        />
+        <View style={{ flexDirection: 'row' }}>
+          <Menu
+            label={t`Add a photo`}
+            icon="camera-outline"
+            items={[
+              { label: t`Camera`, icon: 'camera-outline', onPress: picker.openCamera },
+              { label: t`Gallery`, icon: 'image-outline', onPress: picker.openGallery },
+            ]}
+          />
+          <PhraseButton text={text} onChange={setText} />
+        </View>
       }
       above={
         <>

@@ -22,6 +22,7 @@ import { Text } from '@/ui/Text';
 import { toast, toastError } from '@/ui/toast';
 import { CheckboxRow, SwitchRow } from '@/ui/toggles';
 import { useDebounced } from '@/ui/useDebounced';
+import { PhraseButton } from '../translation/PhraseButton';
 import { connectionOf } from './words';
 
 type Recipients = { userIds: string[]; classIds: string[] };
@@ -38,6 +39,8 @@ function BroadcastBox({ to }: { to: Recipients }) {
   // The id belongs to the words, so that sending them again after a lost reply reaches nobody twice.
   const [draft, setDraft, clearDraft] = useDraft('broadcast', { id: '', text: '' });
 
+  const write = (text: string) => setDraft({ id: newId(), text });
+
   async function send(body: string) {
     const { sent } = await api('POST /api/messages', { body: { id: draft.id, body, ...to } });
     clearDraft();
@@ -49,7 +52,8 @@ function BroadcastBox({ to }: { to: Recipients }) {
     <Composer
       label={t`Message`}
       value={draft.text}
-      onChange={(text) => setDraft({ id: newId(), text })}
+      onChange={write}
+      start={<PhraseButton text={draft.text} onChange={write} />}
       limit={limits.text}
       onSend={send}
       above={<Text variant="caption">{t`Each parent gets it privately, and only you see their answer.`}</Text>}

@@ -11,6 +11,7 @@ import { Text, UserText } from '@/ui/Text';
 import { type Action, Touchable } from '@/ui/Touchable';
 import { space } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
+import { Translatable } from '../translation/Translatable';
 import { connectionOf, isWithOffice } from './words';
 
 export function OfficeAvatar({ size = 44 }: { size?: number }) {
@@ -21,10 +22,10 @@ export function OfficeAvatar({ size = 44 }: { size?: number }) {
   );
 }
 
-function previewOf({ last, desk }: Thread): string {
+function previewOf({ last, desk }: Thread, words: string): string {
   if (!last) return '';
   if (last.unsent) return t`Message unsent`;
-  const text = last.preview.replace(/\s+/g, ' ') || t`Photo`;
+  const text = words.replace(/\s+/g, ' ') || t`Photo`;
   if (last.mine) return t`You: ${text}`;
   return desk && !last.fromFamily ? `${last.senderName}: ${text}` : text;
 }
@@ -59,9 +60,20 @@ export function ThreadRow({ thread, schoolName, current, ...action }: Props) {
         </Text>
         {thread?.last && (
           <Inline>
-            <UserText variant={unread > 0 ? 'label' : 'detail'} numberOfLines={1} style={styles.fill}>
-              {previewOf(thread)}
-            </UserText>
+            <Translatable kind="message" source={{ ...thread.last, text: thread.last.preview }} own={thread.last.mine}>
+              {({ text, translated }) => (
+                <>
+                  {translated && (
+                    <View role="img" aria-label={t`Machine translation`}>
+                      <Icon name="translate" size={16} />
+                    </View>
+                  )}
+                  <UserText variant={unread > 0 ? 'label' : 'detail'} numberOfLines={1} style={styles.fill}>
+                    {previewOf(thread, text)}
+                  </UserText>
+                </>
+              )}
+            </Translatable>
             {unread > 0 && (
               <View role="img" aria-label={plural(unread, { one: '# unread', other: '# unread' })}>
                 <Badge count={unread} />

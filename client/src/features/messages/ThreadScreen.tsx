@@ -1,6 +1,7 @@
+import { sameLanguage } from '@classroom/contract/languages';
 import type { Thread } from '@classroom/contract/messages';
 import { useLingui } from '@lingui/react/macro';
-import { languageName, sameLanguage } from '@/i18n/languages';
+import { useLanguageName } from '@/sync/language';
 import { useMe } from '@/sync/session';
 import { cachedReplies, useQuery } from '@/sync/useQuery';
 import { useThreadMessages } from '@/sync/useThreadMessages';
@@ -27,6 +28,7 @@ function fromInbox(threadId: string): Thread | undefined {
 export function ThreadScreen({ threadId }: { threadId: string }) {
   const { t } = useLingui();
   const me = useMe();
+  const languageName = useLanguageName();
   const query = useQuery('GET /api/threads/:threadId', { params: { threadId } }, { staleOn: ['threads', 'messages'] });
   const log = useThreadMessages(threadId);
   const listed = fromInbox(threadId);

@@ -8,7 +8,10 @@ import { Section } from '@/ui/Sheet';
 import { EmailRow } from '../email/EmailRow';
 import { useSendsMail } from '../email/useSendsMail';
 import { WorkingHoursRow } from '../messages/WorkingHoursRow';
+import { PremiumRow } from '../premium/PremiumRow';
 import { SponsorshipRow } from '../premium/SponsorshipRow';
+import { AlwaysTranslateRow } from '../translation/AlwaysTranslateRow';
+import { EngineRow } from '../translation/EngineRow';
 import { DarkModeRow } from './DarkModeRow';
 import { LanguageRow } from './LanguageRow';
 import { PasswordRow } from './PasswordRow';
@@ -24,6 +27,7 @@ export function SettingsScreen() {
     return (
       <Screen title={t`Settings`}>
         <Section>
+          <LanguageRow />
           <DarkModeRow />
           <SignOutRow />
         </Section>
@@ -43,6 +47,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={t`Preferences`}>
         <LanguageRow />
+        <AlwaysTranslateRow />
         <Row icon="bell-outline" title={t`Notifications`} href="/notifications/settings" />
         {role === 'teacher' && <WorkingHoursRow />}
         <DarkModeRow />
@@ -50,9 +55,11 @@ export function SettingsScreen() {
       {role === 'district_admin' && (
         <Section title={t`District`}>
           <SponsorshipRow />
+          <EngineRow />
         </Section>
       )}
       <Section title={t`Account`}>
+        <PremiumRow />
         {sendsMail && <EmailRow />}
         <PasswordRow />
         <SignOutRow />

@@ -1,3 +1,4 @@
+import type { Reply } from '@classroom/contract/api';
 import { useLingui } from '@lingui/react/macro';
 import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
@@ -16,6 +17,7 @@ import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme/metrics';
 import { CheckboxRow } from '@/ui/toggles';
 import { sponsorshipOptions } from '../premium/sponsorship';
+import { engineNote } from '../translation/engineNote';
 import { timeZoneOptions } from './timeZones';
 
 export function SetupScreen() {
@@ -30,7 +32,7 @@ export function SetupScreen() {
   );
 }
 
-function SetupForm({ token, timeZones }: { token: string; timeZones: string[] }) {
+function SetupForm({ token, timeZones, engineHost }: { token: string } & Reply<'POST /api/setup/preview'>) {
   const { t } = useLingui();
   const [teaches, setTeaches] = useState(false);
   const ownZone = getCalendars()[0].timeZone ?? 'UTC';
@@ -66,6 +68,7 @@ function SetupForm({ token, timeZones }: { token: string; timeZones: string[] })
         options={sponsorshipOptions()}
         {...form.field('sponsorship')}
       />
+      <Text variant="detail">{engineNote(engineHost)}</Text>
       <CheckboxRow
         title={t`I also teach a class`}
         detail={t`You get its code for families right away.`}

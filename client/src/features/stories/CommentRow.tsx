@@ -11,6 +11,7 @@ import { LinkedText } from '@/ui/LinkedText';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
+import { Translatable } from '../translation/Translatable';
 
 export function CommentRow({ comment, onReply }: { comment: Comment; onReply: () => void }) {
   const { t } = useLingui();
@@ -30,7 +31,14 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply: ()
         <Text variant="caption">
           {[formatAgo(comment.createdAt), comment.private && t`Private`].filter(Boolean).join(' · ')}
         </Text>
-        <LinkedText>{comment.text}</LinkedText>
+        <Translatable kind="comment" source={comment} own={comment.mine}>
+          {({ text, toggle }) => (
+            <>
+              <LinkedText>{text}</LinkedText>
+              {toggle}
+            </>
+          )}
+        </Translatable>
         {comment.can.reply && (
           <Button
             label={t`Reply`}

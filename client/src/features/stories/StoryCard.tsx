@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo, formatNumber } from '@/i18n/format';
 import { api } from '@/sync/api';
+import { useMe } from '@/sync/session';
 import { optimistic, refresh } from '@/sync/useQuery';
 import { AdultAvatar, ChildAvatar } from '@/ui/Avatar';
 import { confirm } from '@/ui/confirm';
@@ -18,6 +19,7 @@ import { Touchable } from '@/ui/Touchable';
 import { radius, space, touchTarget } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
 import { Mosaic } from '../photos/Mosaic';
+import { type Shown, Translatable } from '../translation/Translatable';
 
 /** A longer story is cut short in the feed. */
 const FEED_LENGTH = 500;
@@ -94,10 +96,32 @@ function StoryMenu({ story: { id }, inFeed }: { story: Story; inFeed?: boolean }
   );
 }
 
+function StoryText({ story, shown: { text, toggle }, inFeed }: { story: Story; shown: Shown; inFeed?: boolean }) {
+  const { t } = useLingui();
+  const isCut = inFeed && (text.length > FEED_LENGTH || text.split('\n').length > 10);
+  if (text === '') return null;
+  return (
+    <>
+      <LinkedText
+        numberOfLines={isCut ? 8 : undefined}
+        style={[styles.text, story.photos.length > 0 && styles.underPhotos, !story.can.react && styles.last]}
+      >
+        {text}
+      </LinkedText>
+      {isCut && (
+        <Touchable href={`/stories/${story.id}`} style={[styles.reaction, styles.more]}>
+          <Text variant="label" color="primary">{t`Read more`}</Text>
+        </Touchable>
+      )}
+      {toggle && <View style={styles.text}>{toggle}</View>}
+    </>
+  );
+}
+
 export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean }) {
   const { t } = useLingui();
-  const { author, text, classes, children, can } = story;
-  const isCut = inFeed && (text.length > FEED_LENGTH || text.split('\n').length > 10);
+  const me = useMe();
+  const { author, classes, children, can } = story;
   const facts = [classes.map(({ name }) => name).join(', '), formatAgo(story.postedAt), story.edited && t`Edited`];
   return (
     <Sheet role="article">
@@ -118,19 +142,9 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
         {can.edit && <StoryMenu {...{ story, inFeed }} />}
       </Inline>
       <Mosaic photos={story.photos} />
-      {text !== '' && (
-        <LinkedText
-          numberOfLines={isCut ? 8 : undefined}
-          style={[styles.text, story.photos.length > 0 && styles.underPhotos, !can.react && styles.last]}
-        >
-          {text}
-        </LinkedText>
-      )}
-      {isCut && (
-        <Touchable href={`/stories/${story.id}`} style={[styles.reaction, styles.more]}>
-          <Text variant="label" color="primary">{t`Read more`}</Text>
-        </Touchable>
-      )}
+      <Translatable kind="story" source={story} own={author.id === me.id}>
+        {(shown) => <StoryText {...{ story, shown, inFeed }} />}
+      </Translatable>
       {can.react && <Reactions {...{ story, inFeed }} />}
     </Sheet>
   );

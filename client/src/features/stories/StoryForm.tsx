@@ -14,6 +14,7 @@ import { TextField } from '@/ui/TextField';
 import { goBack } from '@/ui/TopBar';
 import { SwitchRow } from '@/ui/toggles';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { PhraseButton } from '../translation/PhraseButton';
 import { DraftPhotos } from './DraftPhotos';
 import { isBlank, type StoryDraft } from './storyDraft';
 
@@ -101,6 +102,7 @@ export function StoryForm({
           onChange={(text) => change({ text })}
           error={tried ? problem : undefined}
         />
+        <PhraseButton labelled text={draft.text} onChange={(text) => change({ text })} />
         {draft.photos.length > 0 && (
           <DraftPhotos photos={draft.photos} stored={stored} onChange={(photos) => change({ photos })} />
         )}

@@ -17,6 +17,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { PhraseButton } from '../translation/PhraseButton';
 import { CommentRow } from './CommentRow';
 import { StoryCard } from './StoryCard';
 
@@ -108,6 +109,7 @@ function CommentBox({ story, answering, onAnswered }: { story: Story; answering?
       onChange={setText}
       limit={limits.comment}
       onSend={send}
+      start={<PhraseButton text={text} onChange={setText} />}
       above={
         <Inline style={{ paddingStart: 4 }}>
           <Icon name={isPrivate ? 'lock-outline' : 'account-group-outline'} size={16} />

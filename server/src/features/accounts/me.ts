@@ -62,7 +62,7 @@ export async function describeMe(app: App, actor: Actor): Promise<Me> {
     schoolsTaughtIn(db, actor),
   ]);
   const { role } = actor;
-  const { id, name, email, username, language } = user;
+  const { id, name, email, username, language, alwaysTranslate } = user;
   const can = {
     post: role === 'teacher' && classes.length > 0,
     message: role !== 'student' && role !== 'district_admin',
@@ -77,6 +77,7 @@ export async function describeMe(app: App, actor: Actor): Promise<Me> {
     emailVerified: user.emailVerifiedAt !== null,
     username,
     language,
+    alwaysTranslate,
     role,
     roles,
     premium,

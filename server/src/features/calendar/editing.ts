@@ -11,12 +11,14 @@ import { instantAt } from '../../platform/database/wallClock';
 import type { NoticeKind } from '../../platform/events/notice';
 import { invalidField } from '../../platform/http/validation';
 import { accessClassAsTeacher } from '../joining/access';
+import { writtenIn } from '../translation/writtenIn';
 import type { EventRow } from './access';
 import { eventAdded, eventCancelled, eventChanged, type When } from './notices';
 import { remindOfEvent, whenOf } from './reminders';
 import { setSlots } from './slots';
 
 function columnsOf(
+  { userId }: Actor,
   content: EventContent,
   timeZone: string,
 ): Omit<InsertObject<Tables, 'calendarEvents'>, 'id' | 'authorId' | 'cancelled' | 'revision'> {
@@ -28,6 +30,7 @@ function columnsOf(
     throw invalidField('hours.ends', 'ends_before_start');
   return {
     ...{ type, title, location, notes, startDay, endDay, reminderMinutes, slotMinutes, timeZone },
+    lang: writtenIn(`${title}\n${notes}`, userId),
     hours: hours && JSON.stringify(hours),
     startsAt: instantAt(startDay, hours?.starts ?? '00:00', timeZone),
     endsAt: hours ? instantAt(endDay, hours.ends, timeZone) : instantAt(addDays(endDay, 1), '00:00', timeZone),
@@ -71,7 +74,7 @@ export async function createEvent(
 
   const event = await tx
     .insertInto('calendarEvents')
-    .values({ id: content.id, authorId: actor.userId, ...columnsOf(content, timeZone) })
+    .values({ id: content.id, authorId: actor.userId, ...columnsOf(actor, content, timeZone) })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -88,7 +91,7 @@ export async function editEvent(change: Change, actor: Actor, before: EventRow, 
   if (before.cancelled) throw new ApiError('event_closed');
   const event = await change.tx
     .updateTable('calendarEvents')
-    .set({ ...columnsOf(content, before.timeZone), revision: sql`revision + 1` })
+    .set({ ...columnsOf(actor, content, before.timeZone), revision: sql`revision + 1` })
     .where('id', '=', before.id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -7,6 +7,7 @@ import { isUniqueViolation } from '../../platform/database/database';
 import type { Notice, NoticeKind } from '../../platform/events/notice';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
+import { writtenIn } from '../translation/writtenIn';
 import { mayRead, sideOf } from './access';
 import { type MessageRow, messageColumns, messagesWithSenders, presentMessage } from './history';
 import { describeThread } from './threads';
@@ -61,10 +62,10 @@ async function insertMessage(
         and (${photoId}::uuid is null or exists (select from photos where id = ${photoId} and owner_id = ${actor.userId}))
       returning id, parent_id, last_seq, last_message_at
     ), sender as (
-      select id, name, language from users where id = ${actor.userId}
+      select id, name from users where id = ${actor.userId}
     ), m as (
       insert into messages (id, thread_id, seq, sender_id, body, lang, photo_id, sent_at)
-      select ${id}, t.id, t.last_seq, sender.id, ${body}, sender.language, ${photoId}, t.last_message_at
+      select ${id}, t.id, t.last_seq, sender.id, ${body}, ${writtenIn(body, actor.userId)}, ${photoId}, t.last_message_at
       from t, sender
       returning *
     ), event as (

@@ -53,7 +53,7 @@ export async function loadThreads(db: Db, actor: Actor, chosen: RawBuilder<unkno
       ${unreadIn(actor)} as unread,
       (select json_build_object(
           'mine', m.sender_id = ${actor.userId}, 'sender_name', sender.name, 'from_family', m.sender_id = t.parent_id,
-          'preview', case when m.unsent_at is null then left(m.body, ${sql.lit(PREVIEW_LENGTH)}) else '' end,
+          'id', m.id, 'lang', m.lang, 'preview', case when m.unsent_at is null then left(m.body, ${sql.lit(PREVIEW_LENGTH)}) else '' end,
           'has_photo', m.photo_id is not null and m.unsent_at is null, 'unsent', m.unsent_at is not null, 'sent_at', m.sent_at
         ) from messages m join users sender on sender.id = m.sender_id where m.thread_id = t.id and m.seq = t.last_seq) as last,
       ${isParent ? sql`null` : desk} as desk,

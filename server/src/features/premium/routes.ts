@@ -1,19 +1,42 @@
-import type { Selectable } from 'kysely';
+import { ApiError } from '@classroom/contract/errors';
+import { plans } from '@classroom/contract/plans';
+import type { Subscription } from '@classroom/contract/premium';
+import type { App } from '../../platform/app';
 import { audit } from '../../platform/audit';
-import { isActor } from '../../platform/auth/logins';
-import type { Actor } from '../../platform/auth/tokens';
-import type { Db } from '../../platform/database/database';
-import type { Tables } from '../../platform/database/tables';
+import type { AppStoreConfig } from '../../platform/config/appStore';
 import type { Feature } from '../../platform/feature';
-import { notFound, route } from '../../platform/http/route';
+import { route } from '../../platform/http/route';
+import { accessDistrict, adultId } from './access';
+import { productIdOf, readNotification, readTransaction } from './appStore';
+import { entitlementOf, holdingsOf } from './entitlement';
+import { familyRoutes, isFamilyPlan, membersOf } from './family';
+import { claimPurchase, recordPurchase } from './purchases';
 
-function accessDistrict(db: Db, actor: Actor): Promise<Selectable<Tables['districts']>> {
-  return db
-    .selectFrom('access.roles as r')
-    .innerJoin('districts as d', 'd.id', 'r.districtId')
-    .where(isActor('r', actor))
-    .selectAll('d')
-    .executeTakeFirstOrThrow(notFound);
+function storeOf({ config }: App): AppStoreConfig {
+  if (!config.appStore) throw new ApiError('store_off');
+  return config.appStore;
+}
+
+async function describeSubscription(app: App, userId: string): Promise<Subscription> {
+  const [holdings, members, owner] = await Promise.all([
+    holdingsOf(app, userId),
+    membersOf(app.db, userId),
+    app.db
+      .selectFrom('familyMembers as m')
+      .innerJoin('users as u', 'u.id', 'm.ownerId')
+      .where('m.userId', '=', userId)
+      .select('u.name')
+      .executeTakeFirst(),
+  ]);
+  const own = holdings.find(({ source }) => source === 'own');
+  const store = app.config.appStore;
+  return {
+    products: store ? plans.map((plan) => ({ plan, id: productIdOf(store, plan) })) : [],
+    own: own?.plan && own.until ? { plan: own.plan, until: own.until } : null,
+    members,
+    familyOwnerName: owner?.name ?? null,
+    can: { invite: holdings.some(isFamilyPlan) },
+  };
 }
 
 export const premium: Feature = {
@@ -28,5 +51,20 @@ export const premium: Feature = {
         return body;
       }),
     ),
+
+    route('GET /api/me/subscription', ({ app, actor }) => describeSubscription(app, adultId(actor))),
+
+    route('POST /api/purchases', async ({ app, actor, body }) => {
+      const userId = adultId(actor);
+      await claimPurchase(app, userId, await readTransaction(storeOf(app), body.signedTransaction));
+      return entitlementOf(app, userId);
+    }),
+
+    route('POST /api/app-store/notifications', async ({ app, body }) => {
+      const statement = await readNotification(storeOf(app), body.signedPayload);
+      if (statement) await app.write((change) => recordPurchase(change, statement));
+    }),
+
+    ...familyRoutes,
   ],
 };

@@ -12,7 +12,7 @@ export const setup: Feature = {
   routes: [
     route('POST /api/setup/preview', async ({ app, body }) => {
       await app.write((change) => accessLink(change, 'setup', body.token));
-      return { timeZones: Intl.supportedValuesOf('timeZone') };
+      return { timeZones: Intl.supportedValuesOf('timeZone'), engineHost: app.config.engine?.host ?? null };
     }),
 
     route('POST /api/setup', async (context) => {

@@ -8,6 +8,7 @@ import type { Db } from '../../platform/database/database';
 import { pageOf, past } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { notFound, type Route, route } from '../../platform/http/route';
+import { writtenIn } from '../translation/writtenIn';
 import { accessPostToReact, type Post } from './access';
 import { commentAdded } from './notices';
 import { announceStory } from './posts';
@@ -36,12 +37,13 @@ function accessComment(db: Db, actor: Actor, commentId: string): Promise<Comment
 }
 
 function presentComment(actor: Actor, comment: CommentRow): Comment {
-  const { id, text, createdAt, fromTeacher, replyToId } = comment;
+  const { id, text, lang, createdAt, fromTeacher, replyToId } = comment;
   const mine = comment.authorId === actor.userId;
   const teaches = actor.role === 'teacher';
   return {
     id,
     text,
+    lang,
     createdAt,
     fromTeacher,
     replyToId,
@@ -108,6 +110,7 @@ export const commentRoutes: Route[] = [
         .values({
           id,
           text,
+          lang: writtenIn(text, actor.userId),
           ...reach,
           postId: post.id,
           authorId: actor.userId,

@@ -7,6 +7,7 @@ import { addToAlbum, findAlbumToEdit } from '../albums/albums';
 import { accessClassAsTeacher } from '../joining/access';
 import { requireOwnPhotos } from '../photos/access';
 import { discardUnheldPhotos } from '../photos/files';
+import { writtenIn } from '../translation/writtenIn';
 import type { Post } from './access';
 import { storyPosted } from './notices';
 
@@ -49,7 +50,7 @@ export async function createPost(
 
   const created = await tx
     .insertInto('posts')
-    .values({ id, authorId: actor.userId, text, commentsOpen, postedAt: now })
+    .values({ id, authorId: actor.userId, text, lang: writtenIn(text, actor.userId), commentsOpen, postedAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -75,8 +76,12 @@ export async function createPost(
 export async function editPost(change: Change, actor: Actor, post: Post, content: StoryContent): Promise<void> {
   const { text, photos, commentsOpen = post.commentsOpen } = content;
   requireContent(content);
-  const editedAt = text === post.text ? post.editedAt : change.now;
-  await change.tx.updateTable('posts').set({ text, commentsOpen, editedAt }).where('id', '=', post.id).execute();
+  const reworded = text !== post.text && { text, lang: writtenIn(text, actor.userId), editedAt: change.now };
+  await change.tx
+    .updateTable('posts')
+    .set({ commentsOpen, ...reworded })
+    .where('id', '=', post.id)
+    .execute();
   await setPhotos(change, actor, post.id, photos);
   announceStory(change, post.id);
 }

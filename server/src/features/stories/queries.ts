@@ -17,7 +17,7 @@ async function loadStories(app: App, actor: Actor, chosen: RawBuilder<unknown>):
   const reacts = actor.role !== 'student';
   const reading = sql`from access.post_readers r where r.post_id = p.id and ${isActor('r', actor)}`;
   const { rows } = await sql<StoryRow>`
-    select p.id, p.text, p.posted_at, p.comments_open, p.edited_at is not null as edited,
+    select p.id, p.text, p.lang, p.posted_at, p.comments_open, p.edited_at is not null as edited,
       json_build_object('id', author.id, 'name', author.name) as author,
       (select coalesce(json_agg(json_build_object(
           'id', f.id, 'width', f.width, 'height', f.height, 'placeholder', f.placeholder, 'description', pp.description

@@ -1,15 +1,21 @@
+create view access.paid_periods as
+select user_id, plan, sandbox, greatest(expires_at, grace_until) as until from purchases where not revoked;
+
 -- Each way in which someone holds premium, and until when. A sponsorship has no end.
 create view access.premium as
-select r.user_id, 'district' as source, null::timestamptz as until
+select r.user_id, 'district' as source, null::text as plan, false as sandbox, null::timestamptz as until
 from access.roles r
 left join schools s on s.id = r.school_id
 join districts d on d.id = coalesce(r.district_id, s.district_id) and d.sponsorship <> 'nobody'
 union all
-select l.parent_id, 'district', null
+select l.parent_id, 'district', null, false, null
 from parent_links l
 join classes c on c.id = l.class_id
 join schools s on s.id = c.school_id
 join districts d on d.id = s.district_id and d.sponsorship = 'everyone'
 where l.status in ('pending', 'approved')
 union all
-select user_id, 'own', expires_at from subscriptions;
+select user_id, 'own', plan, sandbox, until from access.paid_periods
+union all
+select m.user_id, 'family', p.plan, p.sandbox, p.until
+from family_members m join access.paid_periods p on p.user_id = m.owner_id and p.plan = 'family_annual';

@@ -20,6 +20,7 @@ create table users (
   username text unique,
   password_hash text,
   language text not null,
+  always_translate boolean not null default false,
   created_at timestamptz not null
 );
 

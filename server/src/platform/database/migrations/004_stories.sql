@@ -14,6 +14,7 @@ create table posts (
   id uuid primary key,
   author_id uuid not null references users,
   text text not null,
+  lang text not null,
   comments_open boolean not null,
   posted_at timestamptz not null,
   edited_at timestamptz
@@ -54,6 +55,7 @@ create table comments (
   private_to uuid references users,
   reply_to_id uuid references comments on delete cascade,
   text text not null,
+  lang text not null,
   created_at timestamptz not null
 );
 create index on comments (post_id, created_at, id);

@@ -6,6 +6,7 @@ create table calendar_events (
   title text not null,
   location text not null,
   notes text not null,
+  lang text not null,
   time_zone text not null,
   start_day date not null,
   end_day date not null,

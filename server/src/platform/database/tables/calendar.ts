@@ -12,6 +12,7 @@ export interface CalendarTables {
     title: string;
     location: string;
     notes: string;
+    lang: string;
     timeZone: string;
     startDay: string;
     endDay: string;

@@ -20,6 +20,7 @@ export interface PeopleTables {
     username: string | null;
     passwordHash: string | null;
     language: string;
+    alwaysTranslate: Generated<boolean>;
     createdAt: Instant;
   };
   students: { id: Generated<string>; districtId: string; firstName: string; lastInitial: string };

@@ -15,6 +15,7 @@ export interface StoryTables {
     id: string;
     authorId: string;
     text: string;
+    lang: string;
     commentsOpen: boolean;
     postedAt: Instant;
     editedAt: Instant | null;
@@ -31,6 +32,7 @@ export interface StoryTables {
     privateTo: string | null;
     replyToId: string | null;
     text: string;
+    lang: string;
     createdAt: Instant;
   };
 

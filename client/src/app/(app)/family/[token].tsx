@@ -1,0 +1,1 @@
+export { FamilyInvitationScreen as default } from '@/features/premium/FamilyInvitationScreen';

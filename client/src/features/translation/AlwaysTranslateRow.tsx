@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { api } from '@/sync/api';
+import { useOfferedLanguages } from '@/sync/language';
+import { setMe, useMe } from '@/sync/session';
+import { toastError } from '@/ui/toast';
+import { SwitchRow } from '@/ui/toggles';
+
+export function AlwaysTranslateRow() {
+  const { t } = useLingui();
+  const { premium, alwaysTranslate } = useMe();
+  const { hasEngine } = useOfferedLanguages();
+  const reach =
+    hasEngine === false ? t`Your school translates common phrases only.` : t`Messages, stories, comments and events.`;
+
+  async function turn(on: boolean) {
+    await setMe(await api('PATCH /api/me', { body: { alwaysTranslate: on } }));
+    if (on && !premium.active) router.push('/premium');
+  }
+
+  return (
+    <SwitchRow
+      icon="message-text-fast-outline"
+      title={t`Always translate`}
+      detail={premium.active ? reach : t`With premium`}
+      value={alwaysTranslate && premium.active}
+      onChange={(on) => turn(on).catch(toastError)}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { sameLanguage } from '@classroom/contract/languages';
+import type { TextKind, Words } from '@classroom/contract/translation';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { inBackground, isRefusal } from '@/sync/failures';
+import { refreshMe, useMe } from '@/sync/session';
+import { useQuery } from '@/sync/useQuery';
+import { Icon } from '@/ui/icons/Icon';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { radius, space, touchTarget } from '@/ui/theme/metrics';
+
+export interface Shown extends Words {
+  translated: boolean;
+  /** The button that switches between the two, with its label. Null if there is nothing to translate. */
+  toggle: ReactNode;
+}
+
+type Props = {
+  kind: TextKind;
+  source: { id: string; lang: string; title?: string; text: string };
+  /** The reader wrote it. */
+  own?: boolean;
+  children: (shown: Shown) => ReactNode;
+};
+
+/** Outside the rows, which a long list unmounts as it scrolls. Keyed by reader and text. */
+const useChoices = create<Record<string, boolean>>(() => ({}));
+
+function Toggle({ label, note, busy, onPress }: { label: string; note?: string; busy?: boolean; onPress: () => void }) {
+  return (
+    <View style={styles.line}>
+      {note && (
+        <Text variant="caption" role="status" style={styles.note}>
+          {note}
+        </Text>
+      )}
+      <Touchable onPress={onPress} style={styles.button}>
+        {busy ? <Spinner size={16} /> : <Icon name="translate" size={16} color="primary" />}
+        <Text variant="label" color="primary" style={styles.note}>
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+function Foreign({ kind, source: { id, title = '', text }, children }: Props) {
+  const { t } = useLingui();
+  const me = useMe();
+  const key = `${me.id} ${id}`;
+  const wanted = useChoices((choices) => choices[key] ?? me.alwaysTranslate) && me.premium.active;
+  const input = { params: { kind, sourceId: id }, query: { to: me.language } };
+  const { data, error, refresh } = useQuery('GET /api/translations/:kind/:sourceId', wanted ? input : null);
+  const lapsed = isRefusal(error, 'premium_required');
+  // The device may hold the translation of words that have since been edited. A message never is.
+  const outdated =
+    kind !== 'message' && data !== undefined && (data.original.title !== title || data.original.text !== text);
+
+  useEffect(() => {
+    if (lapsed) inBackground(refreshMe());
+    else if (outdated) inBackground(refresh());
+  }, [lapsed, outdated, refresh]);
+
+  const choose = (translate: boolean) => () => {
+    // Kept through the paywall, so that a buyer comes back to the translation.
+    useChoices.setState({ [key]: translate });
+    if (!me.premium.active) router.push('/premium');
+  };
+  const original = (toggle: ReactNode) => children({ title, text, translated: false, toggle });
+
+  if (!wanted || lapsed) return original(<Toggle label={t`Show translation`} onPress={choose(true)} />);
+  if (data && !outdated) {
+    const toggle = <Toggle note={t`Machine translation`} label={t`Show original`} onPress={choose(false)} />;
+    return children({ ...data.translated, translated: true, toggle });
+  }
+  if (error) return original(<Toggle note={t`Translation unavailable`} label={t`Try again`} onPress={refresh} />);
+  return original(<Toggle busy label={t`Translating…`} onPress={choose(false)} />);
+}
+
+/** Gives its children a text as written or as translated, whichever the reader has chosen. */
+export function Translatable(props: Props) {
+  const { role, language } = useMe();
+  const { lang, title = '', text } = props.source;
+  const hasWords = /\p{L}/u.test(title + text);
+  if (hasWords && !props.own && role !== 'student' && !sameLanguage(lang, language)) return <Foreign {...props} />;
+  return props.children({ title, text, translated: false, toggle: null });
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  note: { flexShrink: 1 },
+  button: {
+    flexShrink: 1,
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius,
+  },
+});

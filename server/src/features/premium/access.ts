@@ -1,0 +1,21 @@
+import type { Selectable } from 'kysely';
+import { isActor } from '../../platform/auth/logins';
+import type { Actor } from '../../platform/auth/tokens';
+import type { Db } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/http/route';
+
+export function accessDistrict(db: Db, actor: Actor): Promise<Selectable<Tables['districts']>> {
+  return db
+    .selectFrom('access.roles as r')
+    .innerJoin('districts as d', 'd.id', 'r.districtId')
+    .where(isActor('r', actor))
+    .selectAll('d')
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Students meet no paywall and hold no plan. */
+export function adultId({ role, userId }: Actor): string {
+  if (role === 'student') throw notFound();
+  return userId;
+}
