@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { directionOfText } from './direction';
+import { directionOfText, withDirectionMarks } from './direction';
 
 test.each([
   ['Ana نسيت حقيبتها في المدرسة اليوم', 'rtl'],
@@ -9,4 +9,9 @@ test.each([
   ['12:30 🎉', undefined],
 ])('%s runs %s', (text, direction) => {
   expect(directionOfText(text)).toBe(direction);
+});
+
+test('an initial keeps its stop, and each part of a line its place', () => {
+  expect(withDirectionMarks('Ana R. · 3:28 ص')).toBe('Ana R.\u200E\u200F · \u200F3:28 ص');
+  expect(withDirectionMarks('ana@home.example')).toBe('ana@home.example');
 });

@@ -19,3 +19,8 @@ export function directionOfText(text: string): Direction | undefined {
   if (rtl + ltr === 0) return undefined;
   return rtl >= ltr ? 'rtl' : 'ltr';
 }
+
+/** For a right-to-left line: "Ana R." keeps its stop, and a time does not join the Latin name before it. */
+export function withDirectionMarks(text: string): string {
+  return text.replace(/([A-Za-z\u00C0-\u024F]\.)(?=$|[\s,])/g, '$1\u200E').replaceAll(' · ', '\u200F · \u200F');
+}

@@ -1,4 +1,4 @@
-import { nearestLanguage, type OwnLanguage, ownLanguages, sameLanguage } from '@classroom/contract/languages';
+import { nearestLanguage, type OwnLanguage, ownLanguages } from '@classroom/contract/languages';
 import { type I18n, type Messages, setupI18n } from '@lingui/core';
 import { getLocales } from 'expo-localization';
 import type { Direction } from './direction';
@@ -30,7 +30,8 @@ export function interfaceLanguage(tag: string): OwnLanguage {
 
 /** The device's region decides between "May 12" and "12 May". */
 export function regionalLocale(language: OwnLanguage): string {
-  return getLocales().find(({ languageTag }) => sameLanguage(languageTag, language))?.languageTag ?? language;
+  const [{ regionCode }] = getLocales();
+  return regionCode ? `${language}-${regionCode}` : language;
 }
 
 /** Words in another language than the screen's, as for a printout. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, StyleSheet } from 'react-native';
-import { directionOfText, useDirection } from '@/i18n/direction';
+import { directionOfText, useDirection, withDirectionMarks } from '@/i18n/direction';
 import type { ColorName } from './theme/palettes';
 import { useColors } from './theme/theme';
 
@@ -28,7 +28,7 @@ export type TextProps = NativeTextProps & {
   centered?: boolean;
 };
 
-export function Text({ variant = 'body', color, level, centered, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color, level, centered, style, children, ...props }: TextProps) {
   const colors = useColors();
   const direction = useDirection();
   const quiet = variant === 'detail' || variant === 'caption';
@@ -43,7 +43,9 @@ export function Text({ variant = 'body', color, level, centered, style, ...props
         style,
       ]}
       {...props}
-    />
+    >
+      {direction === 'rtl' && typeof children === 'string' ? withDirectionMarks(children) : children}
+    </NativeText>
   );
 }
 
@@ -54,7 +56,7 @@ type UserTextProps = Omit<TextProps, 'children'> & {
 };
 
 /** What a person wrote. It runs in its own direction, whatever the interface's language is. */
-export function UserText({ children, marked = children, style, ...props }: UserTextProps) {
+export function UserText({ children, marked = [children], style, ...props }: UserTextProps) {
   const interfaceDirection = useDirection();
   const direction = directionOfText(children) ?? interfaceDirection;
   if (Platform.OS === 'web') {

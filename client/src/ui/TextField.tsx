@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type Ref, useId, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { directionOfText, useDirection } from '@/i18n/direction';
 import { formatNumber } from '@/i18n/format';
 import { IconButton } from './Button';
 import { Field, type FieldProps, useFieldStyles } from './Field';
@@ -37,6 +38,7 @@ export function TextField(props: TextFieldProps) {
   const { t } = useLingui();
   const colors = useColors();
   const field = useFieldStyles();
+  const direction = useDirection();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -68,6 +70,7 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colors.onSurfaceVariant}
           {...kinds[kind]}
           {...description}
+          {...(Platform.OS === 'web' && { dir: directionOfText(input.value) ?? direction })}
           {...input}
           onChangeText={onChange}
           onFocus={(event) => {

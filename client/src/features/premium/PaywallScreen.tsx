@@ -10,7 +10,8 @@ import { Loaded } from '@/ui/Loaded';
 import { Note } from '@/ui/Note';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { Section } from '@/ui/Sheet';
+import { Section, useIsFlush } from '@/ui/Sheet';
+import { space } from '@/ui/theme/metrics';
 import { FamilyPlan } from './FamilyPlan';
 import { HeldPlan } from './HeldPlan';
 import { planName, planTerms } from './plans';
@@ -41,11 +42,13 @@ function Benefits() {
 
 function Offer({ products }: Subscription) {
   const { t } = useLingui();
+  const flush = useIsFlush();
   const sold = products.length > 0;
   if (store && sold) return <Shop {...{ store, products }} />;
   return (
     <>
       <Note
+        style={flush && { marginHorizontal: space.l }}
         icon="information-outline"
         title={t`Premium can't be bought here`}
         text={

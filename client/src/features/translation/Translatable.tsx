@@ -6,6 +6,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { inBackground, isRefusal } from '@/sync/failures';
+import { useOfferedLanguages } from '@/sync/language';
 import { refreshMe, useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { Icon } from '@/ui/icons/Icon';
@@ -49,6 +50,21 @@ function Toggle({ label, note, busy, onPress }: { label: string; note?: string; 
   );
 }
 
+function Unavailable({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useLingui();
+  const note = t`Translation unavailable`;
+  // The dictionary would only give the same answer again.
+  const isFinal = useOfferedLanguages().hasEngine === false && isRefusal(error, 'translation_unavailable');
+  if (!isFinal) return <Toggle note={note} label={t`Try again`} onPress={onRetry} />;
+  return (
+    <View style={[styles.line, { minHeight: touchTarget }]}>
+      <Text variant="caption" role="status">
+        {note}
+      </Text>
+    </View>
+  );
+}
+
 function Foreign({ kind, source: { id, title = '', text }, children }: Props) {
   const { t } = useLingui();
   const me = useMe();
@@ -78,7 +94,7 @@ function Foreign({ kind, source: { id, title = '', text }, children }: Props) {
     const toggle = <Toggle note={t`Machine translation`} label={t`Show original`} onPress={choose(false)} />;
     return children({ ...data.translated, translated: true, toggle });
   }
-  if (error) return original(<Toggle note={t`Translation unavailable`} label={t`Try again`} onPress={refresh} />);
+  if (error) return original(<Unavailable error={error} onRetry={refresh} />);
   return original(<Toggle busy label={t`Translating…`} onPress={choose(false)} />);
 }
 
