@@ -2,7 +2,7 @@ import { createECDH, randomBytes, randomUUID } from 'node:crypto';
 import { decrypt } from 'http_ece';
 import { importJWK, jwtVerify } from 'jose';
 import { beforeEach, expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../../platform/clock';
+import { after, DAY, HOUR, MINUTE } from '../../platform/clock';
 import { aStory, aThread, send } from '../../testing/content';
 import { useService } from '../../testing/outside';
 import { aClass, aPerson, join, revoke, signedIn } from '../../testing/people';
@@ -190,6 +190,53 @@ test('quiet hours hold a push until they end, across a restart, unless it was re
   expect(devices[0].shown).toEqual([]);
   await later(3 * MINUTE);
   expect(devices.map(({ shown }) => shown.length)).toEqual([1, 0, 0]);
+});
+
+function quietBetween(from, to) {
+  const timeIn = (milliseconds) => after(server.clock.now(), milliseconds).slice(11, 16);
+  return { starts: timeIn(from), ends: timeIn(to), timeZone: 'UTC' };
+}
+
+test('a held push follows the settings of the moment: it is dropped once muted, and sent once quiet hours are off', async () => {
+  const room = await aClass(server, { parents: 2 });
+  const [muter, waker] = room.parents;
+  const devices = [await aBrowser(muter), await aBrowser(waker)];
+  const counts = () => devices.map(({ shown }) => shown.length);
+  const quietHours = quietBetween(-HOUR, HOUR);
+  for (const parent of room.parents) await prefer(parent, { quietHours });
+  await aStory(room);
+  await later();
+  expect(counts()).toEqual([0, 0]);
+
+  await prefer(muter, { quietHours, mutedTopics: ['stories'] });
+  await prefer(waker, { quietHours: null });
+  await later(2 * MINUTE);
+  expect(counts()).toEqual([0, 1]);
+  await later(2 * HOUR);
+  expect(counts()).toEqual([0, 1]);
+});
+
+test('a retry that falls into quiet hours waits for their end', async () => {
+  const { teacher, parent, threadId } = await aConversation();
+  const browser = Object.assign(await aBrowser(parent), { status: 429 });
+  await prefer(parent, { quietHours: quietBetween(2 * MINUTE, 8 * HOUR) });
+  await send(teacher, threadId, 'Hello');
+  await later();
+  browser.status = 201;
+  await later(5 * MINUTE);
+  expect(browser.shown).toEqual([]);
+  await later(8 * HOUR);
+  expect(browser.shown).toHaveLength(1);
+});
+
+test('a login that has lapsed gets no push', async () => {
+  const { teacher, parent, threadId } = await aConversation();
+  const browser = await aBrowser(parent);
+  const expiresAt = after(server.clock.now(), -MINUTE);
+  await server.app.db.updateTable('logins').set({ expiresAt }).where('userId', '=', parent.id).execute();
+  await send(teacher, threadId, 'Hello');
+  await later();
+  expect(browser.shown).toEqual([]);
 });
 
 test('a busy push service is tried again without repeating what went through, and a dead endpoint is dropped', async () => {

@@ -142,7 +142,7 @@ export const notifications: Feature = {
     route('GET /api/me/notification-settings', ({ app, actor }) => settingsOf(app.db, actor.userId)),
 
     route('PUT /api/me/notification-settings', async ({ app, actor, body }) => {
-      await saveSettings(app.db, actor.userId, body);
+      await saveSettings(app, actor.userId, body);
       return body;
     }),
 

@@ -1,5 +1,6 @@
 import type { NotificationSettings } from '@classroom/contract/notifications';
 import { sql } from 'kysely';
+import type { App } from '../../platform/app';
 import type { Db } from '../../platform/database/database';
 import { invalidField } from '../../platform/http/validation';
 
@@ -13,7 +14,7 @@ export async function settingsOf(db: Db, userId: string): Promise<NotificationSe
 }
 
 export async function saveSettings(
-  db: Db,
+  { db, clock }: App,
   userId: string,
   { quietHours, ...settings }: NotificationSettings,
 ): Promise<void> {
@@ -29,4 +30,8 @@ export async function saveSettings(
     .values({ userId, ...values })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(values))
     .execute();
+  // What waited for the old quiet hours now follows the new ones.
+  await sql`
+    update pushes set due_at = after_quiet_hours(${values.quietHours}::jsonb, ${clock.now()})
+    where attempts = 0 and notification_id in (select id from notifications where user_id = ${userId})`.execute(db);
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { App } from '../app';
 import { MINUTE } from '../clock';
 import type { Job } from '../events/job';
-import { alertOf, stillInAudience } from '../events/notifications';
+import { alertOf, noticeKind, stillInAudience } from '../events/notifications';
 import { expoSender, readExpoReceipts } from './expo';
 import { localSender } from './local';
 import type { Outcome, Push, PushSender } from './sender';
@@ -11,6 +11,18 @@ import { webSender } from './web';
 const BATCH = 100;
 /** The waits double from a minute, so the last try is about an hour after the first. */
 const MOST_ATTEMPTS = 7;
+
+/** A retry can fall into quiet hours, and so can a push that waited for hours which have changed since. */
+async function holdForQuietHours({ db, clock }: App, sender: PushSender): Promise<void> {
+  const now = clock.now();
+  await sql`
+    update pushes set due_at = held.until from (
+      select p.id, after_quiet_hours(s.quiet_hours, ${now}) as until
+      from pushes p join notifications n on n.id = p.notification_id join notification_settings s on s.user_id = n.user_id
+      where p.sender = ${sender.name} and p.due_at <= ${now} and after_quiet_hours(s.quiet_hours, ${now}) > ${now}
+      for update of p skip locked
+    ) held where pushes.id = held.id`.execute(db);
+}
 
 /** Taking a push also sets its next try, so one whose sender crashes is retried like one that failed. */
 async function takeDue({ db, clock }: App, sender: PushSender): Promise<number[]> {
@@ -24,7 +36,7 @@ async function takeDue({ db, clock }: App, sender: PushSender): Promise<number[]
   return rows.map((row) => row.id);
 }
 
-/** Leaves out what has been read or taken back since, and whoever has lost access. */
+/** Leaves out what has been read, muted or taken back since, and whoever has lost access or whose login has lapsed. */
 async function stillWanted(app: App, ids: number[]): Promise<(Push & { id: number; attempts: number })[]> {
   const rows = await app.db
     .selectFrom('pushes as p')
@@ -32,15 +44,18 @@ async function stillWanted(app: App, ids: number[]): Promise<(Push & { id: numbe
     .innerJoin('users as u', 'u.id', 'n.userId')
     .leftJoin('notificationSettings as s', 's.userId', 'n.userId')
     .leftJoin('pushDevices as d', 'd.loginId', 'p.loginId')
+    .leftJoin('logins as l', 'l.id', 'p.loginId')
     .where(sql<boolean>`p.id = any (${ids})`)
+    .where((eb) => eb('p.loginId', 'is', null).or('l.expiresAt', '>', app.clock.now()))
     .where('n.readAt', 'is', null)
     .where(stillInAudience)
     .selectAll('n')
-    .select(['p.id as pushId', 'p.attempts', 'u.language', 's.previews', 'd.address', 'd.keys'])
+    .select(['p.id as pushId', 'p.attempts', 'u.language', 's.previews', 's.mutedTopics', 'd.address', 'd.keys'])
     .orderBy('p.id')
     .execute();
   const pushes = [];
   for (const row of rows) {
+    if (row.mutedTopics?.some((topic) => topic === noticeKind(app, row.kind)?.topic)) continue;
     const alert = await alertOf(app, row);
     const { pushId, attempts, userId, address, keys } = row;
     if (alert)
@@ -79,6 +94,7 @@ function sendingJob(sender: PushSender): Job {
     name: pushJobName(sender.name),
     every: MINUTE,
     async run(app) {
+      await holdForQuietHours(app, sender);
       for (let ids = await takeDue(app, sender); ids.length > 0; ids = await takeDue(app, sender))
         await sendBatch(app, sender, ids);
     },
