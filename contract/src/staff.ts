@@ -35,7 +35,7 @@ export const staffEndpoints = defineEndpoints({
     summary: 'What an invitation link offers',
     public: true,
     body: type({ token: LinkToken }),
-    reply: type({ name: 'string', role: StaffRole, placeName: 'string', invitedBy: 'string' }),
+    reply: type({ name: 'string', role: StaffRole, placeName: 'string', invitedBy: 'string', email: 'string | null' }),
   },
   'POST /api/invitations/sign-up': {
     summary: 'Accept an invitation with a new account',

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { beforeAll } from 'vitest';
+import { Mailbox } from './mailbox';
 
 export interface Received {
   path: string;
@@ -35,31 +34,12 @@ export function useService(answer: (request: Received) => Answer | Promise<Answe
   return service;
 }
 
-/** A real SMTP server on loopback, for one test file. */
-export function useMailbox() {
-  const all: ParsedMail[] = [];
-  const mailbox = {
-    settings: {},
-    /** While set, it turns mail away as a busy server does. */
-    busy: false,
-    of: (address: string) => all.filter((mail) => mail.to.text === address),
-  };
+/** A mailbox for one test file. */
+export function useMailbox(): Mailbox {
+  const mailbox = new Mailbox();
   beforeAll(async () => {
-    const smtp = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ['STARTTLS'],
-      disableReverseLookup: true,
-      closeTimeout: 100,
-      onMailFrom: (_from, _session, done) =>
-        done(mailbox.busy ? Object.assign(new Error('Try later'), { responseCode: 451 }) : undefined),
-      onData: (stream, _session, done) => void simpleParser(stream).then((mail) => all.push(mail) && done()),
-    });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    mailbox.settings = {
-      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-      MAIL_FROM: 'School <office@school.example>',
-    };
-    return () => new Promise((resolve) => smtp.close(resolve));
+    await mailbox.open();
+    return () => mailbox.close();
   });
   return mailbox;
 }

@@ -74,14 +74,17 @@ function WithThisAccount({
 }
 
 function WithNewAccount({
-  invitation: { token, name },
+  invitation: { token, name, email },
   offerSignIn,
 }: {
   invitation: Invitation;
   offerSignIn: boolean;
 }) {
   const { t } = useLingui();
-  const form = useForm('POST /api/invitations/sign-up', { initial: { ...blankAccount(), name, token }, onDone: start });
+  const form = useForm('POST /api/invitations/sign-up', {
+    initial: { ...blankAccount(), name, identifier: email ?? '', token },
+    onDone: start,
+  });
   return (
     <>
       <AccountFields form={form} />

@@ -32,6 +32,7 @@ test('an invitation makes one teacher, once', async () => {
     name: 'Lee',
     role: 'teacher',
     placeName: 'School',
+    email: null,
     invitedBy: principal.name,
   });
   const { token } = await signUp(invitation);
