@@ -187,11 +187,34 @@ test('a teacher writes to a class at once and sets her hours; a parent sees them
   const phone = await open(parents[1]!, '/messages');
   await button(phone, 'Search').click();
   await phone.getByLabel('Search messages').fill('EXCURSION');
-  await button(phone, /La excursión es mañana/).click();
-  await expect(bubbles(phone, 'La excursión')).toBeVisible();
+  await phone.getByRole('link', { name: /· La excursión es mañana/ }).click();
+  await expect(phone.getByTestId('found')).toContainText('La excursión');
   await expectAccessible(phone);
-  await phone.getByRole('link', { name: 'Open conversation' }).click();
   await expect(phone.getByText(/orking hours: Mon–Fri, 8:00.AM–4:00.PM/)).toBeVisible();
+});
+
+test('a thread opens at its first unread message or at a search result, and is read only once its end is seen', async ({
+  school,
+  open,
+}) => {
+  const { teacher, parent, threadId, path } = await aConversation(school);
+  for (let seq = 1; seq <= 130; seq++) await send(teacher, threadId, `Note ${seq}.`);
+  await parent.api('PUT /api/threads/:threadId/read', { params: { threadId }, body: { seq: 60 } });
+  const unread = async () => (await parent.api('GET /api/unread')).messages;
+
+  const page = await open(parent, path);
+  await expect(shown(page, 'Unread messages')).toBeInViewport();
+  await expect(bubbles(page, 'Note 61.')).toBeInViewport();
+  await expect(button(page, 'New messages')).toBeVisible();
+  expect(await unread()).toBe(70);
+  await button(page, 'New messages').click();
+  await expect(bubbles(page, 'Note 130.')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+
+  await page.goto(`${path}?at=30`);
+  await expect(page.getByTestId('found').filter({ hasText: 'Note 30.' })).toBeInViewport();
+  await type(page, 'Thank you');
+  await expect(bubbles(page, /Thank you.*Sent/)).toBeInViewport();
 });
 
 // Sending 10,000 takes minutes, so that length is asked for with THREAD_LENGTH.

@@ -29,6 +29,12 @@ export interface ThreadMessages {
   isLoadingOlder: boolean;
   olderError: unknown;
   loadOlder(): void;
+  /** `messages` is a stretch from further back, which `loadNewer` extends and `reachLatest` leaves. */
+  hasNewer: boolean;
+  loadNewer(): void;
+  /** Resolves once `messages` holds this one, or cannot. */
+  reach(seq: number): Promise<void>;
+  reachLatest(): Promise<void>;
   refresh(): Promise<void>;
   /** Resolves once the message is on disk. `photoId` comes from `keepPhoto`. */
   send(body: string, photoId?: string): Promise<void>;
@@ -59,7 +65,7 @@ function readerFor(account: Account, threadId: string): ThreadReader {
 export function useThreadMessages(threadId: string): ThreadMessages {
   const account = useAccount();
   const reader = useMemo(() => readerFor(account, threadId), [account, threadId]);
-  const { log, error, isLoadingOlder, olderError, reachedStart } = useStore(reader.state);
+  const { log, error, isLoadingOlder, olderError, reachedStart, lookingBack } = useStore(reader.state);
   const outbox = useOutbox('message');
 
   useEffect(() => {
@@ -99,6 +105,10 @@ export function useThreadMessages(threadId: string): ThreadMessages {
     isLoadingOlder,
     olderError,
     loadOlder: () => inBackground(reader.loadOlder()),
+    hasNewer: lookingBack,
+    loadNewer: () => inBackground(reader.loadNewer()),
+    reach: (seq) => reader.reach(seq),
+    reachLatest: () => reader.reachLatest(),
     refresh: reader.catchUp,
     async send(body, photoId) {
       await enqueue('message', { threadId, body }, photoId ? [{ id: photoId }] : []);

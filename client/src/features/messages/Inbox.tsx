@@ -30,12 +30,12 @@ function openOffice(schoolId: string): Promise<void> {
   );
 }
 
-export function Inbox({ openId }: { openId?: string }) {
+export function Inbox({ openId, searched }: { openId?: string; searched?: string }) {
   const { t } = useLingui();
   const { role } = useMe();
   const atDesk = role === 'principal' || role === 'office';
   const [filter, setFilter] = useDraft<InboxFilter>('inbox filter', 'open');
-  const [typed, setTyped] = useState<string>();
+  const [typed, setTyped] = useState(searched);
   const search = useDebounced(typed)?.trim();
   const threads = usePagedQuery('GET /api/threads', { query: atDesk ? { filter } : {} }, live);
   const offices = useQuery('GET /api/offices', role === 'parent' ? {} : null, live).data?.items ?? [];
@@ -86,7 +86,7 @@ export function Inbox({ openId }: { openId?: string }) {
       }
       toolbar={
         typed !== undefined ? (
-          <SearchBar label={t`Search messages`} autoFocus value={typed} onChange={setTyped} />
+          <SearchBar label={t`Search messages`} autoFocus={!searched} value={typed} onChange={setTyped} />
         ) : (
           atDesk && <FilterChips value={filter} onChange={setFilter} />
         )

@@ -2,7 +2,7 @@ import type { Message, Thread } from '@classroom/contract/messages';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { AppState, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { formatDay } from '@/i18n/format';
 import { api } from '@/sync/api';
@@ -16,10 +16,14 @@ import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Spinner } from '@/ui/Spinner';
 import { floatingShadow, space } from '@/ui/theme/metrics';
+import { useColors } from '@/ui/theme/theme';
 import { MessageBubble, OutboxBubble } from './Bubbles';
+import type { Opening } from './useOpening';
 
 /** Within this distance of the end, the reader counts as being there. */
 const NEAR_END = 80;
+/** A glimpse of what came before the message that the thread starts at. */
+const ABOVE_START = 96;
 
 type Entry = Message | Unsent<'message'>;
 
@@ -45,27 +49,42 @@ function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: bool
   }, [due, threadId, seq]);
 }
 
-export function MessageList({ thread, log }: { thread: Thread; log: ThreadMessages }) {
+type Props = { thread: Thread; log: ThreadMessages; opening: Opening | undefined };
+
+export function MessageList({ thread, log, opening }: Props) {
   const { t } = useLingui();
+  const colors = useColors();
   const isParent = useMe().role === 'parent';
   const list = useRef<LegendListRef>(null);
-  const [atEnd, setAtEnd] = useState(true);
-  const { messages, unsent, hasOlder, olderError, loadOlder } = log;
-  const entries = useMemo((): Entry[] => [...messages, ...unsent], [messages, unsent]);
-  useMarkRead(thread, log.completeThrough, atEnd);
+  const { messages, unsent, hasOlder, hasNewer, olderError, loadOlder } = log;
+  const [startIndex] = useState(() => messages.findIndex(({ seq }) => seq >= (opening?.startSeq ?? Infinity)));
+  // Unknown until a list that starts further up has been laid out.
+  const [atEnd, setAtEnd] = useState(startIndex < 0 ? true : undefined);
+  const entries = useMemo(
+    (): Entry[] => (hasNewer ? messages : [...messages, ...unsent]),
+    [messages, unsent, hasNewer],
+  );
+  useMarkRead(thread, log.completeThrough, opening !== undefined && atEnd === true);
 
-  // The marker stays where it was when the thread opened.
-  const [opened] = useState({ readSeq: thread.readSeq, lastSeq: Math.max(thread.lastSeq, messages.at(-1)?.seq ?? 0) });
   const isNewAfter = (seq: number) => (message: Message) =>
     message.seq > seq && message.fromFamily !== isParent && !message.unsent;
-  const firstUnread = messages.find(isNewAfter(opened.readSeq));
-  const markerId = firstUnread && firstUnread.seq <= opened.lastSeq ? firstUnread.id : undefined;
-  const hasNew = messages.some(isNewAfter(thread.readSeq));
+  const firstUnread = opening && messages.find(isNewAfter(opening.readSeq));
+  const markerId = firstUnread && firstUnread.seq <= opening.lastSeq ? firstUnread.id : undefined;
+  const hasNew = thread.unread > 0 || messages.some(isNewAfter(thread.readSeq));
+
+  // Counted, so that the scroll follows the render that holds the latest messages.
+  const [jumps, setJumps] = useState(0);
+  useEffect(() => {
+    if (jumps > 0) void list.current?.scrollToEnd({ animated: false });
+  }, [jumps]);
+  const jumpToLatest = () => void log.reachLatest().then(() => setJumps((count) => count + 1));
 
   const lastUnsentId = unsent.at(-1)?.id;
+  const [unsentAtFirst] = useState(() => new Set(unsent.map(({ id }) => id)));
+  const onWritten = useEffectEvent(jumpToLatest);
   useEffect(() => {
-    if (lastUnsentId) void list.current?.scrollToEnd({ animated: false });
-  }, [lastUnsentId]);
+    if (lastUnsentId && !unsentAtFirst.has(lastUnsentId)) onWritten();
+  }, [lastUnsentId, unsentAtFirst]);
 
   function onScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
@@ -78,6 +97,7 @@ export function MessageList({ thread, log }: { thread: Thread; log: ThreadMessag
   function row({ item, index, data }: { item: Entry; index: number; data: readonly Entry[] }) {
     if (!('seq' in item)) return <OutboxBubble item={item} />;
     const before = data[index - 1];
+    const found = item.seq === opening?.foundSeq;
     // The first row gets a day only at the true start: gaining or losing one as older rows load would shift it.
     const startsDay =
       before && 'seq' in before
@@ -87,12 +107,14 @@ export function MessageList({ thread, log }: { thread: Thread; log: ThreadMessag
       <View>
         {startsDay && <Marker label={formatDay(item.sentAt)} />}
         {item.id === markerId && <Marker label={t`Unread messages`} waiting />}
-        <MessageBubble
-          key={item.id}
-          message={item}
-          read={item.seq <= thread.otherReadSeq}
-          named={thread.kind === 'office'}
-        />
+        <View testID={found ? 'found' : undefined} style={found && { backgroundColor: colors.tertiaryContainer }}>
+          <MessageBubble
+            key={item.id}
+            message={item}
+            read={item.seq <= thread.otherReadSeq}
+            named={thread.kind === 'office'}
+          />
+        </View>
       </View>
     );
   }
@@ -113,23 +135,27 @@ export function MessageList({ thread, log }: { thread: Thread; log: ThreadMessag
         renderItem={row}
         recycleItems
         estimatedItemSize={80}
-        initialScrollAtEnd
+        initialScrollAtEnd={startIndex < 0}
+        initialScrollIndex={startIndex < 0 ? undefined : { index: startIndex, viewOffset: ABOVE_START }}
+        onReady={() => setAtEnd((list.current?.getState().distanceFromEnd ?? 0) < NEAR_END)}
         alignItemsAtEnd
-        maintainScrollAtEnd
+        maintainScrollAtEnd={!hasNewer}
         maintainVisibleContentPosition
         onStartReached={olderError ? undefined : loadOlder}
         onStartReachedThreshold={2}
+        onEndReached={log.loadNewer}
+        onEndReachedThreshold={2}
         onScroll={onScroll}
         ListHeaderComponent={<View style={styles.header}>{older}</View>}
         contentContainerStyle={styles.content}
       />
-      {!atEnd && (
+      {(atEnd === false || hasNewer) && (
         <Button
           label={hasNew ? t`New messages` : t`Latest`}
           icon="arrow-down"
           variant={hasNew ? 'yellow' : 'tonal'}
           compact
-          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          onPress={jumpToLatest}
           style={styles.jump}
         />
       )}

@@ -10,12 +10,19 @@ import { ThreadScreen } from './ThreadScreen';
 
 export function MessagesScreen() {
   const { t } = useLingui();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, at, search } = useLocalSearchParams<{ id?: string; at?: string; search?: string }>();
+  const foundSeq = /^[1-9]\d{0,8}$/.test(at ?? '') ? Number(at) : undefined;
   if (!useMe().can.message) return <Redirect href="/" />;
   return (
     <SplitView
-      list={<Inbox openId={id} />}
-      detail={id === 'new' ? <NewMessage /> : id && <ThreadScreen key={id} threadId={id} />}
+      list={<Inbox openId={id} searched={search} />}
+      detail={
+        id === 'new' ? (
+          <NewMessage />
+        ) : (
+          id && <ThreadScreen key={`${id} ${foundSeq}`} threadId={id} foundSeq={foundSeq} />
+        )
+      }
       placeholder={
         <Screen title={t`Conversation`}>
           <EmptyState doodle="plane" title={t`Choose a conversation`} />

@@ -16,6 +16,7 @@ import { DeskBar } from '../office/DeskBar';
 import { MessageBox } from './MessageBox';
 import { MessageList } from './MessageList';
 import { OfficeAvatar } from './ThreadRow';
+import { useOpening } from './useOpening';
 import { connectionOf, isWithOffice } from './words';
 
 /** The inbox's copy opens a thread at once, and lets one that was never opened be written to offline. */
@@ -25,7 +26,7 @@ function fromInbox(threadId: string): Thread | undefined {
     .find(({ id }) => id === threadId);
 }
 
-export function ThreadScreen({ threadId }: { threadId: string }) {
+export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSeq?: number }) {
   const { t } = useLingui();
   const me = useMe();
   const languageName = useLanguageName();
@@ -34,6 +35,7 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
   const listed = fromInbox(threadId);
   // Whichever copy has heard of more.
   const thread = query.data && query.data.lastSeq >= (listed?.lastSeq ?? 0) ? query.data : listed;
+  const { opening, waiting } = useOpening({ thread, refreshThread: query.refresh, log, foundSeq });
 
   if (!thread) {
     return (
@@ -60,7 +62,9 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
   );
 
   function content(shown: Thread) {
-    if (log.messages.length + log.unsent.length > 0) return <MessageList thread={shown} log={log} />;
+    if (waiting) return <Skeleton />;
+    if (log.messages.length + log.unsent.length > 0)
+      return <MessageList key={opening?.startSeq} thread={shown} log={log} opening={opening} />;
     if (log.isLoading) return <Skeleton />;
     if (log.error && shown.lastSeq > 0) return <Failure error={log.error} onRetry={log.refresh} />;
     return (

@@ -27,7 +27,7 @@ export function FilterChips({ value, onChange }: { value: InboxFilter; onChange:
           label={labels[filter]}
           selected={filter === value}
           onPress={() => onChange(filter)}
-          style={{ paddingHorizontal: space.m }}
+          style={{ paddingHorizontal: space.s, flexGrow: 1, justifyContent: 'center' }}
         />
       ))}
     </Inline>

@@ -51,6 +51,30 @@ test('far behind, it starts again from the latest page', async () => {
   expect(seqs()).toEqual(range(99_901, 100_000));
 });
 
+test('a message far back is reached with one page, read on from, and left for the latest', async () => {
+  const thread = aThread(100_000);
+  const { reader, seqs } = await thread.open();
+  await reader.reach(521);
+  reader.receive(++thread.lastSeq, { id: 'new', seq: thread.lastSeq } as Message);
+  await reader.catchUp();
+  await reader.loadNewer();
+  expect(seqs()).toEqual(range(501, 600));
+
+  thread.failure = new NoAnswerError();
+  expect((await thread.open()).seqs()).toEqual(range(99_951, 100_000));
+  thread.failure = undefined;
+  await reader.reachLatest();
+  expect(seqs()).toEqual(range(99_952, 100_001));
+});
+
+test('reading on to the end makes the thread live again', async () => {
+  const { reader, seqs } = await aThread(120).open();
+  await reader.reach(60);
+  await reader.loadNewer();
+  reader.receive(121, { id: 'new', seq: 121 } as Message);
+  expect(seqs()).toEqual(range(40, 121));
+});
+
 test('the latest page is readable offline after a restart, and is gone once the thread is refused', async () => {
   const thread = aThread(120);
   await (await thread.open()).reader.loadOlder();

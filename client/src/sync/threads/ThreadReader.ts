@@ -32,7 +32,12 @@ export interface ThreadState {
   olderError: unknown;
   /** The server has nothing before the first message, even if its `seq` is above 1. */
   reachedStart: boolean;
+  /** The log holds a stretch from further back. It is not caught up, and not kept on disk. */
+  lookingBack: boolean;
 }
+
+/** How many earlier messages come with one that is reached for. */
+const LEAD_IN = 20;
 
 const blank: ThreadState = {
   log: emptyLog,
@@ -40,6 +45,7 @@ const blank: ThreadState = {
   isLoadingOlder: false,
   olderError: undefined,
   reachedStart: false,
+  lookingBack: false,
 };
 
 /** Keeps one thread's log complete, from the disk, the server's pages and live events. */
@@ -64,14 +70,18 @@ export class ThreadReader {
     return this.state.getState().log;
   }
 
+  private get lookingBack(): boolean {
+    return this.state.getState().lookingBack;
+  }
+
   /** Reads the latest page, which also renews its photo links, and then whatever lies between. It never fails. */
   readonly catchUp = coalesce(async () => {
     await this.restored;
     try {
-      await this.read({}, withLatestPage);
-      while (isBehind(this.log)) {
+      await this.read({}, (log, page) => (this.lookingBack ? withEvent(log, page.lastSeq) : withLatestPage(log, page)));
+      while (isBehind(this.log) && !this.lookingBack) {
         const after = this.log.through ?? 0;
-        await this.read({ after }, (log, page) => withPageAfter(log, after, page));
+        await this.readAfter(after);
         if ((this.log.through ?? 0) <= after) break;
       }
       this.state.setState({ error: undefined });
@@ -82,9 +92,32 @@ export class ThreadReader {
   });
 
   receive(seq: number, message?: Message): void {
-    this.show(withEvent(this.log, seq, message), message ? [message] : []);
-    if (isBehind(this.log)) inBackground(this.catchUp());
+    this.show(withEvent(this.log, seq, this.lookingBack ? undefined : message), message ? [message] : []);
+    if (isBehind(this.log) && !this.lookingBack) inBackground(this.catchUp());
   }
+
+  /** Holds this message, at the cost of one page however far back it is. With no answer, what is held stays. */
+  async reach(seq: number): Promise<void> {
+    await this.catchUp();
+    if (seq >= (this.log.messages[0]?.seq ?? 0)) return;
+    const page = await this.ports.readPage({ after: Math.max(0, seq - 1 - LEAD_IN) }).catch(() => undefined);
+    if (!page) return;
+    const log = withLatestPage({ ...emptyLog, lastSeq: this.log.lastSeq }, page);
+    this.state.setState({ log, lookingBack: isBehind(log), reachedStart: false });
+  }
+
+  /** Never fails. */
+  async reachLatest(): Promise<void> {
+    if (!this.lookingBack) return;
+    this.state.setState({ lookingBack: false, reachedStart: false });
+    await this.catchUp();
+  }
+
+  readonly loadNewer = coalesce(async () => {
+    if (!this.lookingBack) return;
+    await this.readAfter(this.log.through ?? 0);
+    if (!isBehind(this.log)) this.state.setState({ lookingBack: false });
+  });
 
   async loadOlder(): Promise<void> {
     const before = this.log.messages[0]?.seq ?? 1;
@@ -92,7 +125,10 @@ export class ThreadReader {
     if (before === 1 || isLoadingOlder || reachedStart || this.log.through === null) return;
     this.state.setState({ isLoadingOlder: true, olderError: undefined });
     try {
-      const { items } = await this.read({ before }, (log, page) => withPageBefore(log, before, page));
+      // Meanwhile `reach` may have moved the log, and the page would then lie beyond a gap.
+      const { items } = await this.read({ before }, (log, page) =>
+        before > (log.through ?? 0) + 1 ? log : withPageBefore(log, before, page),
+      );
       this.state.setState({ isLoadingOlder: false, reachedStart: items.length === 0 });
     } catch (olderError) {
       this.state.setState({ isLoadingOlder: false, olderError });
@@ -102,6 +138,10 @@ export class ThreadReader {
   /** Reads a held message again, with those before it. */
   async reread(seq: number): Promise<void> {
     await this.read({ before: seq + 1 }, (log, page) => withPageBefore(log, seq + 1, page));
+  }
+
+  private readAfter(after: number): Promise<Page> {
+    return this.read({ after }, (log, page) => withPageAfter(log, after, page));
   }
 
   private forget(): void {
@@ -121,7 +161,7 @@ export class ThreadReader {
   private show(log: Log, arrived: Message[]): void {
     this.state.setState({ log });
     this.ports.onMessages(arrived);
-    if (log.through === null) return;
+    if (log.through === null || this.lookingBack) return;
     inBackground(this.ports.storage.set(this.ports.storageKey, latestOf(log, pageSizes.messages)));
   }
 }
