@@ -29,7 +29,6 @@ test('a lone teacher sets up from the printed link and lands on their class', as
   await field(page, 'Email or username').fill('priya@school.example');
   await field(page, 'Password').fill('chalk and cheese');
   await field(page, 'School name').fill('Maple Elementary');
-  await field(page, 'District name').fill('Riverbend');
   await button(page, 'Time zone: Chicago').click();
   await page.getByRole('searchbox').fill('los ang');
   await expectAccessible(page);
@@ -43,6 +42,7 @@ test('a lone teacher sets up from the printed link and lands on their class', as
   await expect(page).toHaveURL(/\/classes\/[\w-]+$/);
   const me = await (await page.request.get('/api/me')).json();
   expect(me.classes).toMatchObject([{ name: 'Room 12', timeZone: 'America/Los_Angeles' }]);
+  expect(await (await page.request.get('/api/server')).json()).toMatchObject({ districtName: 'Maple Elementary' });
 
   await page.goto('/settings');
   await button(page, 'Switch role Teacher').click();

@@ -17,7 +17,8 @@ export const setupEndpoints = defineEndpoints({
     public: true,
     body: NewAccount.merge({
       token: LinkToken,
-      districtName: Name,
+      /** The school's name, unless given. */
+      'districtName?': Name,
       schoolName: Name,
       timeZone: TimeZone,
       /** Everyone, unless given. */

@@ -38,7 +38,11 @@ function SetupForm({ token, timeZones, engineHost }: { token: string } & Reply<'
   const ownZone = getCalendars()[0].timeZone ?? 'UTC';
   const form = useForm('POST /api/setup', {
     initial: { ...blankAccount(), token, schoolName: '', districtName: '', timeZone: ownZone, sponsorship: 'everyone' },
-    prepare: ({ className = '', ...values }) => (teaches ? { ...values, className } : values),
+    prepare: ({ className = '', districtName, ...values }) => ({
+      ...values,
+      ...(districtName?.trim() ? { districtName } : {}),
+      ...(teaches && { className }),
+    }),
     async onDone(session) {
       await signIn(session);
       router.replace(session.classId ? `/classes/${session.classId}` : '/staff');
@@ -58,7 +62,7 @@ function SetupForm({ token, timeZones, engineHost }: { token: string } & Reply<'
       <TextField
         label={t`District name`}
         kind="name"
-        hint={t`No district? Repeat the school's name.`}
+        hint={t`No district? Leave it empty.`}
         {...form.text('districtName')}
       />
       <Select label={t`Time zone`} options={timeZoneOptions(timeZones, ownZone)} {...form.field('timeZone')} />

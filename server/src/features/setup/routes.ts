@@ -27,7 +27,7 @@ export const setup: Feature = {
         const userId = await createUser(change, account);
         const district = await tx
           .insertInto('districts')
-          .values({ name: body.districtName, sponsorship: body.sponsorship ?? 'everyone' })
+          .values({ name: body.districtName ?? body.schoolName, sponsorship: body.sponsorship ?? 'everyone' })
           .returning('id')
           .executeTakeFirstOrThrow();
         const school = await tx
