@@ -27,7 +27,19 @@ export function requiredText(maxLength: number): Trimmed {
     .pipe((text) => text.trim());
 }
 
-export const Name = requiredText(limits.name);
+/** One line with something to see on it. Direction overrides go, since they would garble the text around the name. */
+export function nameOf(maxLength: number): Trimmed {
+  return type(/[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/)
+    .atMostLength(maxLength)
+    .pipe((text) =>
+      text
+        .replace(/[\u202a-\u202e]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    );
+}
+
+export const Name = nameOf(limits.name);
 
 export const Search = optionalText(100);
 

@@ -1,13 +1,13 @@
 import { type } from 'arktype';
 import { Session } from './accounts';
 import { defineEndpoints } from './endpoint';
-import { Child, Id, Instant, Name, Person, QueryNumber, requiredText, Search } from './fields';
+import { Child, Id, Instant, Name, nameOf, Person, QueryNumber, Search } from './fields';
 import { limits } from './limits';
 import { initialOf } from './studentNames';
 
 /** A whole last name may be typed; only its initial is kept. */
 const LastInitial = type('string').atMostLength(limits.name).pipe(initialOf);
-export const StudentName = type({ firstName: requiredText(40), lastInitial: LastInitial });
+export const StudentName = type({ firstName: nameOf(40), lastInitial: LastInitial });
 
 export const TypedCode = type(/\S/).atMostLength(40);
 

@@ -12,6 +12,14 @@ export function displayName({ firstName, lastInitial }: StudentName): string {
   return lastInitial ? `${firstName} ${lastInitial}.` : firstName;
 }
 
+/** For a whole name typed where only the first name was asked for. */
+export function withoutLastName(typed: StudentName): StudentName {
+  const words = typed.firstName.split(' ');
+  const lastInitial = words.length > 1 ? initialOf(words.at(-1) ?? '') : '';
+  const endsInLastName = lastInitial !== '' && [lastInitial, ''].includes(typed.lastInitial);
+  return endsInLastName ? { firstName: words.slice(0, -1).join(' '), lastInitial } : typed;
+}
+
 const SUFFIX = /,?\s+(jr|sr|ii|iii|iv)\.?$/i;
 
 /** "Ana Reyes" or "Reyes, Ana". Of several words only the first counts as the first name, so no last name is kept by mistake. */

@@ -51,6 +51,14 @@ test('each bad field is named, with its limit', async () => {
   });
 });
 
+test('a name is one visible line', async () => {
+  const { api } = await aPerson(server);
+  const rename = (name) => api('PATCH /api/me', { body: { name } });
+  expect((await rename(' \u202eRosa \n Reyes ')).name).toBe('Rosa Reyes');
+  expect((await rename('علی\u200cرضا')).name).toBe('علی\u200cرضا');
+  expect((await refusalOf(rename('\u200b'))).fields).toEqual({ name: { problem: 'malformed' } });
+});
+
 test('a wrong password and an unknown account get the same answer', async () => {
   const { identifier } = await aPerson(server);
   expect(await refusalOf(signIn(identifier, 'wrong'))).toEqual({ error: 'wrong_credentials' });

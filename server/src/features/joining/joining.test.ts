@@ -35,6 +35,17 @@ test('classes are listed in natural order, whatever their case and accents', asy
     expect(classes.map(({ name }) => name).filter((name) => inOrder.includes(name))).toEqual(inOrder);
 });
 
+test.each([
+  ['Ana Reyes', '', 'Ana R.'],
+  ['Ana Reyes', 'reyes', 'Ana R.'],
+  ['Mary Jane', 'W', 'Mary Jane W.'],
+  ['Ana', '', 'Ana'],
+])('a child typed as "%s" and "%s" is kept as %s', async (firstName, lastInitial, childName) => {
+  const [{ code }, parent] = [await aClass(server), await aPerson(server)];
+  await parent.api('POST /api/links', { body: { code, firstName, lastInitial } });
+  expect((await parent.api('GET /api/me')).requests).toMatchObject([{ childName }]);
+});
+
 test('a replaced or switched-off code lets nobody in', async () => {
   const room = await aClass(server);
   const params = { classId: room.classId };

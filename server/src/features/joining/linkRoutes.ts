@@ -1,3 +1,4 @@
+import { withoutLastName } from '@classroom/contract/studentNames';
 import { announceAccess } from '../../platform/auth/logins';
 import { sessionFor } from '../../platform/auth/requests';
 import { notFound, type Route, route } from '../../platform/http/route';
@@ -31,7 +32,7 @@ export const linkRoutes: Route[] = [
     const { code, firstName, lastInitial, studentId = null } = body;
     const schoolClass = await accessClassByCode(app, code, request.ip);
     const linkId = await app.write((change) =>
-      requestLink(change, actor.userId, schoolClass, { firstName, lastInitial, studentId }),
+      requestLink(change, actor.userId, schoolClass, { ...withoutLastName({ firstName, lastInitial }), studentId }),
     );
     return { linkId, ...(await sessionFor(context, { ...actor, role: 'parent' })) };
   }),
