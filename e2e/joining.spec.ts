@@ -144,10 +144,15 @@ for (const size of ['phone', 'tablet'] as const) {
     await page.reload();
     await expect(page.getByRole('radio', { name: 'Ana' })).toBeChecked();
 
-    await page.goto(`/join/${(await school.aClass({ name: 'Music', parents: 0 })).code}`);
+    await page.getByRole('link', { name: 'Join a class' }).click();
+    await page.getByLabel('Code', { exact: true }).fill((await school.aClass({ name: 'Music', parents: 0 })).code);
+    await button(page, 'Continue').click();
     await page.getByRole('radio', { name: 'Leo R.' }).click();
     await button(page, 'Ask to join').click();
     await expect(page.getByText('as the parent of Leo R.')).toBeVisible();
+    await button(page, 'Withdraw request').click();
+    await button(page.getByRole('dialog'), 'Withdraw').click();
+    await expect(page.getByText('as the parent of Leo R.')).toHaveCount(0);
   });
 }
 

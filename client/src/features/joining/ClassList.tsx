@@ -12,6 +12,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { FormDialog } from '@/ui/form/FormDialog';
 import { useForm } from '@/ui/form/useForm';
 import { Loaded } from '@/ui/Loaded';
+import { Inline } from '@/ui/layout';
 import { Pager } from '@/ui/Pager';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -30,7 +31,6 @@ function NewClassDialog({ onClose }: { onClose: () => void }) {
     initial: { name: '', schoolId: schools[0]?.id ?? '' },
     async onDone({ id }) {
       onClose();
-      router.setParams({ new: undefined });
       await refreshMe();
       router.push(`/classes/${id}`);
     },
@@ -79,7 +79,14 @@ function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) 
           { title: t`School`, flex: 2, cell: ({ schoolName }) => schoolName },
           { title: t`Teachers`, flex: 2, cell: ({ teacherNames }) => teacherNames.join(', ') },
           { title: t`Students`, cell: ({ studentCount }) => formatNumber(studentCount) },
-          { title: t`Requests`, cell: ({ pendingCount }) => <Waiting count={pendingCount} /> },
+          {
+            title: t`Requests`,
+            cell: ({ pendingCount }) => (
+              <Inline>
+                <Waiting count={pendingCount} />
+              </Inline>
+            ),
+          },
         ]}
       />
     );
@@ -111,6 +118,11 @@ export function ClassList({ openId }: { openId?: string }) {
   const query = useDebounced(asked);
   const list = useQuery('GET /api/classes', { query }, { staleOn: ['roster'], keepPrevious: true });
   const searchable = role !== 'teacher' || classes.length > 8;
+
+  function stopCreating() {
+    setCreating(false);
+    router.setParams({ new: undefined });
+  }
 
   return (
     <Screen
@@ -153,7 +165,7 @@ export function ClassList({ openId }: { openId?: string }) {
           </>
         )}
       </Loaded>
-      {creating && <NewClassDialog onClose={() => setCreating(false)} />}
+      {creating && <NewClassDialog onClose={stopCreating} />}
     </Screen>
   );
 }

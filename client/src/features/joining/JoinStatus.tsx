@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { api } from '@/sync/api';
 import { refreshMe, useMe } from '@/sync/session';
 import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Note } from '@/ui/Note';
@@ -19,8 +20,18 @@ export function JoinStatus() {
   const flush = useIsFlush();
   if (requests.length === 0 && waiting === 0) return null;
 
-  const dismiss = (linkId: string) =>
-    api('DELETE /api/links/:linkId', { params: { linkId } }).then(refreshMe).catch(toastError);
+  async function dismiss(linkId: string, isPending: boolean) {
+    const question = {
+      title: t`Withdraw your request?`,
+      message: t`To ask again, you need the class code.`,
+      action: t`Withdraw`,
+      danger: true,
+    };
+    if (isPending && !(await confirm(question))) return;
+    await api('DELETE /api/links/:linkId', { params: { linkId } });
+    await refreshMe();
+  }
+
   return (
     <Column gap="s" style={flush ? { padding: space.m } : { paddingBottom: space.m }}>
       {waiting > 0 && (
@@ -44,10 +55,10 @@ export function JoinStatus() {
           }
         >
           <Button
-            label={status === 'pending' ? t`Cancel request` : t`Dismiss`}
+            label={status === 'pending' ? t`Withdraw request` : t`Dismiss`}
             variant="outlined"
             compact
-            onPress={() => dismiss(id)}
+            onPress={() => dismiss(id, status === 'pending').catch(toastError)}
           />
         </Note>
       ))}

@@ -72,6 +72,9 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
         </>
       }
     >
+      <Text variant="detail" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+        {t`The request is for ${childName}`}
+      </Text>
       <View role="radiogroup" aria-label={t`Student`}>
         <Ruled>
           {likely.map(onRoster)}

@@ -14,7 +14,9 @@ export interface Scope {
 function choicesOf({ classes, role }: Me): Scope[] {
   const children = [...new Map(classes.flatMap((each) => each.children).map((child) => [child.id, child])).values()];
   if (role === 'parent' && children.length > 1)
-    return children.map(({ id, firstName }) => ({ key: id, label: firstName, filter: { studentId: id } }));
+    return children
+      .sort((one, other) => one.firstName.localeCompare(other.firstName))
+      .map(({ id, firstName }) => ({ key: id, label: firstName, filter: { studentId: id } }));
   return classes.length > 1 ? classes.map(({ id, name }) => ({ key: id, label: name, filter: { classId: id } })) : [];
 }
 

@@ -17,6 +17,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { toast } from '@/ui/toast';
 import { PhraseButton } from '../translation/PhraseButton';
 import { CommentRow } from './CommentRow';
 import { StoryCard } from './StoryCard';
@@ -91,6 +92,8 @@ function CommentBox({ story, answering, onAnswered }: { story: Story; answering?
     attempt.current = undefined;
     clearText();
     onAnswered();
+    // On a phone, the new comment is often below the fold.
+    toast(t`Comment sent`);
     await refresh('GET /api/stories/:storyId/comments');
   }
 
