@@ -10,11 +10,13 @@ export function withoutAccents(text: string): string {
     .replaceAll('ى', 'ي');
 }
 
-/** What is compared. Spaces and punctuation go, except before a digit that follows one: 1.5 is not 15. */
+/** What is compared. Spaces and punctuation go, unless they are part of a number: 1.5 is not 15, nor is .50 fifty. */
 export function fold(text: string): string {
   return withoutAccents(text).replace(/(?:(?![%#&])[\p{P}\s])+/gu, (gap, at: number, whole: string) => {
-    if (!/\d/.test(whole[at - 1] ?? '') || !/\d/.test(whole[at + gap.length] ?? '')) return '';
-    return /^[,.،]?\s+$/.test(gap) ? ' ' : gap;
+    const before = whole[at - 1] ?? '';
+    if (!/\d/.test(whole[at + gap.length] ?? '')) return '';
+    if (/\d/.test(before)) return /^[,.،]?\s+$/.test(gap) ? ' ' : gap;
+    return /(\.|٫|[$\s],)$/.test(before + gap) ? gap : '';
   });
 }
 
@@ -24,14 +26,15 @@ export function wordsOf(text: string): string[] {
 
 /**
  * Vietnamese may be typed with no accents, but other accents make another word: "vắng" (absent) is not "vâng" (yes).
- * Where in the word a tone mark sits is a matter of taste.
+ * Where in the word a tone mark sits is a matter of taste. With `exactly`, a word may not leave its accents out.
  */
-export function accentsAgree(typed: string, wording: string): boolean {
+export function accentsAgree(typed: string, wording: string, { exactly = false } = {}): boolean {
   const spelling = (word: string): string => [...word.normalize('NFD')].sort().join('');
   const meant = wordsOf(wording);
   return wordsOf(typed).every((word) => {
     const bare = withoutAccents(word);
     const alike = meant.filter((other) => withoutAccents(other) === bare);
-    return word === bare || alike.length === 0 || alike.some((other) => spelling(other) === spelling(word));
+    if (alike.length === 0 || (word === bare && !exactly)) return true;
+    return alike.some((other) => spelling(other) === spelling(word));
   });
 }

@@ -1,6 +1,6 @@
 import { type OwnLanguage, ownLanguages } from '../languages';
 import { phraseGroups } from './book';
-import { accentsAgree, fold } from './fold';
+import { accentsAgree, fold, withoutAccents } from './fold';
 import { everyWording, type Phrase } from './phrase';
 import { isQuestion, patternIn, SLOT, type Slot, type SlotValues, slotReaders, writeSentence } from './sentence';
 
@@ -9,6 +9,18 @@ const LONGEST_SLOT = 32;
 const MOST_CLAUSES = 3;
 
 const HAS_WORDS = /[\p{L}\p{N}]/u;
+const QUESTION_MARK = /[?¿？؟⁇⁈⁉❓❔]/;
+const SPANISH_QUESTION_WORD = /^¿(A qué|Qué|Quién|Cómo|Cuánto|Dónde)/;
+
+/** Marks that folding would drop, though they change the meaning. */
+const UNREADABLE = [
+  // Is "No - field trip Friday" an answer, or a cancellation? Only a comma or a stop closes a "no".
+  /(?:^|[^\p{L}\p{M}\p{N} ]) *(?:no|kh[oô]ng|لا|不) *[^\p{L}\p{M}\p{N} .,!;。，！；،؛][^\p{L}\p{N}]*[\p{L}\p{N}]/iu,
+  // 1'50 and 5⁰⁰ are not 150 and 500.
+  /\p{Nd}['’]\p{Nd}|\p{No}/u,
+  // Struck-out letters.
+  /[\u0334-\u0338]/u,
+];
 
 interface Wording {
   phrase: Phrase;
@@ -53,20 +65,37 @@ function match(text: string, [words = '', slot, ...later]: string[], language: O
   return undefined;
 }
 
-/** Spanish asks and tells in the same words, so the question mark picks between two phrases. */
+function readingsIn(sentence: string, language: OwnLanguage): Reading[] {
+  const text = fold(sentence);
+  const found = wordingsIn(language).flatMap(({ phrase, pieces, text: wording }) => {
+    const values = text.endsWith(pieces.at(-1) as string) && match(text, pieces, language);
+    return values ? [{ phrase, values, spelt: `${wording} ${writeSentence(phrase, values, language)}` }] : [];
+  });
+  if (language !== 'vi') return found;
+  const accented = withoutAccents(sentence) !== sentence.toLowerCase();
+  const exact = found.filter(({ spelt }) => accented && accentsAgree(sentence, spelt, { exactly: true }));
+  return exact.length > 0 ? exact : found.filter(({ spelt }) => accentsAgree(sentence, spelt));
+}
+
+/** A question never becomes a statement. It may lack its mark only if its words alone ask, as Spanish often cannot. */
+function fitsMood({ phrase }: Reading, sentence: string, language: OwnLanguage): boolean {
+  if (QUESTION_MARK.test(sentence)) return isQuestion(phrase);
+  return !isQuestion(phrase) || language !== 'es' || SPANISH_QUESTION_WORD.test(patternIn(phrase, language));
+}
+
+/** "Friday - May 5" may be one day, or the first and last of many. */
+function maySpanDays({ values: { when } }: Reading, sentence: string): boolean {
+  const joined = /[\p{Pd}/]/u.test(sentence.replace(/parent.teacher/i, ''));
+  return joined && when !== undefined && 'month' in when && when.weekday !== undefined;
+}
+
 function read(sentence: string, languages: OwnLanguage[]): Reading | undefined {
-  const [text, asks] = [fold(sentence), /[?¿？؟]/.test(sentence)];
   for (const language of languages) {
-    const readings = wordingsIn(language).flatMap(({ phrase, pieces, text: wording }) => {
-      const values = text.endsWith(pieces.at(-1) as string) && match(text, pieces, language);
-      if (!values) return [];
-      const agrees =
-        language !== 'vi' || accentsAgree(sentence, `${wording} ${writeSentence(phrase, values, language)}`);
-      return agrees ? [{ phrase, values }] : [];
-    });
-    // A question never becomes a statement.
-    const reading = readings.find(({ phrase }) => isQuestion(phrase) === asks) ?? (asks ? undefined : readings[0]);
-    if (reading) return reading;
+    const [first, ...others] = readingsIn(sentence, language).filter(
+      (reading) => fitsMood(reading, sentence, language) && !maySpanDays(reading, sentence),
+    );
+    // With no accents, "ba" is both the father and the grandmother.
+    if (first) return others.every(({ phrase }) => phrase === first.phrase) ? first : undefined;
   }
   return undefined;
 }
@@ -100,7 +129,7 @@ function translateLine(line: string, languages: OwnLanguage[], to: OwnLanguage):
   for (let at = 0; at < clauses.length; ) {
     const clause = clauses[at] as string;
     const reading = readFirst(clauses.slice(at, at + MOST_CLAUSES), languages);
-    if (!reading && HAS_WORDS.test(clause)) return undefined;
+    if (!reading && (HAS_WORDS.test(clause) || QUESTION_MARK.test(clause))) return undefined;
     sentences.push(reading ? writeSentence(reading.phrase, reading.values, to) : clause.trim());
     at += reading?.taken ?? 1;
   }
@@ -109,6 +138,7 @@ function translateLine(line: string, languages: OwnLanguage[], to: OwnLanguage):
 
 /** The whole text, or nothing. Its sentences may be in any of the five languages, and `from` is tried first. */
 export function translatePhrases(text: string, from: OwnLanguage, to: OwnLanguage): string | undefined {
+  if (UNREADABLE.some((mark) => mark.test(text.normalize()))) return undefined;
   const languages = [from, ...ownLanguages.filter((language) => language !== from)];
   const lines: string[] = [];
   for (const line of text.split(/\r?\n/)) {

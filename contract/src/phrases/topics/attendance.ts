@@ -9,7 +9,7 @@ export const attendance: PhraseGroup[] = [
         '[There is no|No] school {when}.',
         'No hay clases {when}.',
         '{when}不上课。',
-        'Học sinh nghỉ học {when}.',
+        'Trường cho học sinh nghỉ học {when}.',
         'لا توجد دراسة {when}.',
       ],
       [

@@ -77,6 +77,13 @@ export const courtesy: PhraseGroup[] = [
         'هل يمكننا أن نلتقي {when} {time}؟',
       ],
       [
+        'We can meet {when}.',
+        'Podemos reunirnos {when}.',
+        '我们{when}可以见面。',
+        'Chúng ta có thể gặp nhau {when}.',
+        'يمكننا أن نلتقي {when}.',
+      ],
+      [
         'That time works for me.',
         'Esa hora me viene bien.',
         '这个时间我可以。',

@@ -69,6 +69,13 @@ export const learning: PhraseGroup[] = [
         'موعد تسليم الواجب {when}.',
       ],
       [
+        'There is homework {when}.',
+        'Hay tarea {when}.',
+        '{when}有作业。',
+        'Có bài tập về nhà {when}.',
+        'يوجد واجب {when}.',
+      ],
+      [
         '[There is no|No] homework {when}.',
         'No hay tarea {when}.',
         '{when}没有作业。',

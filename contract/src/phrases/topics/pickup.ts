@@ -99,7 +99,7 @@ export const pickup: PhraseGroup[] = [
         "My child's father will pick up {when}.",
         'El papá recogerá a mi [hijo(a)|hijo|hija] {when}.',
         '{when}由孩子的爸爸来接。',
-        'Bố của cháu sẽ đón cháu {when}.',
+        '[Bố|Ba|Cha] của cháu sẽ đón cháu {when}.',
         'سيستلم الأب طفلي {when}.',
       ],
       [
