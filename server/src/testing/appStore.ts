@@ -47,7 +47,7 @@ export async function aSigner({ ocsp }: { ocsp?: string } = {}) {
 /** The one that servers under test trust. */
 export const trusted = aSigner();
 
-/** The fields of a month's purchase in the sandbox, made at `now`. */
+/** The fields of a month's purchase in the sandbox, made at `now`. With negative `days` it ended so long ago. */
 export function aTransaction(now: string, buyer?: { id: string }, { plan = 'monthly', days = 30, ...fields } = {}) {
   const id = randomUUID();
   return {
@@ -59,6 +59,7 @@ export function aTransaction(now: string, buyer?: { id: string }, { plan = 'mont
     environment: 'Sandbox',
     appAccountToken: buyer?.id.toUpperCase(),
     signedDate: Date.parse(now),
+    purchaseDate: Date.parse(now) + (days < 0 ? days - 30 : 0) * DAY,
     expiresDate: Date.parse(now) + days * DAY,
     ...fields,
   };

@@ -12,6 +12,6 @@ export async function grantPremium(
   const id = randomUUID();
   await app.db
     .insertInto('purchases')
-    .values({ id, subscriptionId: id, userId, plan, expiresAt, signedAt: clock.now() })
+    .values({ id, subscriptionId: id, userId, plan, expiresAt, purchasedAt: clock.now(), signedAt: clock.now() })
     .execute();
 }

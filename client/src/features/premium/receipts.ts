@@ -8,13 +8,15 @@ import { refresh, useQuery } from '@/sync/useQuery';
 
 /** Unless the server has recorded it, a receipt stays unfinished, so that the store brings it back. */
 export async function claim(receipt: Receipt): Promise<void> {
+  // The paywall and the watcher both hear of a purchase, and the store refuses whichever finishes it second.
+  const finish = (): Promise<void> => receipt.finish().catch(() => undefined);
   try {
     await api('POST /api/purchases', { body: { signedTransaction: receipt.signed } });
   } catch (error) {
-    if (isRefusal(error, 'purchase_expired') || isRefusal(error, 'purchase_revoked')) await receipt.finish();
+    if (isRefusal(error, 'purchase_expired') || isRefusal(error, 'purchase_revoked')) await finish();
     throw error;
   }
-  await receipt.finish();
+  await finish();
   await Promise.all([refreshMe(), refresh('GET /api/me/subscription')]);
 }
 

@@ -15,6 +15,7 @@ export interface Statement {
   /** The account that was signed in when it was bought. */
   buyerId?: string;
   plan: Plan;
+  purchasedAt: string;
   expiresAt: string;
   revoked: boolean;
   sandbox: boolean;
@@ -66,15 +67,17 @@ function statementOf(
   transaction: JWSTransactionDecodedPayload,
   renewal?: JWSRenewalInfoDecodedPayload,
 ): Statement | undefined {
-  const { transactionId, originalTransactionId, expiresDate, signedDate } = transaction;
+  const { transactionId, originalTransactionId, purchaseDate, expiresDate, signedDate } = transaction;
   const plan = plans.find((one) => productIdOf(store, one) === transaction.productId);
-  if (!plan || !transactionId || !originalTransactionId || !expiresDate || !signedDate) return undefined;
+  if (!plan || !transactionId || !originalTransactionId || !purchaseDate || !expiresDate || !signedDate)
+    return undefined;
   const graceEnd = renewal?.gracePeriodExpiresDate;
   return {
     id: transactionId,
     subscriptionId: originalTransactionId,
     buyerId: transaction.appAccountToken?.toLowerCase() || undefined,
     plan,
+    purchasedAt: instant(purchaseDate),
     expiresAt: instant(expiresDate),
     revoked: transaction.revocationDate !== undefined || transaction.isUpgraded === true,
     sandbox: transaction.environment !== 'Production',

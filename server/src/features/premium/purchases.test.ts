@@ -111,6 +111,19 @@ test('after a refund the old token grants nothing, until the refund is reversed'
   expect(await untilOf(parent)).toBe(transaction.expiresDate);
 });
 
+test('an upgrade ends the plan that it replaces, even if another account made it and it was refunded', async () => {
+  const [first, second] = [await aPerson(server), await aPerson(server)];
+  const annual = bought(first, { plan: 'annual', days: 365 });
+  await claim(first, annual);
+  server.clock.advance(DAY);
+  const upgrade = bought(second, { plan: 'family_annual', days: 365, originalTransactionId: annual.transactionId });
+  await tell('DID_CHANGE_RENEWAL_PREF', upgrade);
+  expect([await untilOf(first), await untilOf(second)]).toEqual([null, upgrade.expiresDate]);
+  await tell('REFUND', later(upgrade, { revocationDate: upgrade.signedDate }));
+  expect(await claim(first, annual)).toBe('purchase_expired');
+  expect([await untilOf(first), await untilOf(second)]).toEqual([null, null]);
+});
+
 test('a refund that arrives before any claim is remembered', async () => {
   const parent = await aPerson(server);
   const transaction = bought(undefined);

@@ -1,13 +1,10 @@
 import { ApiError } from '@classroom/contract/errors';
-import { type Selectable, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { announceAccess } from '../../platform/auth/logins';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
-import type { Tables } from '../../platform/database/tables';
 import type { Statement } from './appStore';
-
-type Purchase = Selectable<Tables['purchases']>;
 
 /** Whoever holds this period, else its buyer, else whoever holds the subscription. A redeemed offer code names no buyer. */
 async function ownerOf(tx: Db, { id, subscriptionId, buyerId }: Statement): Promise<string | null> {
@@ -19,8 +16,19 @@ async function ownerOf(tx: Db, { id, subscriptionId, buyerId }: Statement): Prom
   return rows[0]?.ownerId ?? null;
 }
 
+/** Everyone who has held a period of the subscription, and their families. */
+async function holdersOf(tx: Db, subscriptionId: string): Promise<Set<string>> {
+  const rows = await tx
+    .selectFrom('purchases as p')
+    .leftJoin('familyMembers as m', 'm.ownerId', 'p.userId')
+    .where('p.subscriptionId', '=', subscriptionId)
+    .select(['p.userId as ownerId', 'm.userId as memberId'])
+    .execute();
+  return new Set(rows.flatMap(({ ownerId, memberId }) => [ownerId, memberId]).filter((id) => id !== null));
+}
+
 /** News comes twice and out of order, so a statement counts only if it is newer: an old token cannot undo a refund. */
-export async function recordPurchase(change: Change, statement: Statement, claimantId?: string): Promise<Purchase> {
+export async function recordPurchase(change: Change, statement: Statement, claimantId?: string): Promise<void> {
   const { tx } = change;
   const { buyerId: _, grace, ...period } = statement;
   await sql`select pg_advisory_xact_lock(hashtext(${period.subscriptionId}))`.execute(tx);
@@ -34,25 +42,23 @@ export async function recordPurchase(change: Change, statement: Statement, claim
     ...(grace && grace.graceSignedAt > (held?.graceSignedAt ?? '') && grace),
     userId,
   };
-  const purchase = await tx
+  await tx
     .insertInto('purchases')
     .values(row)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-
-  if (userId) {
-    const members = await tx.selectFrom('familyMembers').select('userId').where('ownerId', '=', userId).execute();
-    for (const holder of [{ userId }, ...members]) announceAccess(change, holder.userId);
-  }
-  return purchase;
+    .execute();
+  for (const holderId of await holdersOf(tx, period.subscriptionId)) announceAccess(change, holderId);
 }
 
 /** A period that is over is still recorded before it is refused, since it may be the first word of a refund. */
 export async function claimPurchase(app: App, userId: string, statement: Statement | undefined): Promise<void> {
   if (!statement) throw new ApiError('purchase_invalid');
-  const { revoked, expiresAt, graceUntil } = await app.write((change) => recordPurchase(change, statement, userId));
-  if (revoked) throw new ApiError('purchase_revoked');
-  const now = app.clock.now();
-  if (expiresAt <= now && (graceUntil ?? '') <= now) throw new ApiError('purchase_expired');
+  await app.write((change) => recordPurchase(change, statement, userId));
+  const paid = await app.db
+    .selectFrom('access.paidPeriods')
+    .select('until')
+    .where('id', '=', statement.id)
+    .executeTakeFirst();
+  if (!paid) throw new ApiError('purchase_revoked');
+  if (paid.until <= app.clock.now()) throw new ApiError('purchase_expired');
 }

@@ -1,5 +1,10 @@
+-- A period ends when its subscription's next one starts: an upgrade refunds the old plan, and may not be told of it.
 create view access.paid_periods as
-select user_id, plan, sandbox, greatest(expires_at, grace_until) as until from purchases where not revoked;
+select p.id, p.user_id, p.plan, p.sandbox, least(
+  greatest(p.expires_at, p.grace_until),
+  (select min(n.purchased_at) from purchases n where n.subscription_id = p.subscription_id and n.purchased_at > p.purchased_at)
+) as until
+from purchases p where not p.revoked;
 
 -- Each way in which someone holds premium, and until when. A sponsorship has no end.
 create view access.premium as

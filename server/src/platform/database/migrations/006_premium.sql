@@ -8,6 +8,7 @@ create table purchases (
   -- Null while the store has told of a purchase that no account has claimed.
   user_id uuid references users,
   plan text not null check (plan in ('monthly', 'annual', 'family_annual')),
+  purchased_at timestamptz not null,
   expires_at timestamptz not null,
   -- Refunded, or replaced by a higher plan.
   revoked boolean not null default false,

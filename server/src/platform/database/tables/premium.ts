@@ -8,6 +8,7 @@ export interface PremiumTables {
     subscriptionId: string;
     userId: string | null;
     plan: Plan;
+    purchasedAt: Instant;
     expiresAt: Instant;
     revoked: Generated<boolean>;
     sandbox: Generated<boolean>;
@@ -18,6 +19,7 @@ export interface PremiumTables {
   familyMembers: { userId: string; ownerId: string; joinedAt: Instant };
   translations: { sourceId: string; language: string; sourceHash: string; title: string; text: string };
 
+  'access.paidPeriods': { id: string; userId: string | null; plan: Plan; sandbox: boolean; until: Instant };
   'access.premium': {
     userId: string;
     source: 'district' | 'own' | 'family';
