@@ -43,7 +43,7 @@ test('check 7: a second parent who taps a full slot sees "Slot just filled."', a
 
   await expect(shown(desk, 'Rosa Reyes')).toBeVisible();
   await button(desk, 'Print').click();
-  await expect(desk.frameLocator('iframe').getByRole('row')).toHaveText([/Cashier.*Rosa Reyes/]);
+  await expect(desk.frameLocator('iframe').getByRole('row')).toHaveText([/Job.*Name/, /Cashier.*Rosa Reyes/]);
   await button(first, 'Withdraw from Cashier').click();
   await expect(shown(second, '0 of 1 taken')).toBeVisible();
 });

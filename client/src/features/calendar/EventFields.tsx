@@ -46,6 +46,11 @@ function When({ form }: Props) {
       ? conferenceSlots(start.value, end.value, times, slotMinutes.value).length
       : 0;
 
+  // By this device's clock, which for a teacher is nearly always the school's.
+  const startsAt = new Date(`${start.value}T${times?.starts ?? '00:00'}`).getTime();
+  const tooLateToRemind =
+    reminder.value !== null && !slotMinutes.value && startsAt - reminder.value * 60_000 < Date.now();
+
   function moveStart(day: string) {
     end.onChange(addDays(day, Math.max(0, daysBetween(start.value, end.value))));
     start.onChange(day);
@@ -103,6 +108,7 @@ function When({ form }: Props) {
       )}
       <Select
         label={t`Reminder`}
+        hint={tooLateToRemind ? t`That time has already passed. Choose a later one to remind families.` : undefined}
         options={[
           { value: 'null', label: t`None` },
           ...reminders.map((minutes) => ({ value: String(minutes), label: describeReminder(minutes, !times) })),

@@ -28,15 +28,20 @@ const holderOf = ({ name, child }: Signup): string => (child ? `${name} (${displ
 
 /** With an empty line for each open place, to be filled in by hand. */
 function printSheet(event: CalendarEvent): Promise<void> {
-  const rows = event.slots.flatMap((slot) =>
-    Array.from({ length: slot.capacity }, (_, place) => {
+  const jobs = event.slots.map((slot) => {
+    const places = Array.from({ length: slot.capacity }, (_, place) => {
       const signup = slot.signups[place];
-      return html`<tr><th style="width:45%">${place === 0 ? slotName(slot) : ''}</th><td>${signup ? holderOf(signup) : place < slot.taken ? t`Taken` : '\u00a0'}</td></tr>`;
-    }),
-  );
+      const holder = signup ? holderOf(signup) : place < slot.taken ? t`Taken` : '';
+      const job = html`<th rowspan="${slot.capacity}" style="font-weight:normal;vertical-align:top">${slotName(slot)}</th>`;
+      return html`<tr style="height:11mm">${place === 0 ? job : ''}<td>${holder}</td></tr>`;
+    });
+    return html`<tbody style="break-inside:avoid">${places}</tbody>`;
+  });
+  const where = [...event.classes.map(({ name }) => name), event.location].filter(Boolean).join(' · ');
   return print(
     event.title,
-    html`<h1>${event.title}</h1><p>${describeWhen(event)}<br>${event.location}</p><table>${rows}</table>`,
+    html`<h1>${event.title}</h1><p>${describeWhen(event)}<br>${where}</p><table>
+      <thead><tr><th style="width:48%">${event.slotMinutes ? t`Time` : t`Job`}</th><th>${t`Name`}</th></tr></thead>${jobs}</table>`,
   );
 }
 

@@ -37,7 +37,6 @@ export function Cheer({ points, children }: { points: number; children: ReactNod
         STARS.map((angle) => (
           <Animated.View
             key={angle}
-            testID="cheer-star"
             style={[
               styles.star,
               {

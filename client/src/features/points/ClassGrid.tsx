@@ -15,6 +15,7 @@ import { Icon } from '@/ui/icons/Icon';
 import { Loaded } from '@/ui/Loaded';
 import { Inline } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -97,6 +98,9 @@ function AwardDialog({
         )
       }
     >
+      {skills.length === 0 && (
+        <Row title={t`No skills yet`} detail={t`Add some with Edit skills, in this screen's menu.`} />
+      )}
       <Grid minWidth={150} gap={space.s}>
         {skills.map((skill) => (
           <Touchable

@@ -47,13 +47,13 @@ function Devices({ roster, onChange }: { roster: Roster; onChange: (roster: Rost
   return (
     <Section title={t`Signed in now`}>
       {devices.map(({ loginId, since, student }) => {
-        const [name, when] = [nameInClass(student, roster.students), formatDateTime(since)];
+        const name = nameInClass(student, roster.students);
         return (
           <Row
             key={loginId}
             start={<ChildAvatar id={student.id} />}
             title={name}
-            detail={t`Since ${when}`}
+            detail={formatDateTime(since)}
             actions={
               <Button
                 label={t`Sign out`}

@@ -159,10 +159,11 @@ function ItemRow({ item }: { item: WishlistItem }) {
 function useClassesInOrder(): Me['classes'] {
   const { classes } = useMe();
   const { classId } = useLocalSearchParams<{ classId?: string }>();
-  const { current, choose } = useScope();
+  const { choices, current, choose } = useScope();
   const named = classes.find(({ id }) => id === classId);
   const reveal = useEffectEvent((id: string) => {
-    if (current.key !== id && !named?.children.some((child) => child.id === current.key)) choose('');
+    if (current.key === '' || named?.children.some((child) => child.id === current.key)) return;
+    choose(choices.some(({ key }) => key === id) ? id : '');
   });
   useEffect(() => {
     if (classId) reveal(classId);
