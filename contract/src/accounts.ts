@@ -44,11 +44,16 @@ export const Me = type({
   username: 'string | null',
   language: 'string',
   alwaysTranslate: 'boolean',
+  hasPassword: 'boolean',
+  /** While it is `required` and not `on`, this role can do nothing but turn it on. */
+  secondFactor: { on: 'boolean', required: 'boolean' },
   role: Role,
   roles: Role.array(),
   premium: Entitlement,
-  /** The classes whose content the active role may read. */
+  /** This year's classes whose content the active role may read. */
   classes: MyClass.array(),
+  /** Those of earlier years, which can only be read. */
+  pastClasses: MyClass.array(),
   /** Requests to join that wait for a teacher, or were turned down. They show the class's name and no more. */
   requests: type({ id: Id, className: 'string', childName: 'string', status: "'pending' | 'rejected'" }).array(),
   /** The schools where the active role may create classes. */
@@ -65,13 +70,18 @@ export const accountEndpoints = defineEndpoints({
     body: type({ identifier: type(/\S/).atMostLength(254), password: TypedPassword }),
     reply: Session,
   },
-  'DELETE /api/sessions/current': { summary: 'Sign out' },
+  'DELETE /api/sessions/current': { summary: 'Sign out', despite: ['second_factor_needed', 'second_factor_required'] },
   'PUT /api/sessions/current/role': {
     summary: 'Act in another role that this account holds',
+    despite: ['second_factor_required'],
     body: type({ role: Role }),
     reply: Session,
   },
-  'GET /api/me': { summary: 'The account, its classes and what it may do', reply: Me },
+  'GET /api/me': {
+    summary: 'The account, its classes and what it may do',
+    despite: ['second_factor_required'],
+    reply: Me,
+  },
   'PATCH /api/me': {
     summary: 'Change the profile',
     body: type({ 'name?': Name, 'language?': Language, 'alwaysTranslate?': 'boolean' }),
@@ -79,7 +89,7 @@ export const accountEndpoints = defineEndpoints({
   },
   'PUT /api/me/password': {
     summary: 'Change the password, and sign out every other device',
-    body: type({ currentPassword: TypedPassword, newPassword: NewPassword }),
+    body: type({ 'currentPassword?': TypedPassword, newPassword: NewPassword }),
   },
   'POST /api/password-resets/preview': {
     summary: 'Whose password a reset link would change',

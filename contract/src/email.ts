@@ -6,7 +6,7 @@ import { LinkToken } from './fields';
 export const emailEndpoints = defineEndpoints({
   'POST /api/me/email': {
     summary: "Mail a link that proves an address. It becomes the account's when the link is used",
-    body: type({ email: EmailAddress, password: TypedPassword }),
+    body: type({ email: EmailAddress, 'password?': TypedPassword }),
   },
   'POST /api/me/email/confirm': {
     summary: 'Prove an address, from the account that asked. That takes it from anyone who has not proved it',

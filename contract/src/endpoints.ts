@@ -10,10 +10,16 @@ import { officeEndpoints } from './office';
 import { photoEndpoints } from './photos';
 import { pointEndpoints } from './points';
 import { premiumEndpoints } from './premium';
+import { rosterInvitationEndpoints } from './rosterInvitations';
+import { rosterEndpoints } from './rosters';
+import { schoolEndpoints } from './schools';
+import { secondFactorEndpoints } from './secondFactor';
 import { setupEndpoints } from './setup';
+import { signOnEndpoints } from './signOn';
 import { staffEndpoints } from './staff';
 import { storyEndpoints } from './stories';
 import { studentCodeEndpoints } from './studentCodes';
+import { studentEndpoints } from './students';
 import { systemEndpoints } from './system';
 import { translationEndpoints } from './translation';
 import { wishlistEndpoints } from './wishlist';
@@ -38,4 +44,10 @@ export const endpoints = {
   ...wishlistEndpoints,
   ...pointEndpoints,
   ...studentCodeEndpoints,
+  ...rosterEndpoints,
+  ...rosterInvitationEndpoints,
+  ...schoolEndpoints,
+  ...studentEndpoints,
+  ...signOnEndpoints,
+  ...secondFactorEndpoints,
 };

@@ -16,6 +16,32 @@ export const errorStatus = {
   link_invalid: 410,
   mail_off: 409,
 
+  // Sign-on and the second factor
+  sign_in_again: 403,
+  sign_on_failed: 400,
+  sign_on_expired: 410,
+  not_on_roster: 403,
+  link_in_settings: 409,
+  identity_taken: 409,
+  last_way_in: 409,
+  /** The login waits for its code. */
+  second_factor_needed: 401,
+  /** The district requires one of this role, and the account has none. */
+  second_factor_required: 403,
+  second_factor_on: 409,
+  second_factor_first: 409,
+  wrong_code: 403,
+
+  // Administration
+  last_admin: 409,
+  outside_authority: 403,
+  other_school_too: 409,
+  class_archived: 409,
+  year_already_ended: 409,
+  import_not_ready: 409,
+  confirmation_needed: 409,
+  clever_off: 409,
+
   // Premium
   premium_required: 402,
   translation_unavailable: 422,

@@ -18,6 +18,7 @@ export const ClassSummary = type({
   teacherNames: 'string[]',
   studentCount: 'number',
   pendingCount: 'number',
+  archived: 'boolean',
 });
 export type ClassSummary = typeof ClassSummary.infer;
 
@@ -31,7 +32,13 @@ export const ClassCode = type({
 });
 export type ClassCode = typeof ClassCode.infer;
 
-const Guardian = type({ linkId: Id, parent: Person, identifier: 'string', language: 'string' });
+const Guardian = type({
+  linkId: Id,
+  parent: Person,
+  identifier: 'string',
+  language: 'string',
+  /** False for someone from the school's records who has no account yet. */ joined: 'boolean',
+});
 
 export const RosterStudent = Child.merge({
   guardians: Guardian.array(),
@@ -46,6 +53,8 @@ export const PendingLink = Guardian.merge({
   /** Set when the parent picked a child whom the school already knows, perhaps from another class. */
   knownStudentId: Id.or('null'),
   requestedAt: Instant,
+  /** The school's records name this guardian, and no teacher has refused them: one step approves all such links. */
+  fromRecords: 'boolean',
   /** False for one's own request. */
   canDecide: 'boolean',
 });
@@ -60,18 +69,20 @@ export const Roster = type({
   code: ClassCode.or('null'),
   students: RosterStudent.array(),
   pending: PendingLink.array(),
-  can: { manage: 'boolean', message: 'boolean' },
+  /** Its year is over, and it can only be read. */
+  archived: 'boolean',
+  can: { manage: 'boolean', endAccess: 'boolean', message: 'boolean', import: 'boolean' },
 });
 export type Roster = typeof Roster.infer;
 
 export const joiningEndpoints = defineEndpoints({
   'GET /api/classes': {
     summary: 'The classes whose roster the viewer may see',
-    query: type({ 'search?': Search, 'offset?': QueryNumber }),
-    reply: type({ items: ClassSummary.array(), total: 'number', pendingTotal: 'number' }),
+    query: type({ 'search?': Search, 'offset?': QueryNumber, 'year?': "'current' | 'past'" }),
+    reply: type({ items: ClassSummary.array(), total: 'number', pendingTotal: 'number', hasPast: 'boolean' }),
   },
   'POST /api/classes': {
-    summary: 'Create a class, taught by the caller',
+    summary: 'Create a class. A teacher teaches it, and a principal then adds its teacher',
     body: type({ name: Name, schoolId: Id }),
     reply: Roster,
   },
@@ -126,6 +137,10 @@ export const joiningEndpoints = defineEndpoints({
     reply: Session.merge({ linkId: Id }),
   },
   'DELETE /api/links/:linkId': { summary: "Withdraw one's own request, or dismiss its rejection" },
+  'POST /api/links/approve-from-records': {
+    summary: "Approve the guardians from the school's records, in all of the caller's classes",
+    reply: type({ approved: 'number' }),
+  },
   'POST /api/links/:linkId/approve': {
     summary:
       'Approve a request, for a student on the roster or the known child; without `studentId`, for a new student',

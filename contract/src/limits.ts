@@ -18,6 +18,8 @@ export const limits = {
   recipients: 1_000,
   studentsPerPaste: 200,
   pendingLinksPerClass: 6,
+  rosterBytes: 200 * MEGABYTE,
+  rosterUnpackedBytes: 1024 * MEGABYTE,
   familyMembers: 5,
   engineSeconds: 60,
   passwordMin: 10,

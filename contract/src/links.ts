@@ -1,6 +1,7 @@
 /** The screen that each kind of notification opens. */
 const screens = {
   home: () => '/',
+  account: () => '/settings',
   event: (id: string) => `/calendar/${id}`,
   points: (id: string) => `/points/${id}`,
   wishlist: () => '/signups/wishlist',

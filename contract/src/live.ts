@@ -10,6 +10,7 @@ export type LiveEvent =
   /** The reader's own roles, classes or requests. What is no longer theirs must leave the device. */
   | { channel: 'access' }
   | { channel: 'roster'; classId: string }
+  | { channel: 'imports'; importId: string }
   | { channel: 'stories'; storyId: string }
   | { channel: 'albums'; albumId: string }
   | { channel: 'calendar'; eventId: string }

@@ -8,7 +8,16 @@ export const StaffRole = type.enumerated(...staffRoles);
 
 const Position = type({ role: StaffRole, schoolId: Id.or('null'), schoolName: 'string | null' });
 
-export const StaffMember = Position.merge({ id: Id, name: 'string', identifier: 'string' });
+export const StaffMember = Position.merge({
+  /** The position's id. */
+  id: Id,
+  userId: Id,
+  name: 'string',
+  identifier: 'string',
+  /** `awaited` is for someone from an import who has no account yet. */
+  status: "'active' | 'awaited' | 'deactivated'",
+  can: { manage: 'boolean', reset: 'boolean' },
+});
 export type StaffMember = typeof StaffMember.infer;
 
 export const StaffInvitation = Position.merge({ id: Id, name: 'string', expiresAt: Instant });
@@ -19,6 +28,11 @@ export const staffEndpoints = defineEndpoints({
     summary: "The staff within the viewer's scope, a row for each position",
     query: type({ 'search?': Search, 'offset?': QueryNumber }),
     reply: type({ items: StaffMember.array(), total: 'number' }),
+  },
+  'DELETE /api/staff/:positionId': { summary: 'Deactivate a position. Its classes and their history stay' },
+  'POST /api/staff/:positionId/roles': {
+    summary: 'Give its holder another position, or the same one again',
+    body: type({ role: StaffRole, 'schoolId?': Id }),
   },
   'GET /api/staff/invitations': {
     summary: 'Open invitations, and the positions that the viewer may fill',

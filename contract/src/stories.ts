@@ -22,6 +22,8 @@ export const Story = type({
   commentCount: 'number',
   /** Whether new comments are shown to the class, or to its teachers only. */
   commentsOpen: 'boolean',
+  /** Of a past year: its likes and comments can be read, and no more added. */
+  archived: 'boolean',
   can: { react: 'boolean', edit: 'boolean' },
 });
 export type Story = typeof Story.infer;

@@ -53,6 +53,10 @@ export class Server {
     return server;
   }
 
+  get pid(): number | undefined {
+    return this.process?.pid;
+  }
+
   /** The one-time link that a server with no admin prints. */
   async setupLink(): Promise<string> {
     const link = /http\S+\/setup\/[\w-]+/;

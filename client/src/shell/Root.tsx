@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { CodePrompt } from '@/features/secondFactor/CodePrompt';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { useLanguage } from '@/sync/language';
 import { SyncProvider } from '@/sync/SyncProvider';
@@ -18,6 +19,7 @@ export function Root() {
         <SyncProvider>
           <InReadersLanguage>
             <ScreenStack />
+            <CodePrompt />
             <ConfirmHost />
             <ToastHost />
           </InReadersLanguage>

@@ -23,6 +23,7 @@ export function Shell(props: Props) {
   const href = useUnstableGlobalHref();
   // After a sign-out, the next person must not be led to the last one's screen.
   const next = useRef(me || href === '/' ? undefined : href).current;
+  if (me?.secondFactor.required && !me.secondFactor.on) return <Redirect href="/two-step" />;
   return me ? <Frame {...props} /> : <Redirect href={{ pathname: '/welcome', params: next ? { next } : {} }} />;
 }
 

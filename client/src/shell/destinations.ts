@@ -44,7 +44,10 @@ const destinations: Destination[] = [
     roles: ['teacher', ...administration],
     useBadge: useWaitingFamilies,
   },
+  { href: '/students', label: msg`Students`, icon: 'account-school-outline', roles: administration },
   { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
+  { href: '/admin', label: msg`School`, icon: 'domain', roles: ['principal'] },
+  { href: '/admin', label: msg`District`, icon: 'domain', roles: ['district_admin'] },
   { href: '/settings', label: msg`Settings`, icon: 'cog-outline', roles },
 ];
 

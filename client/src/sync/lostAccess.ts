@@ -4,7 +4,8 @@ import { createEmitter } from './emitter';
 import { queryCacheOf } from './queryCache';
 import { wipeCachedContent } from './wipe';
 
-function holdings({ roles, classes, schools }: Me): string[] {
+function holdings({ roles, schools, ...me }: Me): string[] {
+  const classes = [...me.classes, ...me.pastClasses];
   const children = classes.flatMap(({ id, children }) => children.map((child) => `${id} ${child.id}`));
   return [...roles, ...classes.map(({ id }) => id), ...schools.map(({ id }) => id), ...children];
 }

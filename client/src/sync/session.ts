@@ -7,10 +7,11 @@ import { tabs } from '@/device/tabs';
 import { tokens } from '@/device/token';
 import { createAccount, type Login, type Session, useCurrent } from './account';
 import { api } from './api';
+import { askForCode } from './awaitedCode';
 import { coalesce } from './coalesce';
 import { createEmitter } from './emitter';
 import { endRememberedLogin, forgetToEnd, rememberToEnd } from './endingLogin';
-import { inBackground } from './failures';
+import { inBackground, isRefusal } from './failures';
 import { dropContent, hasLostAccess } from './lostAccess';
 import { outboxOf } from './outbox';
 import { queryCacheOf } from './queryCache';
@@ -98,7 +99,13 @@ function saveIfStill(login: Login, next: SavedSession): Promise<void> {
 
 /** Takes the reply of any endpoint that answers a `Session`. */
 export async function signIn({ token }: { token: string | null }): Promise<Me> {
-  const me = await request({ token: tokens.inCookie ? null : token }, 'GET /api/me');
+  const credentials = { token: tokens.inCookie ? null : token };
+  const me = await request(credentials, 'GET /api/me').catch(async (error: unknown) => {
+    // With no token this is only a look at an old cookie, while nothing is on screen to ask with.
+    if (!token || !isRefusal(error, 'second_factor_needed')) throw error;
+    await askForCode(credentials);
+    return request(credentials, 'GET /api/me');
+  });
   await wipeAccounts({ except: me.id });
   await forgetToEnd();
   await tokens.write('current', token);

@@ -30,6 +30,32 @@ const refusals: Record<ErrorCode, Wording> = {
   link_invalid: () => t`This link has expired or was already used. Ask for a new one.`,
   mail_off: () => t`Your school hasn't set up mail, so nothing can be sent.`,
 
+  // Sign-on and the second factor
+  sign_in_again: () => t`To prove that it is you, sign out and in again first.`,
+  sign_on_failed: () => t`That service did not confirm who you are. Try again.`,
+  sign_on_expired: () => t`This sign-in took too long, or began on another device. Start again.`,
+  not_on_roster: () => t`Your school's roster does not list you. Ask the school office.`,
+  link_in_settings: () =>
+    t`An account here already uses that email address. Sign in with its password, then link this service in Settings.`,
+  identity_taken: () => t`That is linked to another account here.`,
+  last_way_in: () => t`This is your only way to sign in, so it has to stay.`,
+  second_factor_needed: () => t`Signing in needs the code from your authenticator app.`,
+  second_factor_required: () => t`Your district requires two-step sign-in.`,
+  second_factor_on: () => t`Two-step sign-in is on already.`,
+  second_factor_first: () => t`First turn on two-step sign-in for yourself, in Settings.`,
+  wrong_code: () => t`That code isn't right, or was already used.`,
+
+  // Administration
+  last_admin: () => t`The district needs an admin. Add another first.`,
+  outside_authority: () =>
+    t`This person also belongs to a school or a role that you do not manage. Ask a district admin.`,
+  other_school_too: () => t`One of these students has a class in another school. Ask a district admin.`,
+  class_archived: () => t`This class's year is over, so it can only be read.`,
+  year_already_ended: () => t`This year has been ended already.`,
+  import_not_ready: () => t`This file has no preview to import.`,
+  confirmation_needed: () => t`Confirm the withdrawals first.`,
+  clever_off: () => t`Clever is not set up on this server.`,
+
   // Premium
   premium_required: () => t`This needs premium.`,
   translation_unavailable: () => t`Translation unavailable`,

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { buildServer } from '../../../scripts/buildServer';
 import { freePort } from '../../../scripts/postgres';
 import { PASSWORD } from '../testing/people';
+import { aSheet } from '../testing/rosters';
 import { freshSettings, onPostgres } from '../testing/server';
 
 // Inside the project, where the bundle finds the packages that stay outside it.
@@ -106,8 +107,36 @@ test('a school is set up, survives kill -9, and an account is recovered while th
   await api('POST /api/sessions', { body: { identifier: 'pat', password: 'a new password' } });
   expect(await refusedDemoAccount(api)).toBe('wrong_credentials');
 
+  const sheet = join(settings.DATA_DIR, 'class.csv');
+  writeFileSync(sheet, aSheet(12));
+  const importing = async (...flags) =>
+    JSON.parse((await classroom(['import-roster', sheet, '--json', ...flags], settings).ended).stdout);
+  expect(await importing()).toMatchObject({ applied: false, plan: { added: { students: 12 } } });
+  expect(await importing('--apply')).toMatchObject({ applied: true, plan: { added: { students: 12 } } });
+  writeFileSync(sheet, aSheet(2));
+  await expectOneSentence(classroom(['import-roster', sheet, '--apply'], settings), '--confirm-withdrawals');
+  expect((await importing('--apply', '--confirm-withdrawals')).plan.withdrawn.students).toBe(10);
+
   const { code, stdout } = await second.stop();
   expect([code, stdout.includes('/setup/')]).toEqual([0, false]);
+});
+
+test('a roster is previewed with no set-up, and what cannot be read is refused', async () => {
+  const { DATA_DIR: folder } = await newSettings();
+  const run = (...args) => classroom(['import-roster', ...args], { DATA_DIR: join(folder, 'data') }, folder);
+  writeFileSync(join(folder, 'class.csv'), aSheet(2));
+  const { counts, problems, records } = JSON.parse(
+    (await run('class.csv', '--json', '--as-of', '2027-01-15').ended).stdout,
+  );
+  expect([counts.enrollments, problems, records.students[1].sisId, readdirSync(folder)]).toEqual([
+    2,
+    [],
+    '00001',
+    ['class.csv'],
+  ]);
+  await expectOneSentence(run('class.csv', '--apply'), 'set-up link');
+  await expectOneSentence(run('class.csv', '--as-of', '01/02/2027'), 'YYYY-MM-DD');
+  await expectOneSentence(run('absent.zip'), 'absent.zip');
 });
 
 function refusedDemoAccount(api) {

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { features } from '../features';
 import { resetFromCommandLine } from '../features/accounts/resets';
+import { importFromCommandLine } from '../features/rosters/command';
 import { App } from '../platform/app';
 import { systemClock } from '../platform/clock';
 import type { Config } from '../platform/config';
@@ -15,6 +16,7 @@ import { OperatorError } from '../platform/operatorError';
 /** What commands do with the database. Each answers with the text to print. */
 const tasks = {
   'reset-password': resetFromCommandLine,
+  'import-roster': importFromCommandLine,
 } satisfies Record<string, (app: App, argument: string) => Promise<string>>;
 
 type Request = { task: keyof typeof tasks; argument: string };

@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { Command } from 'commander';
+import type { ImportCommand } from '../features/rosters/command';
 import { type Config, readConfig, readPort } from '../platform/config';
 import { OperatorError } from '../platform/operatorError';
 import { version } from '../platform/version';
@@ -43,6 +45,19 @@ program
   .action(async (identifier: string) => {
     const config = settings();
     console.log(await (await import('./control')).runTask(config, 'reset-password', identifier));
+  });
+
+program
+  .command('import-roster')
+  .description('preview a roster: OneRoster or Clever files as a zip or a folder, or one CSV or xlsx sheet')
+  .argument('<path>', 'the file or folder')
+  .option('--apply', 'import it, all or nothing')
+  .option('--confirm-withdrawals', 'apply it even if a school would lose many of its students')
+  .option('--as-of <date>', 'the day against which end dates are judged, as YYYY-MM-DD (default: today)')
+  .option('--json', 'print the counts, problems and records as JSON')
+  .action(async (path: string, options: Omit<ImportCommand, 'path'>) => {
+    const config = settings();
+    await (await import('./importRoster')).importRoster(config, { ...options, path: resolve(path) });
   });
 
 program.parseAsync().catch((error: unknown) => {

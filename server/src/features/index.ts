@@ -11,10 +11,16 @@ import { office } from './office/routes';
 import { photos } from './photos/routes';
 import { points } from './points/routes';
 import { premium } from './premium/routes';
+import { rosterInvitations } from './rosterInvitations/routes';
+import { rosters } from './rosters/routes';
+import { schools } from './schools/routes';
+import { secondFactor } from './secondFactor/routes';
 import { setup } from './setup/routes';
+import { signOn } from './signOn/routes';
 import { staff } from './staff/routes';
 import { stories } from './stories/routes';
 import { studentCodes } from './studentCodes/routes';
+import { students } from './students/routes';
 import { system } from './system/routes';
 import { translation } from './translation/routes';
 import { wishlist } from './wishlist/routes';
@@ -39,4 +45,10 @@ export const features: Feature[] = [
   wishlist,
   points,
   studentCodes,
+  rosters,
+  rosterInvitations,
+  schools,
+  students,
+  signOn,
+  secondFactor,
 ];

@@ -1,4 +1,5 @@
 import type { LiveEvent } from '@classroom/contract/live';
+import { sql } from 'kysely';
 import type { App } from './app';
 import type { Audience } from './audience';
 import type { Db } from './database/database';
@@ -19,6 +20,8 @@ export interface Change {
   announce(audience: Audience, event: LiveEvent): void;
   notify<Params extends object>(kind: NoticeKind<Params>, notice: Notice<Params>, timing?: Timing): Promise<void>;
   enqueue<Data extends object>(job: Job<Data>, data: Data, timing?: Timing): Promise<void>;
+  /** `enqueue` for thousands, in one statement. */
+  enqueueEach<Data extends object>(job: Job<Data>, data: Data[]): Promise<void>;
   cancel(key: string): Promise<void>;
 }
 
@@ -43,6 +46,12 @@ export async function commitChange<T>(app: App, work: (change: Change) => Promis
       announce: (audience, event) => announcements.push([audience, event]),
       notify: (kind, notice, timing) => store('notice', kind.name, notice, timing),
       enqueue: (job, data, timing) => store('job', job.name, data, timing),
+      async enqueueEach({ name }, data) {
+        await sql`insert into events (type, name, payload, due_at) select 'job', ${name}, jsonb_array_elements(${JSON.stringify(data)}::jsonb), ${now}`.execute(
+          tx,
+        );
+        storedEvents = true;
+      },
       cancel: async (key) => void (await tx.deleteFrom('events').where('key', '=', key).execute()),
     });
   });

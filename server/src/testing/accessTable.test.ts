@@ -1,17 +1,13 @@
+import { requestLine } from '@classroom/contract/api';
 import { endpoints } from '@classroom/contract/endpoints';
 import { ApiError } from '@classroom/contract/errors';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { allParents, buildWorld, CLASS_ONLY, classMembers, everyone } from './accessTable';
-import { useAppStore } from './appStore';
-import { useMailbox, useService } from './outside';
+import { useServerWithEveryService } from './everyService';
 import { signedIn } from './people';
-import { useServer } from './server';
 
-const mailbox = useMailbox();
-const expo = useService(() => ({ status: 400 }));
-const store = useAppStore();
-const server = useServer(() => ({ ...mailbox.settings, ...store.settings, EXPO_PUSH_URL: expo.url }));
+const server = useServerWithEveryService();
 const files = Object.values(import.meta.glob('../features/**/*.access.ts', { eager: true, import: 'default' }));
 const rows = files.flatMap((file) => Object.entries(file));
 
@@ -62,6 +58,11 @@ test.each(rows)('%s', async (name, { allowed, input = () => ({}) }) => {
     if (who !== allowed[0]) {
       caller = await callerFor(world, who);
       request = await input(world, caller);
+    }
+    if (endpoints[name].fromProvider) {
+      const { method, path } = requestLine(name, request);
+      expect((await fetch(server.url + path, { method, redirect: 'manual' })).status).toBe(303);
+      continue;
     }
     const reply = await caller
       .api(name, request)

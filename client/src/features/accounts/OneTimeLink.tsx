@@ -12,6 +12,7 @@ import { Text } from '@/ui/Text';
 type Preview =
   | 'POST /api/setup/preview'
   | 'POST /api/invitations/preview'
+  | 'POST /api/roster-invitations/preview'
   | 'POST /api/password-resets/preview'
   | 'POST /api/family/invitations/preview';
 

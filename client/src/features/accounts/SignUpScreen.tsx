@@ -6,6 +6,7 @@ import { Button } from '@/ui/Button';
 import { FormError } from '@/ui/form/FormError';
 import { useForm } from '@/ui/form/useForm';
 import { Column } from '@/ui/layout';
+import { ProviderButtons } from '../signOn/ProviderButtons';
 import { AccountFields, blankAccount } from './AccountFields';
 import { returnPath } from './returnPath';
 
@@ -23,6 +24,7 @@ export function SignUpScreen() {
       text={t`One account for all your children. No ads, ever.`}
       back={welcome}
     >
+      <ProviderButtons next={next} />
       <AccountFields form={form} />
       <FormError form={form} />
       <Column gap="xs">

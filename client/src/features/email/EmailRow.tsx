@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { OwnPasswordField } from '@/features/accounts/OwnPasswordField';
 import { useMe } from '@/sync/session';
 import { DialogRow } from '@/ui/DialogRow';
 import { FormDialog } from '@/ui/form/FormDialog';
@@ -20,7 +21,7 @@ export function EmailRow() {
 function EmailDialog({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
   const form = useForm('POST /api/me/email', {
-    initial: { email: useMe().email ?? '', password: '' },
+    initial: { email: useMe().email ?? '' },
     onDone() {
       toast(t`Open the link in the mail that is on its way.`);
       onClose();
@@ -29,7 +30,7 @@ function EmailDialog({ onClose }: { onClose: () => void }) {
   return (
     <FormDialog title={t`Email address`} action={t`Send a link to confirm it`} form={form} onClose={onClose}>
       <TextField label={t`Email`} kind="email" {...form.text('email')} />
-      <TextField label={t`Your password`} kind="password" {...form.text('password')} />
+      <OwnPasswordField {...form.text('password')} />
     </FormDialog>
   );
 }

@@ -12,17 +12,18 @@ import { EmptyState } from '@/ui/EmptyState';
 import { FormDialog } from '@/ui/form/FormDialog';
 import { useForm } from '@/ui/form/useForm';
 import { Loaded } from '@/ui/Loaded';
-import { Inline } from '@/ui/layout';
+import { Column, Inline } from '@/ui/layout';
 import { Pager } from '@/ui/Pager';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
+import { Segmented } from '@/ui/Segmented';
 import { Select } from '@/ui/Select';
 import { Section, useIsFlush } from '@/ui/Sheet';
 import { Table } from '@/ui/Table';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme/metrics';
-import { useDebounced } from '@/ui/useDebounced';
+import { useTableSearch } from '@/ui/useTableSearch';
 
 function NewClassDialog({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
@@ -113,10 +114,10 @@ function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) 
 export function ClassList({ openId }: { openId?: string }) {
   const { t } = useLingui();
   const { can, role, classes } = useMe();
-  const [asked, setAsked] = useState({ search: '', offset: 0 });
+  const { query, search, pager } = useTableSearch();
+  const [year, setYear] = useState<'current' | 'past'>('current');
   const [creating, setCreating] = useState(Boolean(useLocalSearchParams().new) && can.createClass);
-  const query = useDebounced(asked);
-  const list = useQuery('GET /api/classes', { query }, { staleOn: ['roster'], keepPrevious: true });
+  const list = useQuery('GET /api/classes', { query: { ...query, year } }, { staleOn: ['roster'], keepPrevious: true });
   const searchable = role !== 'teacher' || classes.length > 8;
 
   function stopCreating() {
@@ -128,20 +129,28 @@ export function ClassList({ openId }: { openId?: string }) {
     <Screen
       title={t`Classes`}
       wide
-      toolbar={
-        searchable && (
-          <SearchBar
-            label={t`Search classes`}
-            value={asked.search}
-            onChange={(search) => setAsked({ search, offset: 0 })}
-          />
-        )
-      }
+      toolbar={searchable && <SearchBar label={t`Search classes`} {...search} />}
       mainAction={can.createClass ? { label: t`New class`, icon: 'plus', onPress: () => setCreating(true) } : undefined}
     >
       <Loaded query={list}>
-        {({ items, total }) => (
+        {({ items, total, hasPast }) => (
           <>
+            {hasPast && (
+              <Column padded>
+                <Segmented
+                  label={t`Show`}
+                  options={[
+                    { value: 'current', label: t`This year` },
+                    { value: 'past', label: t`Past years` },
+                  ]}
+                  value={year}
+                  onChange={(chosen) => {
+                    setYear(chosen);
+                    pager.onChange(0);
+                  }}
+                />
+              </Column>
+            )}
             {items.length > 0 && <Classes {...{ items, openId }} />}
             {items.length === 0 && query.search !== '' && (
               <EmptyState
@@ -161,7 +170,7 @@ export function ClassList({ openId }: { openId?: string }) {
                 }
               />
             )}
-            <Pager offset={asked.offset} total={total} onChange={(offset) => setAsked({ ...asked, offset })} />
+            <Pager {...pager} total={total} />
           </>
         )}
       </Loaded>

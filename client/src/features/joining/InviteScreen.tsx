@@ -2,8 +2,6 @@ import type { ClassCode, Roster } from '@classroom/contract/joining';
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { api } from '@/sync/api';
 import { useQuery } from '@/sync/useQuery';
 import { CopyButton } from '@/ui/CopyButton';
@@ -18,7 +16,7 @@ import { toastError } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 import { CodeSlate } from './CodeSlate';
 import { HandoutDialog } from './Handout';
-import { qrOf } from './qr';
+import { QrCode } from './QrCode';
 
 function Invitation({
   roster,
@@ -31,7 +29,6 @@ function Invitation({
 }) {
   const [printing, setPrinting] = useState(false);
   const params = { classId: roster.id };
-  const { size, path } = qrOf(code.joinLink);
 
   async function replace() {
     const question = {
@@ -50,12 +47,7 @@ function Invitation({
       </CodeSlate>
       {code.active && (
         <Sheet padded>
-          <View role="img" accessible aria-label={t`QR code for joining the class`} style={{ alignSelf: 'center' }}>
-            <Svg width={248} height={248} viewBox={`0 0 ${size} ${size}`}>
-              <Rect width={size} height={size} rx={1.5} fill="#fff" />
-              <Path d={path} fill="#000" />
-            </Svg>
-          </View>
+          <QrCode text={code.joinLink} label={t`QR code for joining the class`} size={248} />
           <Text
             variant="detail"
             centered

@@ -1,6 +1,6 @@
 import type { PendingLink, Roster, RosterStudent } from '@classroom/contract/joining';
 import { displayName } from '@classroom/contract/studentNames';
-import { useLingui } from '@lingui/react/macro';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatAgo } from '@/i18n/format';
@@ -26,7 +26,6 @@ const NEW_STUDENT = 'new';
 
 /** Likely matches come first, but the teacher always chooses: nothing merges by name alone. */
 function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: PendingLink; onClose: () => void }) {
-  const { t } = useLingui();
   const { knownStudentId, parent } = link;
   const [parentName, childName] = [parent.name, displayName(link)];
   const likely = likelyMatches(link, roster.students);
@@ -87,23 +86,27 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
   );
 }
 
+export async function rejectLink(
+  { linkId, parent: { name } }: PendingLink,
+  onChange: Props['onChange'],
+): Promise<void> {
+  if (!(await confirm({ title: t`Reject the request from ${name}?`, action: t`Reject`, danger: true }))) return;
+  onChange(await api('POST /api/links/:linkId/reject', { params: { linkId } }));
+}
+
 export function Requests({ roster, onChange }: Props) {
-  const { t } = useLingui();
   const [approving, setApproving] = useState<PendingLink>();
 
-  async function reject({ linkId, parent: { name } }: PendingLink) {
-    if (!(await confirm({ title: t`Reject the request from ${name}?`, action: t`Reject`, danger: true }))) return;
-    onChange(await api('POST /api/links/:linkId/reject', { params: { linkId } }));
-  }
+  const links = roster.pending.filter(({ fromRecords, canDecide }) => !(fromRecords && canDecide));
 
-  if (roster.pending.length === 0) return null;
+  if (links.length === 0) return null;
   return (
     <>
       <Section
         title={t`Waiting to join`}
         hint={t`Approve only people whom you know to be the child's parent or guardian.`}
       >
-        {roster.pending.map((link) => {
+        {links.map((link) => {
           const [name, child] = [link.parent.name, displayName(link)];
           return (
             <View key={link.linkId}>
@@ -111,7 +114,7 @@ export function Requests({ roster, onChange }: Props) {
                 bold
                 start={<AdultAvatar name={name} />}
                 title={name}
-                detail={`${t`Parent of ${child}`}\n${link.identifier} · ${formatAgo(link.requestedAt)}`}
+                detail={`${t`Parent of ${child}`}\n${link.identifier || t`Not joined yet`} · ${formatAgo(link.requestedAt)}`}
               />
               <Column style={{ paddingStart: 68, paddingEnd: space.l, paddingBottom: space.m }}>
                 {link.canDecide ? (
@@ -128,7 +131,7 @@ export function Requests({ roster, onChange }: Props) {
                       aria-label={t`Reject ${name}`}
                       variant="outlined"
                       compact
-                      onPress={() => reject(link).catch(toastError)}
+                      onPress={() => rejectLink(link, onChange).catch(toastError)}
                     />
                   </Inline>
                 ) : (

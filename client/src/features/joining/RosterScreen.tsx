@@ -1,6 +1,5 @@
 import type { Roster, RosterStudent } from '@classroom/contract/joining';
-import { plural } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useLanguageName } from '@/sync/language';
 import { useQuery } from '@/sync/useQuery';
@@ -11,12 +10,16 @@ import { FormDialog } from '@/ui/form/FormDialog';
 import { useForm } from '@/ui/form/useForm';
 import { Icon } from '@/ui/icons/Icon';
 import { Loaded } from '@/ui/Loaded';
+import { Column } from '@/ui/layout';
+import { Note } from '@/ui/Note';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
+import { NotJoined } from '../rosterInvitations/NotJoined';
 import { AddStudentsDialog } from './AddStudentsDialog';
 import { CodeSlate } from './CodeSlate';
+import { FromRecords } from './FromRecords';
 import { nameInClass } from './matching';
 import { Requests } from './Requests';
 import { StudentDialog } from './StudentDialog';
@@ -25,7 +28,6 @@ import { Teachers } from './Teachers';
 type Props = { roster: Roster; onChange: (roster: Roster) => void };
 
 function RenameClassDialog({ roster, onChange, onClose }: Props & { onClose: () => void }) {
-  const { t } = useLingui();
   const form = useForm('PATCH /api/classes/:classId', {
     params: { classId: roster.id },
     initial: { name: roster.name },
@@ -42,11 +44,14 @@ function RenameClassDialog({ roster, onChange, onClose }: Props & { onClose: () 
 }
 
 function parentsOf({ guardians }: RosterStudent, languageName: (tag: string) => string): string {
-  return guardians.map(({ parent, language }) => `${parent.name} · ${languageName(language)}`).join('\n');
+  return guardians
+    .map(({ parent, language, joined }) => `${parent.name} · ${joined ? languageName(language) : t`Not joined yet`}`)
+    .join('\n');
 }
 
+const hasJoined = ({ guardians }: RosterStudent): boolean => guardians.some(({ joined }) => joined);
+
 function Students({ roster, onChange }: Props) {
-  const { t } = useLingui();
   const languageName = useLanguageName();
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
@@ -75,8 +80,8 @@ function Students({ roster, onChange }: Props) {
               detail={parentsOf(student, languageName) || t`No parent has joined`}
               end={
                 <Icon
-                  name={student.guardians.length > 0 ? 'check' : 'chevron-right'}
-                  color={student.guardians.length > 0 ? 'primary' : undefined}
+                  name={hasJoined(student) ? 'check' : 'chevron-right'}
+                  color={hasJoined(student) ? 'primary' : undefined}
                 />
               }
               onPress={() => setOpenId(student.id)}
@@ -91,7 +96,6 @@ function Students({ roster, onChange }: Props) {
 }
 
 export function RosterScreen({ classId }: { classId: string }) {
-  const { t } = useLingui();
   const query = useQuery('GET /api/classes/:classId', { params: { classId } }, { staleOn: ['roster'] });
   const [renaming, setRenaming] = useState(false);
   const onChange = query.set;
@@ -109,7 +113,18 @@ export function RosterScreen({ classId }: { classId: string }) {
       <Loaded query={query}>
         {(roster) => (
           <>
+            {roster.archived && (
+              <Column padded>
+                <Note
+                  icon="archive-outline"
+                  tone="neutral"
+                  text={t`This class's year is over, so it can only be read.`}
+                />
+              </Column>
+            )}
             <Requests {...{ roster, onChange }} />
+            <FromRecords {...{ roster, onChange }} />
+            {!roster.archived && <NotJoined inClass={roster} />}
             {roster.code && (
               <CodeSlate code={roster.code}>
                 <Button label={t`Invite families`} icon="qrcode" compact href={`/classes/${classId}/invite`} />
@@ -123,6 +138,16 @@ export function RosterScreen({ classId }: { classId: string }) {
                   title={t`Student codes`}
                   detail={t`Let students sign in on a classroom device`}
                   href={`/classes/${classId}/student-codes`}
+                />
+              </Section>
+            )}
+            {roster.can.import && (
+              <Section>
+                <Row
+                  icon="file-upload-outline"
+                  title={t`Import a roster`}
+                  detail={t`Students and their guardians, from a spreadsheet`}
+                  href={`/import?classId=${classId}`}
                 />
               </Section>
             )}

@@ -14,6 +14,7 @@ import { Row } from '@/ui/Row';
 import { Ruled } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { toastError } from '@/ui/toast';
+import { printInvitations } from '../rosterInvitations/printing';
 import { nameInClass } from './matching';
 
 type Props = { roster: Roster; student: RosterStudent; onChange: (roster: Roster) => void; onClose: () => void };
@@ -80,15 +81,23 @@ export function StudentDialog(props: Props) {
     <Dialog title={child} flush onClose={onClose}>
       <Ruled>
         {student.guardians.length === 0 && <Row icon="information-outline" title={t`No parent has joined`} />}
-        {student.guardians.map(({ linkId, parent: { id, name }, identifier, language }) => (
+        {student.guardians.map(({ linkId, parent: { id, name }, identifier, language, joined }) => (
           <Row
             key={linkId}
             start={<AdultAvatar name={name} />}
             title={name}
-            detail={`${identifier} · ${languageName(language)}`}
+            detail={`${joined ? identifier : t`Not joined yet`} · ${languageName(language)}`}
             actions={
               <>
-                {can.message && (
+                {!joined && can.manage && (
+                  <IconButton
+                    icon="printer-outline"
+                    color="primary"
+                    label={t`Print an invitation for ${name}`}
+                    onPress={() => printInvitations(roster.id, roster.name, [id]).catch(toastError)}
+                  />
+                )}
+                {can.message && joined && (
                   <IconButton
                     icon="message-outline"
                     color="primary"
@@ -96,7 +105,7 @@ export function StudentDialog(props: Props) {
                     onPress={() => message(id).catch(toastError)}
                   />
                 )}
-                {can.manage && (
+                {can.endAccess && (
                   <IconButton
                     icon="link-variant-off"
                     color="error"

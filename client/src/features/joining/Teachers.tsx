@@ -20,6 +20,7 @@ export function Teachers({ roster: { id: classId, teachers } }: { roster: Roster
   const [adding, setAdding] = useState(false);
   const colleagues = useQuery('GET /api/classes/:classId/colleagues', { params: { classId } }, { staleOn: ['roster'] })
     .data?.items;
+  const addition = teachers.length > 0 ? t`Add a co-teacher` : t`Choose a teacher`;
   const reload = () => refresh('GET /api/classes/:classId');
 
   async function remove({ id: userId, name }: Person) {
@@ -51,11 +52,11 @@ export function Teachers({ roster: { id: classId, teachers } }: { roster: Roster
           return <Row key={teacher.id} start={<AdultAvatar name={name} />} title={name} actions={removal} />;
         })}
         {Boolean(colleagues?.length) && (
-          <Row icon="account-plus-outline" title={t`Add a co-teacher`} onPress={() => setAdding(true)} />
+          <Row icon="account-plus-outline" title={addition} onPress={() => setAdding(true)} />
         )}
       </Section>
       <Picker
-        title={t`Add a co-teacher`}
+        title={addition}
         open={adding}
         onClose={() => setAdding(false)}
         options={(colleagues ?? []).map(({ id, name }) => ({ value: id, label: name }))}

@@ -33,6 +33,7 @@ export function useScope({ oneOnly = false } = {}): {
   const [key, choose] = useDraft(`scope ${me.role}`);
   const all: Scope = { key: '', label: t`All`, filter: {} };
   const narrower = choicesOf(me);
-  const choices = oneOnly || narrower.length === 0 ? narrower : [all, ...narrower];
+  const past = me.pastClasses.map(({ id, name }) => ({ key: id, label: t`${name} (past)`, filter: { classId: id } }));
+  const choices = oneOnly || narrower.length + past.length === 0 ? narrower : [all, ...narrower, ...past];
   return { choices, current: choices.find((scope) => scope.key === key) ?? choices[0] ?? all, choose };
 }

@@ -9,9 +9,9 @@ import { EmailRow } from '../email/EmailRow';
 import { useSendsMail } from '../email/useSendsMail';
 import { WorkingHoursRow } from '../messages/WorkingHoursRow';
 import { PremiumRow } from '../premium/PremiumRow';
-import { SponsorshipRow } from '../premium/SponsorshipRow';
+import { SecondFactorRow } from '../secondFactor/SecondFactorRow';
+import { Identities } from '../signOn/Identities';
 import { AlwaysTranslateRow } from '../translation/AlwaysTranslateRow';
-import { EngineRow } from '../translation/EngineRow';
 import { DarkModeRow } from './DarkModeRow';
 import { LanguageRow } from './LanguageRow';
 import { PasswordRow } from './PasswordRow';
@@ -21,7 +21,7 @@ import { SignOutRow } from './SignOutRow';
 /** A feature adds its setting here, as one row that holds its own state and dialog. */
 export function SettingsScreen() {
   const { t } = useLingui();
-  const { role, roles, can } = useMe();
+  const { role, roles, can, email, username, secondFactor } = useMe();
   const sendsMail = useSendsMail();
   if (role === 'student') {
     return (
@@ -52,16 +52,12 @@ export function SettingsScreen() {
         {role === 'teacher' && <WorkingHoursRow />}
         <DarkModeRow />
       </Section>
-      {role === 'district_admin' && (
-        <Section title={t`District`}>
-          <SponsorshipRow />
-          <EngineRow />
-        </Section>
-      )}
+      <Identities />
       <Section title={t`Account`}>
         <PremiumRow />
         {sendsMail && <EmailRow />}
-        <PasswordRow />
+        {(email ?? username) !== null && <PasswordRow />}
+        {(role !== 'parent' || secondFactor.on) && <SecondFactorRow />}
         <SignOutRow />
       </Section>
     </Screen>

@@ -3,16 +3,13 @@ import { staffRoles } from '@classroom/contract/roles';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { roleName } from '@/features/accounts/roleNames';
-import { formatDate } from '@/i18n/format';
-import { CopyButton } from '@/ui/CopyButton';
-import { Dialog } from '@/ui/Dialog';
 import { FormDialog } from '@/ui/form/FormDialog';
 import { useForm } from '@/ui/form/useForm';
 import { Select } from '@/ui/Select';
-import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { toast } from '@/ui/toast';
 import { useSendsMail } from '../email/useSendsMail';
+import { LinkDialog } from './LinkDialog';
 
 type Props = {
   grantable: Reply<'GET /api/staff/invitations'>['grantable'];
@@ -47,20 +44,7 @@ export function InviteDialog({ grantable, onInvited, onClose }: Props) {
     },
   });
 
-  if (made?.link) {
-    const { name, link } = made;
-    const date = formatDate(made.expiresAt);
-    return (
-      <Dialog
-        title={t`Send this link to ${name}`}
-        onClose={onClose}
-        actions={<CopyButton label={t`Copy link`} text={link} />}
-      >
-        <TextField label={t`Invitation link`} hideLabel readOnly selectTextOnFocus value={link} onChange={() => {}} />
-        <Text variant="detail">{t`It works once, until ${date}, for whoever opens it. Send it privately. It is shown only now.`}</Text>
-      </Dialog>
-    );
-  }
+  if (made?.link) return <LinkDialog {...made} link={made.link} onClose={onClose} />;
 
   const schools = schoolsFor(form.values.role);
   return (

@@ -1,3 +1,4 @@
+import type { StaffMember } from '@classroom/contract/staff';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useMe } from '@/sync/session';
@@ -7,17 +8,18 @@ import { Loaded } from '@/ui/Loaded';
 import { Pager } from '@/ui/Pager';
 import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
-import { useDebounced } from '@/ui/useDebounced';
+import { useTableSearch } from '@/ui/useTableSearch';
 import { InviteDialog } from './InviteDialog';
+import { MemberDialog } from './MemberDialog';
 import { OpenInvitations } from './OpenInvitations';
 import { StaffTable } from './StaffTable';
 
 export function StaffScreen() {
   const { t } = useLingui();
   const { can } = useMe();
-  const [asked, setAsked] = useState({ search: '', offset: 0 });
+  const { query, search, pager } = useTableSearch();
+  const [open, setOpen] = useState<StaffMember>();
   const [inviting, setInviting] = useState(false);
-  const query = useDebounced(asked);
   const staff = useQuery('GET /api/staff', { query }, { keepPrevious: true });
   const invitations = useQuery('GET /api/staff/invitations', can.inviteStaff ? {} : null);
   const { items: invited = [], grantable = [] } = invitations.data ?? {};
@@ -27,13 +29,7 @@ export function StaffScreen() {
     <Screen
       title={t`Staff`}
       wide
-      toolbar={
-        <SearchBar
-          label={t`Search staff`}
-          value={asked.search}
-          onChange={(search) => setAsked({ search, offset: 0 })}
-        />
-      }
+      toolbar={<SearchBar label={t`Search staff`} {...search} />}
       mainAction={
         grantable.length > 0
           ? { label: t`Invite staff`, icon: 'account-plus-outline', onPress: () => setInviting(true) }
@@ -45,7 +41,7 @@ export function StaffScreen() {
         {({ items, total }) => (
           <>
             {items.length > 0 ? (
-              <StaffTable staff={items} title={showsInvited ? t`On the staff` : undefined} />
+              <StaffTable staff={items} onOpen={setOpen} />
             ) : (
               <EmptyState
                 doodle="magnifier"
@@ -53,10 +49,11 @@ export function StaffScreen() {
                 text={t`Try part of a name or an email address.`}
               />
             )}
-            <Pager offset={asked.offset} total={total} onChange={(offset) => setAsked({ ...asked, offset })} />
+            <Pager {...pager} total={total} />
           </>
         )}
       </Loaded>
+      {open && <MemberDialog member={open} grantable={grantable} onClose={() => setOpen(undefined)} />}
       {inviting && (
         <InviteDialog grantable={grantable} onInvited={invitations.refresh} onClose={() => setInviting(false)} />
       )}

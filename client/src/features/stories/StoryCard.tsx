@@ -45,6 +45,7 @@ function Reactions({ story, inFeed }: { story: Story; inFeed?: boolean }) {
       <Touchable
         role="checkbox"
         aria-checked={liked}
+        disabled={story.archived}
         aria-label={t`Like, ${likes}`}
         onPress={() => toggleLike(story)}
         style={styles.reaction}

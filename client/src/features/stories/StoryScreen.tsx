@@ -45,7 +45,9 @@ export function StoryScreen() {
       back="/"
       footer={
         reacts &&
-        story.data && <CommentBox story={story.data} answering={answering} onAnswered={() => setAnswering(undefined)} />
+        story.data?.archived === false && (
+          <CommentBox story={story.data} answering={answering} onAnswered={() => setAnswering(undefined)} />
+        )
       }
     >
       <Loaded query={story} skeleton={<Skeleton shape="story" />}>

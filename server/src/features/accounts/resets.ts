@@ -13,11 +13,11 @@ export async function createResetLink(
   change: Change,
   userId: string,
   actorId: string | null,
-  lifetime = DAY,
+  { lifetime = DAY, mailedTo }: { lifetime?: number; mailedTo?: string } = {},
 ): Promise<string> {
   await voidLinks(change, 'reset', userId);
   await audit(change, { actorId, action: 'password_reset_issued', subjectId: userId });
-  return (await createLink(change, 'reset', { lifetime, userId })).path;
+  return (await createLink(change, 'reset', { lifetime, userId, email: mailedTo })).path;
 }
 
 /** Whoever held the old password, or a link made with it, is out. */

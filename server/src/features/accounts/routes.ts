@@ -14,10 +14,10 @@ import { setPassword } from './resets';
 import { accessByPassword, accessOwnAccount } from './signIn';
 import { createUser, findUsers, grantRole, loadUser, type User, withHash } from './users';
 
-async function accessUserToReset(change: Change, token: string): Promise<User> {
-  const { userId } = await accessLink(change, 'reset', token);
+async function accessUserToReset(change: Change, token: string): Promise<User & { wasMailed: boolean }> {
+  const { userId, email } = await accessLink(change, 'reset', token);
   if (!userId) throw new ApiError('link_invalid');
-  return loadUser(change.tx, userId);
+  return { ...(await loadUser(change.tx, userId)), wasMailed: email !== null };
 }
 
 export const accounts: Feature = {
@@ -88,6 +88,8 @@ export const accounts: Feature = {
       const actor = await app.write(async (change) => {
         const user = await accessUserToReset(change, body.token);
         await setPassword(change, user, passwordHash);
+        // A mailbox is one factor. A link from the rank above, or from the server's own command, recovers a lost second one too.
+        if (!user.wasMailed) await change.tx.deleteFrom('secondFactors').where('userId', '=', user.id).execute();
         await audit(change, { actorId: user.id, action: 'password_reset', subjectId: user.id });
         return startLogin(change, user.id);
       });

@@ -3,9 +3,13 @@ import { ApiError, fieldError } from '@classroom/contract/errors';
 import type { App } from '../../platform/app';
 import { guess, perAccount, perAddress } from '../../platform/auth/throttle';
 import type { Actor } from '../../platform/auth/tokens';
+import { after, MINUTE } from '../../platform/clock';
 import { notFound } from '../../platform/http/route';
+import { invalidField } from '../../platform/http/validation';
 import { isPassword } from './passwords';
 import { findUsers, loadUser, type User } from './users';
+
+const FRESH = 10 * MINUTE;
 
 export function accessByPassword(
   app: App,
@@ -24,10 +28,20 @@ export function accessByPassword(
   );
 }
 
-/** The actor's account, once they have typed its password again in `field`. */
-export async function accessOwnAccount(app: App, actor: Actor, field: string, password: string): Promise<User> {
+/** The actor's account, once they have typed its password again in `field`. With no password, a fresh sign-in will do. */
+export async function accessOwnAccount(app: App, actor: Actor, field: string, password = ''): Promise<User> {
   if (actor.role === 'student') throw notFound();
   const user = await loadUser(app.db, actor.userId);
+  if (!user.passwordHash) {
+    const { createdAt } = await app.db
+      .selectFrom('logins')
+      .select('createdAt')
+      .where('id', '=', actor.loginId)
+      .executeTakeFirstOrThrow();
+    if (createdAt < after(app.clock.now(), -FRESH)) throw new ApiError('sign_in_again');
+    return user;
+  }
+  if (!password) throw invalidField(field, 'required');
   return guess(app, [perAccount('current password', user.id)], async () => {
     if (!(await isPassword(user.passwordHash, password))) throw fieldError(field, 'wrong_password');
     return user;

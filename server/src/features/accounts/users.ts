@@ -61,6 +61,21 @@ export async function createUser({ tx, now }: Change, account: AccountToCreate):
   return id;
 }
 
+/** For someone whom an import named, and who has had no way to sign in. */
+export async function giveCredentials(
+  { tx }: Change,
+  userId: string,
+  { name, identifier, passwordHash, language }: AccountToCreate,
+): Promise<void> {
+  if ((await findUsers(tx, identifier)).some((holder) => holder[columnFor(identifier)] === identifier))
+    throw fieldError('identifier', 'identifier_taken');
+  await tx
+    .updateTable('users')
+    .set({ name, [columnFor(identifier)]: identifier, passwordHash, language })
+    .where('id', '=', userId)
+    .execute();
+}
+
 /** Does nothing if the position is already held. The caller checks the right to grant it. */
 export async function grantRole(change: Change, userId: string, position: Position): Promise<void> {
   await change.tx

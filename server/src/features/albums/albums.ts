@@ -16,8 +16,8 @@ export interface AlbumKey {
 }
 
 export async function loadAlbums(app: App, actor: Actor, which: RawBuilder<unknown>): Promise<Album[]> {
-  const { rows } = await sql<Omit<Album, 'cover' | 'can'> & { cover: StoredPhoto | null }>`
-    select a.id, a.title, a.class_id, c.name as class_name,
+  const { rows } = await sql<Omit<Album, 'cover' | 'can'> & { cover: StoredPhoto | null; archived: boolean }>`
+    select a.id, a.title, a.class_id, c.name as class_name, c.archived_at is not null as archived,
       (select count(*) from album_photos p where p.album_id = a.id) as photo_count,
       (select ${storedPhoto('p.photoId')} from album_photos p where p.album_id = a.id order by p.position desc limit 1) as cover
     from albums a join classes c on c.id = a.class_id
@@ -26,7 +26,7 @@ export async function loadAlbums(app: App, actor: Actor, which: RawBuilder<unkno
   return rows.map((row) => ({
     ...row,
     cover: row.cover && presentPhoto(app, actor, row.cover),
-    can: { edit: actor.role === 'teacher' },
+    can: { edit: actor.role === 'teacher' && !row.archived },
   }));
 }
 
@@ -39,7 +39,11 @@ export async function accessAlbum(app: App, actor: Actor, albumId: string): Prom
 /** An album of a class that the actor teaches, locked until commit. */
 export async function findAlbumToEdit(tx: Db, actor: Actor, albumId: string): Promise<AlbumKey | undefined> {
   if (actor.role !== 'teacher') return undefined;
-  const taught = tx.selectFrom('access.teachers').select('classId').where('userId', '=', actor.userId);
+  const taught = tx
+    .selectFrom('access.teachers')
+    .select('classId')
+    .where('userId', '=', actor.userId)
+    .where('archived', '=', false);
   return tx
     .selectFrom('albums')
     .select(['id', 'classId'])

@@ -11,11 +11,14 @@ export type EventRow = Selectable<Tables['calendarEvents']>;
 /** Locked until commit. Every change to an event's slots or sign-ups takes this lock first, so its counts hold. */
 export function accessEventToChange(tx: Db, actor: Actor, eventId: string): Promise<EventRow> {
   const view = sql.table(actor.role === 'parent' ? 'access.eventReaders' : 'access.eventEditors');
+  const current = actor.role === 'parent' ? sql`not v.archived` : sql`true`;
   return tx
     .selectFrom('calendarEvents')
     .selectAll()
     .where('id', '=', eventId)
-    .where(sql<boolean>`exists (select from ${view} v where v.event_id = ${eventId} and ${isActor('v', actor)})`)
+    .where(
+      sql<boolean>`exists (select from ${view} v where v.event_id = ${eventId} and ${isActor('v', actor)} and ${current})`,
+    )
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
 }

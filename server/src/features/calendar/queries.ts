@@ -48,7 +48,7 @@ export async function loadEvents(app: App, actor: Actor, which: RawBuilder<unkno
       ${slotsOf(actor)} as slots,
       json_build_object(
         'edit', viewer.edits and not e.cancelled,
-        'answer', ${actor.role === 'parent'} and not e.cancelled and e.ends_at > ${app.clock.now()}) as can
+        'answer', ${actor.role === 'parent'} and exists (select ${reading} and not r.archived) and not e.cancelled and e.ends_at > ${app.clock.now()}) as can
     from calendar_events e,
       lateral (select exists (select from access.event_editors d where d.event_id = e.id and ${isActor('d', actor)}) as edits) viewer
     where e.id = any (array(select r.event_id from access.event_readers r join calendar_events e on e.id = r.event_id where ${isActor('r', actor)} and ${which}))

@@ -20,7 +20,9 @@ export const mailReset: Job<{ email: string }> = {
       .executeTakeFirst();
     if (!user) return;
     const i18n = i18nFor(user.language);
-    const path = await app.write((change) => createResetLink(change, user.id, user.id, HOUR));
+    const path = await app.write((change) =>
+      createResetLink(change, user.id, user.id, { lifetime: HOUR, mailedTo: email }),
+    );
     await app.sendMail?.({
       to: email,
       subject: i18n._({ id: 'mail.reset.subject', message: 'Choose a new password' }),

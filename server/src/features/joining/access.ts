@@ -31,9 +31,20 @@ export function accessClassAsMember(db: Db, actor: Actor, classId: string): Prom
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function accessClassAsTeacher(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+export function requireCurrent<Class extends SchoolClass>(schoolClass: Class): Class {
+  if (schoolClass.archivedAt) throw new ApiError('class_archived');
+  return schoolClass;
+}
+
+/** A class that the actor teaches or taught, for reading. */
+export async function accessTaughtClass(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
   if (actor.role !== 'teacher') throw notFound();
   return accessClassAsMember(db, actor, classId);
+}
+
+/** A class that the actor may add to. */
+export async function accessClassAsTeacher(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+  return requireCurrent(await accessTaughtClass(db, actor, classId));
 }
 
 /** A class whose roster the actor may see. */
@@ -50,12 +61,17 @@ export function accessRoster(db: Db, actor: Actor, classId: string): Promise<Sch
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** A class whose roster the actor may change, locked until commit so that its roster changes one step at a time. */
-export async function accessRosterToManage(tx: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+/** Locked until commit, so that its roster changes one step at a time. Access can be ended even in a past year's class. */
+export async function accessRosterToEndAccess(tx: Db, actor: Actor, classId: string): Promise<SchoolClass> {
   const schoolClass = await accessRoster(tx, actor, classId);
   if (!schoolClass.manages) throw notFound();
   await tx.selectFrom('classes').select('id').where('id', '=', classId).forNoKeyUpdate().execute();
   return schoolClass;
+}
+
+/** A class whose roster the actor may change. */
+export async function accessRosterToManage(tx: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+  return requireCurrent(await accessRosterToEndAccess(tx, actor, classId));
 }
 
 /** A link in the given state, in a class that the actor manages. */
@@ -67,7 +83,11 @@ export async function accessLinkToDecide(
 ): Promise<{ link: ParentLink; schoolClass: SchoolClass }> {
   const find = tx.selectFrom('parentLinks').selectAll().where('id', '=', linkId);
   const { classId } = await find.executeTakeFirstOrThrow(notFound);
-  const schoolClass = await accessRosterToManage(tx, actor, classId);
+  const schoolClass = await (status === 'approved' ? accessRosterToEndAccess : accessRosterToManage)(
+    tx,
+    actor,
+    classId,
+  );
   const link = await find.forUpdate().executeTakeFirstOrThrow(notFound);
   if (link.status !== status) throw new ApiError('already_decided');
   return { link, schoolClass };

@@ -1,5 +1,5 @@
 import { pageSizes } from '@classroom/contract/limits';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { audit } from '../../platform/audit';
 import { isActor } from '../../platform/auth/logins';
 import { alphabetical, contains, tableOf, total } from '../../platform/database/paging';
@@ -13,6 +13,8 @@ const teacherNames = sql<string[]>`array(
   select u.name from access.teachers t join users u on u.id = t.user_id
   where t.class_id = c.id order by ${alphabetical('u.name')}
 )`;
+const taughtBy = (search: string | undefined): RawBuilder<string> =>
+  sql`(select t.class_id from access.teachers t join users u on u.id = t.user_id where ${contains(search, 'u.name')})`;
 const studentCount = sql<number>`(select count(*) from access.enrolled e where e.class_id = c.id)`;
 const pendingCount = sql<number>`(select count(*) from parent_links l where l.class_id = c.id and l.status = 'pending')`;
 
@@ -24,8 +26,9 @@ export const classRoutes: Route[] = [
       .selectFrom('classes as c')
       .innerJoin('schools as s', 's.id', 'c.schoolId')
       .where('c.id', 'in', mine)
-      .where(contains(query.search, 'c.name', 's.name', sql`array_to_string(${teacherNames}, ' ')`))
-      .select(['c.id', 'c.name', 's.name as schoolName', total])
+      .where('c.archivedAt', query.year === 'past' ? 'is not' : 'is', null)
+      .where(sql<boolean>`(${contains(query.search, 'c.name', 's.name')} or c.id in ${taughtBy(query.search)})`)
+      .select(['c.id', 'c.name', 's.name as schoolName', sql<boolean>`c.archived_at is not null`.as('archived'), total])
       .select([teacherNames.as('teacherNames'), studentCount.as('studentCount'), pendingCount.as('pendingCount')])
       .orderBy(alphabetical('c.name'))
       .orderBy('c.id')
@@ -38,7 +41,14 @@ export const classRoutes: Route[] = [
       .where('status', '=', 'pending')
       .select((eb) => eb.fn.countAll<number>().as('pendingTotal'))
       .executeTakeFirstOrThrow();
-    return { ...tableOf(rows), pendingTotal };
+    const past = await db
+      .selectFrom('classes')
+      .select('id')
+      .where('id', 'in', mine)
+      .where('archivedAt', 'is not', null)
+      .limit(1)
+      .executeTakeFirst();
+    return { ...tableOf(rows), pendingTotal, hasPast: past !== undefined };
   }),
 
   route('POST /api/classes', ({ app, actor, body }) =>
@@ -46,11 +56,15 @@ export const classRoutes: Route[] = [
       const { schoolId } = await change.tx
         .selectFrom('access.schoolStaff as staff')
         .where(isActor('staff', actor))
-        .where('staff.role', '=', 'teacher')
+        .where('staff.role', 'in', ['teacher', 'principal'])
         .where('staff.schoolId', '=', body.schoolId)
         .select('staff.schoolId')
         .executeTakeFirstOrThrow(notFound);
-      return createClass(change, { name: body.name, schoolId, teacherId: actor.userId });
+      return createClass(change, {
+        name: body.name,
+        schoolId,
+        teacherId: actor.role === 'teacher' ? actor.userId : undefined,
+      });
     }),
   ),
 

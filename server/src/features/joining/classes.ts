@@ -16,7 +16,7 @@ export async function unusedClassCode(db: Db): Promise<string> {
 
 export async function createClass(
   change: Change,
-  { name, schoolId, teacherId }: { name: string; schoolId: string; teacherId: string },
+  { name, schoolId, teacherId }: { name: string; schoolId: string; teacherId?: string },
 ): Promise<string> {
   const { tx, now } = change;
   const { id } = await tx
@@ -24,6 +24,7 @@ export async function createClass(
     .values({ name, schoolId, joinCode: await unusedClassCode(tx), createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
+  if (!teacherId) return id;
   await tx.insertInto('classTeachers').values({ classId: id, userId: teacherId }).execute();
   announceAccess(change, teacherId);
   return id;

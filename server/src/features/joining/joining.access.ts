@@ -15,8 +15,9 @@ const aColleague = async ({ server, classId, schoolId }: World) => ({
 
 export default {
   'GET /api/classes': { allowed: staff },
+  'POST /api/links/approve-from-records': { allowed: ['teacher', 'otherTeacher', 'principal', 'otherPrincipal'] },
   'POST /api/classes': {
-    allowed: ['teacher', 'otherTeacher'],
+    allowed: ['teacher', 'otherTeacher', 'principal'],
     input: ({ schoolId }) => ({ body: { name: 'Art', schoolId } }),
   },
   'GET /api/classes/:classId': {

@@ -4,6 +4,7 @@ import { sessionFor } from '../../platform/auth/requests';
 import { notFound, type Route, route } from '../../platform/http/route';
 import { accessClassByCode, accessLinkToDecide } from './access';
 import { approvedChildren, approveLink, decideLink, requestLink } from './links';
+import { approveFromRecords } from './records';
 import { announceRoster, changeRoster, teachersOf } from './roster';
 
 export const linkRoutes: Route[] = [
@@ -50,6 +51,11 @@ export const linkRoutes: Route[] = [
       announceAccess(change, actor.userId);
     }),
   ),
+
+  route('POST /api/links/approve-from-records', async ({ app, actor }) => {
+    if (actor.role !== 'teacher' && actor.role !== 'principal') throw notFound();
+    return { approved: await app.write((change) => approveFromRecords(change, actor)) };
+  }),
 
   route('POST /api/links/:linkId/approve', ({ app, actor, params, body }) =>
     changeRoster(app, actor, async (change) => {

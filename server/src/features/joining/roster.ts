@@ -5,7 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { App } from '../../platform/app';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
-import { isLoopback } from '../../platform/config';
+import { isLoopback } from '../../platform/config/addresses';
 import type { Db } from '../../platform/database/database';
 import { alphabetical } from '../../platform/database/paging';
 import { identifierOf } from '../accounts/users';
@@ -15,12 +15,19 @@ const parentColumns = [
   sql<Person>`json_build_object('id', u.id, 'name', u.name)`.as('parent'),
   identifierOf('u').as('identifier'),
   'u.language',
+  sql<boolean>`not u.awaited`.as('joined'),
 ] as const;
 
-/** The child whom the parent of link `l` picked, for as long as it is still theirs. */
-export const knownStudentId: RawBuilder<string | null> = sql`(
+/** The child whom the parent of link `l` picked, for as long as it is still theirs, or whom the school's records name. */
+export const knownStudentId: RawBuilder<string | null> = sql`coalesce(case when l.from_records then l.student_id end, (
   select g.student_id from access.guardians g where g.user_id = l.parent_id and g.student_id = l.student_id limit 1
-)`;
+))`;
+
+/** Whether the link `l` may be approved with the rest. One that some teacher has refused or ended needs its own decision. */
+export const isRoutine: RawBuilder<boolean> = sql`(l.from_records and not exists (
+  select from parent_links refused
+  where refused.student_id = l.student_id and refused.parent_id = l.parent_id and refused.status in ('rejected', 'revoked')
+))`;
 
 export function teachersOf(db: Db, classId: string): Promise<Person[]> {
   return db
@@ -77,6 +84,7 @@ async function pendingOf(db: Db, actor: Actor, classId: string, manages: boolean
       'l.firstName',
       'l.lastInitial',
       'l.requestedAt',
+      isRoutine.as('fromRecords'),
       knownStudentId.as('knownStudentId'),
     ])
     .orderBy('l.requestedAt')
@@ -85,7 +93,16 @@ async function pendingOf(db: Db, actor: Actor, classId: string, manages: boolean
 }
 
 export async function describeRoster({ db, config }: App, actor: Actor, classId: string): Promise<Roster> {
-  const { id, name, schoolName, joinCode, codeActive, manages } = await accessRoster(db, actor, classId);
+  const {
+    id,
+    name,
+    schoolName,
+    joinCode,
+    codeActive,
+    archivedAt,
+    manages: endAccess,
+  } = await accessRoster(db, actor, classId);
+  const manages = endAccess && !archivedAt;
   const [teachers, students, pending] = await Promise.all([
     teachersOf(db, id),
     studentsOf(db, id),
@@ -97,8 +114,23 @@ export async function describeRoster({ db, config }: App, actor: Actor, classId:
     joinLink: `${config.publicUrl}/join/${joinCode}`,
     phonesCanReach: !isLoopback(config.publicUrl),
   };
-  const can = { manage: manages, message: actor.role !== 'district_admin' };
-  return { id, name, schoolName, teachers, students, pending, code: manages ? code : null, can };
+  const can = {
+    manage: manages,
+    endAccess,
+    message: actor.role !== 'district_admin' && !archivedAt,
+    import: manages && actor.role === 'teacher',
+  };
+  return {
+    id,
+    name,
+    schoolName,
+    teachers,
+    students,
+    pending,
+    code: manages ? code : null,
+    archived: archivedAt !== null,
+    can,
+  };
 }
 
 export function announceRoster({ announce }: Change, classId: string): void {

@@ -22,12 +22,22 @@ export async function enroll(tx: Db, classId: string, studentIds: string[]): Pro
     .values(studentIds.map((studentId) => ({ classId, studentId })))
     .onConflict((conflict) => conflict.columns(['classId', 'studentId']).doUpdateSet({ endedAt: null }))
     .execute();
+  await tx
+    .updateTable('students')
+    .set({ leftAt: null })
+    .where('id', 'in', studentIds)
+    .where('leftAt', 'is not', null)
+    .execute();
 }
 
-export async function addStudents(tx: Db, { id: classId, districtId }: SchoolClass, students: Child[]): Promise<void> {
+export async function addStudents(
+  tx: Db,
+  { id: classId, districtId, schoolId }: SchoolClass,
+  students: Child[],
+): Promise<void> {
   const added = await tx
     .insertInto('students')
-    .values(students.map((student) => ({ ...student, districtId })))
+    .values(students.map((student) => ({ ...student, districtId, schoolId })))
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();
@@ -55,16 +65,21 @@ export async function withdrawStudent(change: Change, classId: string, studentId
     .where('studentId', '=', studentId)
     .execute();
   await tx
-    .updateTable('parentLinks')
-    .set({ status: 'revoked' })
+    .deleteFrom('parentLinks')
     .where('classId', '=', classId)
     .where('studentId', '=', studentId)
-    .where('status', '=', 'approved')
+    .where((eb) => eb('status', '=', 'approved').or(eb.and({ status: 'pending', fromRecords: true })))
     .execute();
   for (const { userId } of losing) announceAccess(change, userId);
 
-  if (await tx.selectFrom('access.enrolled').select('classId').where('studentId', '=', studentId).executeTakeFirst())
-    return;
+  const elsewhere = await tx
+    .selectFrom('access.enrolled as e')
+    .innerJoin('classes as c', 'c.id', 'e.classId')
+    .select('c.id')
+    .where('e.studentId', '=', studentId)
+    .where('c.archivedAt', 'is', null)
+    .executeTakeFirst();
+  if (elsewhere) return;
   await tx.deleteFrom('studentCodes').where('studentId', '=', studentId).execute();
   for (const { userId, role } of losing) if (role === 'student') await endLogins(change, userId);
 }

@@ -25,6 +25,7 @@ const KEPT_FOR = 60 * DAY;
 /** Who may open each kind of link. */
 const openers: Record<LinkType, AudienceKind> = {
   home: 'class_parents',
+  account: 'user',
   roster: 'class_staff',
   story: 'post',
   thread: 'thread',

@@ -14,7 +14,7 @@ import { alphabetical, pageOf, past } from '../../platform/database/paging';
 import { instantAt } from '../../platform/database/wallClock';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
-import { accessClassAsTeacher } from '../joining/access';
+import { accessTaughtClass } from '../joining/access';
 
 const RECENT_AWARDS = 10;
 const WEEKS_CHARTED = 8;
@@ -39,7 +39,7 @@ export async function classReport(
   classId: string,
   { from, to }: { from: string; to: string },
 ): Promise<ReportRow[]> {
-  const { timeZone } = await accessClassAsTeacher(db, actor, classId);
+  const { timeZone } = await accessTaughtClass(db, actor, classId);
   if (to < from) throw invalidField('to', 'ends_before_start');
   return sumsOf(
     db,
@@ -49,7 +49,7 @@ export async function classReport(
 }
 
 export async function classPoints({ db, clock }: App, actor: Actor, classId: string): Promise<ClassPoints> {
-  await accessClassAsTeacher(db, actor, classId);
+  await accessTaughtClass(db, actor, classId);
   const now = clock.now();
   const [sums, skills, latest] = await Promise.all([
     sumsOf(db, classId),

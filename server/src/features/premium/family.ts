@@ -8,8 +8,8 @@ import type { Change } from '../../platform/change';
 import { DAY } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import { notFound, type Route, route } from '../../platform/http/route';
+import { adultId } from '../accounts/access';
 import { loadUser } from '../accounts/users';
-import { adultId } from './access';
 import { type Holding, holdingsOf } from './entitlement';
 
 const INVITATION_LIFETIME = 7 * DAY;

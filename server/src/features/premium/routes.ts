@@ -6,7 +6,7 @@ import { audit } from '../../platform/audit';
 import type { AppStoreConfig } from '../../platform/config/appStore';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { accessDistrict, adultId } from './access';
+import { accessDistrict, adultId } from '../accounts/access';
 import { productIdOf, readNotification, readTransaction } from './appStore';
 import { entitlementOf, holdingsOf } from './entitlement';
 import { familyRoutes, isFamilyPlan, membersOf } from './family';

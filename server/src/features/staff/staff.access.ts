@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { administration, adults, everyone, type Rows, type World } from '../../testing/accessTable';
-import { PASSWORD } from '../../testing/people';
+import { aPerson, PASSWORD } from '../../testing/people';
 
 const position = ({ schoolId }: World) => ({ name: 'New teacher', role: 'teacher', schoolId }) as const;
 
@@ -11,7 +11,20 @@ async function invitation(world: World) {
 
 const withToken = async (world: World) => ({ body: { token: (await invitation(world)).token } });
 
+async function aPosition({ server, schoolId, principal }: World) {
+  const { name } = await aPerson(server, { role: 'teacher', schoolId });
+  return { positionId: (await principal.api('GET /api/staff', { query: { search: name } })).items[0].id };
+}
+
 export default {
+  'DELETE /api/staff/:positionId': {
+    allowed: ['principal', 'districtAdmin'],
+    input: async (world) => ({ params: await aPosition(world) }),
+  },
+  'POST /api/staff/:positionId/roles': {
+    allowed: ['principal', 'districtAdmin'],
+    input: async (world) => ({ params: await aPosition(world), body: { role: 'office', schoolId: world.schoolId } }),
+  },
   'GET /api/staff': { allowed: administration },
   'GET /api/staff/invitations': { allowed: administration },
   'POST /api/staff/invitations': {

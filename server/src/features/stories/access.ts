@@ -1,3 +1,4 @@
+import { ApiError } from '@classroom/contract/errors';
 import type { Selectable } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
@@ -7,8 +8,12 @@ import { notFound } from '../../platform/http/route';
 
 export type Post = Selectable<Tables['posts']>;
 
-/** A post that the actor may like and comment on, with the class through which they read it. */
-export function accessPostToReact(db: Db, actor: Actor, postId: string): Promise<Post & { classId: string }> {
+/** A post whose comments the actor may read, with the class through which they read it. */
+export function accessPostAsAdult(
+  db: Db,
+  actor: Actor,
+  postId: string,
+): Promise<Post & { classId: string; archived: boolean }> {
   return db
     .selectFrom('posts as p')
     .innerJoin('access.postReaders as r', 'r.postId', 'p.id')
@@ -16,10 +21,17 @@ export function accessPostToReact(db: Db, actor: Actor, postId: string): Promise
     .where(isActor('r', actor))
     .where('r.role', '!=', 'student')
     .selectAll('p')
-    .select('r.classId')
+    .select(['r.classId', 'r.archived'])
+    .orderBy('r.archived')
     .orderBy('r.classId')
     .limit(1)
     .executeTakeFirstOrThrow(notFound);
+}
+
+export async function accessPostToReact(db: Db, actor: Actor, postId: string): Promise<Post & { classId: string }> {
+  const post = await accessPostAsAdult(db, actor, postId);
+  if (post.archived) throw new ApiError('class_archived');
+  return post;
 }
 
 /** Locked until commit. */

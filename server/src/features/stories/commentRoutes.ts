@@ -9,7 +9,7 @@ import { pageOf, past } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { notFound, type Route, route } from '../../platform/http/route';
 import { writtenIn } from '../translation/writtenIn';
-import { accessPostToReact, type Post } from './access';
+import { accessPostAsAdult, accessPostToReact, type Post } from './access';
 import { commentAdded } from './notices';
 import { announceStory } from './posts';
 
@@ -85,7 +85,7 @@ async function tellOf(change: Change, actor: Actor, comment: CommentRow): Promis
 
 export const commentRoutes: Route[] = [
   route('GET /api/stories/:storyId/comments', async ({ app: { db }, actor, params, query }) => {
-    const post = await accessPostToReact(db, actor, params.storyId);
+    const post = await accessPostAsAdult(db, actor, params.storyId);
     let comments = readableComments(db, actor).where('comments.postId', '=', post.id);
     if (query.after) comments = comments.where(past(query.after, '>', 'comments.createdAt', 'comments.id'));
     const rows = await comments

@@ -27,6 +27,7 @@ async function loadStories(app: App, actor: Actor, chosen: RawBuilder<unknown>):
         from classes c where c.id in (select r.class_id ${reading})) as classes,
       ${childrenAmong(sql`(select r.student_id ${reading})`)} as children,
       (select count(*) from likes l where l.post_id = p.id and ${reacts}) as like_count,
+      (select bool_and(r.archived) ${reading}) as archived,
       exists (select from likes l where l.post_id = p.id and l.user_id = ${actor.userId}) as liked,
       (select count(distinct c.comment_id) from access.comment_readers c
         where c.post_id = p.id and ${isActor('c', actor)}) as comment_count,

@@ -1,7 +1,6 @@
 import { normalizeCode, STUDENT_CODE_LENGTH } from '@classroom/contract/codes';
 import { fieldError } from '@classroom/contract/errors';
 import type { StudentCard } from '@classroom/contract/studentCodes';
-import { displayName } from '@classroom/contract/studentNames';
 import type { App } from '../../platform/app';
 import { audit } from '../../platform/audit';
 import { endLogins, startLogin } from '../../platform/auth/logins';
@@ -12,34 +11,15 @@ import type { Change } from '../../platform/change';
 import { after, DAY } from '../../platform/clock';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
-import { grantRole } from '../accounts/users';
-import { accessRosterToManage } from '../joining/access';
+import { accessRosterToEndAccess, accessRosterToManage } from '../joining/access';
 import { randomCode } from '../joining/classes';
 import { announceRoster, changeRoster } from '../joining/roster';
 import { accessEnrolledStudent } from '../joining/students';
+import { accountOfStudent } from './accounts';
 
 /** Keyed, because a plain hash of eight characters is soon guessed. */
 function hashCode({ tokens }: App, code: string): string {
   return tokens.signLink(['student code', normalizeCode(code)]);
-}
-
-/** A student gets an account, with no password, at their first sign-in. */
-async function accountOf(change: Change, studentId: string): Promise<string> {
-  const { tx, now } = change;
-  const known = await tx
-    .selectFrom('access.roles')
-    .select('userId')
-    .where('studentId', '=', studentId)
-    .executeTakeFirst();
-  if (known) return known.userId;
-  const student = await tx.selectFrom('students').selectAll().where('id', '=', studentId).executeTakeFirstOrThrow();
-  const { id } = await tx
-    .insertInto('users')
-    .values({ name: displayName(student), language: 'en', createdAt: now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await grantRole(change, id, { role: 'student', studentId });
-  return id;
 }
 
 /** Deleting the code is what uses it, so of two who try together one finds it gone. */
@@ -57,7 +37,7 @@ async function redeem(change: Change, codeHash: string): Promise<Actor> {
     .where('studentId', '=', studentId)
     .execute())
     announceRoster(change, classId);
-  return startLogin(change, await accountOf(change, studentId));
+  return startLogin(change, await accountOfStudent(change, studentId));
 }
 
 export const studentCodes: Feature = {
@@ -95,7 +75,7 @@ export const studentCodes: Feature = {
 
     route('DELETE /api/classes/:classId/student-logins/:loginId', ({ app, actor, params: { classId, loginId } }) =>
       changeRoster(app, actor, async (change) => {
-        await accessRosterToManage(change.tx, actor, classId);
+        await accessRosterToEndAccess(change.tx, actor, classId);
         const { userId } = await change.tx
           .selectFrom('logins as l')
           .innerJoin('access.classMembers as m', 'm.userId', 'l.userId')

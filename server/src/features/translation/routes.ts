@@ -2,7 +2,7 @@ import { ApiError } from '@classroom/contract/errors';
 import { nearestLanguage, ownLanguages } from '@classroom/contract/languages';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { accessDistrict } from '../premium/access';
+import { accessDistrict } from '../accounts/access';
 import { requirePremium } from '../premium/entitlement';
 import { accessSource } from './sources';
 import { translationOf } from './translations';

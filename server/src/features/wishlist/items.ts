@@ -17,8 +17,10 @@ function inMyClasses(actor: Actor): RawBuilder<boolean> {
 
 export async function loadItems(app: App, actor: Actor, which: RawBuilder<unknown>): Promise<WishlistItem[]> {
   const teaches = actor.role === 'teacher';
-  const { rows } = await sql<Omit<WishlistItem, 'photo' | 'status' | 'can'> & { photo: StoredPhoto | null }>`
-    select i.id, i.class_id, c.name as class_name, i.name, i.qty_needed, ${storedPhoto('i.photoId')} as photo,
+  const { rows } = await sql<
+    Omit<WishlistItem, 'photo' | 'status' | 'can'> & { photo: StoredPhoto | null; archived: boolean }
+  >`
+    select i.id, i.class_id, c.name as class_name, c.archived_at is not null as archived, i.name, i.qty_needed, ${storedPhoto('i.photoId')} as photo,
       (select coalesce(sum(qty), 0) from claims where item_id = i.id and not cancelled) as qty_claimed,
       (select coalesce(json_agg(json_build_object('id', k.id, 'name', u.name, 'qty', k.qty) order by k.created_at), '[]')
         from claims k join users u on u.id = k.parent_id
@@ -32,7 +34,7 @@ export async function loadItems(app: App, actor: Actor, which: RawBuilder<unknow
       ...row,
       photo: row.photo && presentPhoto(app, actor, row.photo),
       status: open ? 'open' : 'fulfilled',
-      can: { edit: teaches, claim: open && !teaches },
+      can: { edit: teaches && !row.archived, claim: open && !teaches && !row.archived },
     };
   });
 }
@@ -50,6 +52,7 @@ export async function accessItemToChange(tx: Db, actor: Actor, itemId: string): 
     .selectAll()
     .where('i.id', '=', itemId)
     .where(inMyClasses(actor))
+    .where(sql<boolean>`(select archived_at is null from classes where id = i.class_id)`)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
   const claimed = await tx

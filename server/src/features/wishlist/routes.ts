@@ -113,7 +113,12 @@ export const wishlist: Feature = {
   notices: [itemAdded, itemClaimed, itemUnneeded],
   routes: [
     route('GET /api/wishlist', async ({ app, actor, query }) => ({
-      items: await loadItems(app, actor, sql`i.class_id = any (${await accessScope(app.db, actor, query)})`),
+      // Last year's wishes are shown only to someone who asks for that class.
+      items: await loadItems(
+        app,
+        actor,
+        sql`i.class_id = any (${await accessScope(app.db, actor, query)}) and (c.archived_at is null or ${query.classId !== undefined})`,
+      ),
     })),
 
     route('PUT /api/wishlist/:itemId', async ({ app, actor, params, body }) => {

@@ -1,13 +1,15 @@
+import type { LoginHold } from '@classroom/contract/endpoint';
 import { ApiError } from '@classroom/contract/errors';
 import { type Role, roles } from '@classroom/contract/roles';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { App } from '../app';
 import type { Change } from '../change';
-import { after, DAY } from '../clock';
+import { after, DAY, MINUTE } from '../clock';
 import type { Db } from '../database/database';
 import type { Actor } from './tokens';
 
 const IDLE_LIMIT = 90 * DAY;
+const TIME_FOR_CODE = 15 * MINUTE;
 
 /** The rows of an access view that are about this actor: `.where(isActor('m', actor))`. */
 export function isActor(view: string, { userId, role }: Pick<Actor, 'userId' | 'role'>): RawBuilder<SqlBool> {
@@ -19,25 +21,60 @@ export async function rolesOf(db: Db, userId: string): Promise<Role[]> {
   return roles.filter((role) => held.some((row) => row.role === role));
 }
 
-/** The login's actor, while both the login and the membership are live. */
-export async function liveActor(app: App, { loginId, role }: Omit<Actor, 'userId'>): Promise<Actor | undefined> {
-  const { rows } = await sql<{ userId: string }>`
-    select l.user_id from logins l
+/** The login's actor, while both the login and the membership are live, and whatever still holds it back. */
+export async function heldActor(
+  app: App,
+  { loginId, role }: Omit<Actor, 'userId'>,
+): Promise<{ actor: Actor; hold: LoginHold | null } | undefined> {
+  // Only these roles can be required to have one, so the others' requests do not pay for the check.
+  const lacksFactor =
+    role === 'district_admin' || role === 'principal'
+      ? sql`exists (select from access.second_factor_required q where q.user_id = l.user_id and q.role = ${role})
+          and not exists (select from second_factors f where f.user_id = l.user_id and f.confirmed)`
+      : sql`false`;
+  const { rows } = await sql<{ userId: string; hold: LoginHold | null }>`
+    select l.user_id, case when l.awaits_code then 'second_factor_needed' when ${lacksFactor} then 'second_factor_required' end as hold
+    from logins l
     where l.id = ${loginId} and l.expires_at > ${app.clock.now()}
       and exists (select from access.roles r where r.user_id = l.user_id and r.role = ${role})
   `.execute(app.db);
-  return rows[0] && { userId: rows[0].userId, role, loginId };
+  return rows[0] && { actor: { userId: rows[0].userId, role, loginId }, hold: rows[0].hold };
 }
 
+/** The actor of a login that has given its code, if it needs one. */
+export async function liveActor(app: App, claimed: Omit<Actor, 'userId'>): Promise<Actor | undefined> {
+  const held = await heldActor(app, claimed);
+  return held?.hold === 'second_factor_needed' ? undefined : held?.actor;
+}
+
+/** Every way in comes through here, so none gets round a second factor. */
 export async function startLogin({ tx, now }: Change, userId: string, preferred?: Role): Promise<Actor> {
   const role = preferred ?? (await rolesOf(tx, userId))[0];
   if (!role) throw new ApiError('wrong_credentials');
+  const factor = await tx
+    .selectFrom('secondFactors')
+    .select('userId')
+    .where((eb) => eb.and({ userId, confirmed: true }))
+    .executeTakeFirst();
   const { id } = await tx
     .insertInto('logins')
-    .values({ userId, createdAt: now, expiresAt: after(now, IDLE_LIMIT) })
+    .values({
+      userId,
+      createdAt: now,
+      awaitsCode: Boolean(factor),
+      expiresAt: after(now, factor ? TIME_FOR_CODE : IDLE_LIMIT),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   return { userId, role, loginId: id };
+}
+
+export async function confirmLogin({ tx, now }: Change, { loginId }: Actor): Promise<void> {
+  await tx
+    .updateTable('logins')
+    .set({ awaitsCode: false, expiresAt: after(now, IDLE_LIMIT) })
+    .where('id', '=', loginId)
+    .execute();
 }
 
 /** A login in use does not lapse. It is written to at most once a day. */

@@ -5,7 +5,7 @@ import { after } from '../clock';
 import { randomToken } from '../secrets';
 
 /** Also the first part of the link's path. */
-export type Purpose = 'setup' | 'invite' | 'reset' | 'verify' | 'family';
+export type Purpose = 'setup' | 'invite' | 'reset' | 'verify' | 'family' | 'claim';
 
 interface Link {
   id: string;

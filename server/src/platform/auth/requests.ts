@@ -1,25 +1,31 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { ACCOUNT_HEADER } from '@classroom/contract/api';
+import type { LoginHold } from '@classroom/contract/endpoint';
 import { ApiError } from '@classroom/contract/errors';
 import { parse, type SerializeOptions, serialize } from 'cookie';
 import type { FastifyReply } from 'fastify';
 import type { App } from '../app';
-import { liveActor } from './logins';
+import { heldActor } from './logins';
 import type { Actor } from './tokens';
 
 export const SESSION_COOKIE = 'classroom_session';
 /** The longest that browsers allow. The login's row decides how long it really lasts. */
 const COOKIE_SECONDS = 400 * 86_400;
 
-function cookieOptions({ config }: App): SerializeOptions {
+export function cookieOptions({ config }: App): SerializeOptions {
   return { httpOnly: true, sameSite: 'lax', path: '/api', secure: config.publicUrl.startsWith('https:') };
 }
 
-export async function authenticate(app: App, headers: IncomingHttpHeaders): Promise<Actor> {
+export async function authenticate(
+  app: App,
+  headers: IncomingHttpHeaders,
+  despite: readonly LoginHold[] = [],
+): Promise<Actor> {
   const token = headers.authorization?.replace(/^Bearer /i, '') ?? parse(headers.cookie ?? '')[SESSION_COOKIE];
   const claimed = token ? await app.tokens.read(token) : undefined;
-  const actor = claimed && (await liveActor(app, claimed));
+  const { actor, hold } = (claimed && (await heldActor(app, claimed))) || {};
   if (!actor || (headers[ACCOUNT_HEADER] ?? actor.userId) !== actor.userId) throw new ApiError('signed_out');
+  if (hold && !despite.includes(hold)) throw new ApiError(hold);
   return actor;
 }
 

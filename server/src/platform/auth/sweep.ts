@@ -8,6 +8,7 @@ export const sweepExpired: Job = {
     const now = clock.now();
     await db.deleteFrom('logins').where('expiresAt', '<', now).execute();
     await db.deleteFrom('oneTimeLinks').where('expiresAt', '<', now).execute();
+    await db.deleteFrom('signOns').where('expiresAt', '<', now).execute();
     await db.deleteFrom('throttles').where('resetsAt', '<', now).execute();
   },
 };

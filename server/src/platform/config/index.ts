@@ -3,7 +3,9 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import type { Reply } from '@classroom/contract/api';
 import { OperatorError } from '../operatorError';
+import { isLoopback } from './addresses';
 import { type AppStoreConfig, readAppStore } from './appStore';
+import { type CleverConfig, type OidcConfig, readClever, readOidc } from './signOn';
 import { type EngineConfig, readEngine } from './translation';
 
 export interface Config {
@@ -21,6 +23,8 @@ export interface Config {
   expoPush?: { url: string; accessToken?: string };
   /** Web Push services beyond the browser makers' own. */
   webPushOrigins: string[];
+  oidc: OidcConfig[];
+  clever?: CleverConfig;
   engine?: EngineConfig;
   appStore?: AppStoreConfig;
   /** Offered on the sign-in screen. Only the demo sets it; no setting can. */
@@ -28,10 +32,6 @@ export interface Config {
 }
 
 export type Env = Record<string, string | undefined>;
-
-export function isLoopback(url: string): boolean {
-  return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
-}
 
 export function readPort(env: Env): number {
   const typed = env.PORT?.trim() || '3000';
@@ -98,6 +98,8 @@ export function readConfig(env: Env): Config {
     trustedProxies: readProxies(env.TRUSTED_PROXIES || 'loopback'),
     logLevel: readLogLevel(env.LOG_LEVEL?.toLowerCase() || 'warn'),
     smtp: readSmtp(env),
+    oidc: readOidc(env),
+    clever: readClever(env),
     engine: readEngine(env),
     appStore: readAppStore(env),
     expoPush: env.EXPO_PUSH_URL

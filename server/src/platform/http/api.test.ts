@@ -3,13 +3,10 @@ import { endpoints } from '@classroom/contract/endpoints';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildWorld } from '../../testing/accessTable';
-import { useMailbox, useService } from '../../testing/outside';
+import { useServerWithEveryService } from '../../testing/everyService';
 import { aPerson, signedIn } from '../../testing/people';
-import { useServer } from '../../testing/server';
 
-const mailbox = useMailbox();
-const expo = useService(() => ({ status: 400 }));
-const server = useServer(() => ({ ...mailbox.settings, EXPO_PUSH_URL: expo.url }));
+const server = useServerWithEveryService();
 
 function request(token, method, path, body?) {
   const headers = {

@@ -26,8 +26,11 @@ function register(http: FastifyInstance, app: App, { name, handle }: Route): voi
     // Before the body is read, so that strangers cannot make the server hold an upload.
     async onRequest(request, reply) {
       reply.header('cache-control', 'private, no-store');
-      if (method !== 'GET') refuseOtherSites(app, request.headers);
-      if (!endpoint.public) request.setDecorator('actor', await authenticate(app, request.headers));
+      if (method !== 'GET' && !endpoint.fromProvider) refuseOtherSites(app, request.headers);
+      if (endpoint.public) return;
+      const actor = await authenticate(app, request.headers, endpoint.despite);
+      if (endpoint.upload?.roles?.includes(actor.role) === false) throw new ApiError('not_found');
+      request.setDecorator('actor', actor);
     },
     async handler(request, reply) {
       const { params } = request;
@@ -43,6 +46,7 @@ function register(http: FastifyInstance, app: App, { name, handle }: Route): voi
         reply,
       };
       const answer = await handle(context as never);
+      if (endpoint.fromProvider) return reply.redirect(String(answer), 303);
       if (endpoint.download) reply.type(endpoint.download);
       else if (!endpoint.reply) return reply.code(204).send();
       return answer;

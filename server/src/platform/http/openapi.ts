@@ -27,7 +27,9 @@ function parametersOf(path: string, { params, query }: Endpoint): object[] {
 
 function operationOf(path: string, endpoint: Endpoint): object {
   const { summary, body, upload, reply, download } = endpoint;
-  const accepted = upload ? { 'application/octet-stream': {} } : body && json(jsonSchemaOf(body));
+  const accepted = upload
+    ? { [endpoint.fromProvider ? 'application/x-www-form-urlencoded' : 'application/octet-stream']: {} }
+    : body && json(jsonSchemaOf(body));
   const answered = download ? { [download]: {} } : reply && json(jsonSchemaOf(reply));
   return {
     summary,
@@ -35,7 +37,7 @@ function operationOf(path: string, endpoint: Endpoint): object {
     parameters: parametersOf(path, endpoint),
     requestBody: accepted && { required: true, content: accepted },
     responses: {
-      [answered ? 200 : 204]: { description: 'Done', content: answered },
+      [answered ? 200 : endpoint.fromProvider ? 303 : 204]: { description: 'Done', content: answered },
       default: { description: 'Refused', content: json({ $ref: '#/components/schemas/Refusal' }) },
     },
   };

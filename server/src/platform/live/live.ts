@@ -53,7 +53,7 @@ export class Live {
   async #upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
     if (request.url?.split('?')[0] !== LIVE_PATH) throw new ApiError('not_found');
     refuseOtherSites(this.#app, request.headers);
-    const actor = await authenticate(this.#app, request.headers).catch((error: unknown) => {
+    const actor = await authenticate(this.#app, request.headers, ['second_factor_required']).catch((error: unknown) => {
       if (error instanceof ApiError) return undefined;
       throw error;
     });

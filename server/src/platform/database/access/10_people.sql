@@ -16,3 +16,10 @@ join (values ('teacher'), ('office'), ('principal')) below (role)
   on s.role = 'district_admin' or (s.role = 'principal' and below.role <> 'principal')
 union all
 select user_id, role, 'district_admin', district_id, null from access.roles where role = 'district_admin';
+
+create view access.second_factor_required as
+select r.user_id, r.role
+from access.roles r
+left join schools s on s.id = r.school_id
+join districts d on d.id = coalesce(r.district_id, s.district_id) and d.requires_second_factor
+where r.role in ('district_admin', 'principal');

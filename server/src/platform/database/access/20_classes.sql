@@ -1,5 +1,6 @@
+-- A class of a past year is `archived`: its people still read it, and nobody adds to it.
 create view access.teachers as
-select t.class_id, t.user_id
+select t.class_id, t.user_id, c.archived_at is not null as archived
 from class_teachers t
 join classes c on c.id = t.class_id
 join access.roles r on r.user_id = t.user_id and r.role = 'teacher' and r.school_id = c.school_id;
@@ -8,19 +9,21 @@ create view access.enrolled as
 select class_id, student_id from enrollments where ended_at is null;
 
 create view access.guardians as
-select l.class_id, l.student_id, l.parent_id as user_id, l.id as link_id
+select l.class_id, l.student_id, l.parent_id as user_id, l.id as link_id, c.archived_at is not null as archived
 from parent_links l
 join access.enrolled e on e.class_id = l.class_id and e.student_id = l.student_id
+-- A left join, which the planner drops for a query that does not ask.
+left join classes c on c.id = l.class_id
 where l.status = 'approved';
 
 -- Who reads a class's content. A parent stands once for each child in the class.
 create view access.class_members as
-select class_id, user_id, 'teacher' as role, null::uuid as student_id from access.teachers
+select class_id, user_id, 'teacher' as role, null::uuid as student_id, archived from access.teachers
 union all
-select class_id, user_id, 'parent', student_id from access.guardians
+select class_id, user_id, 'parent', student_id, archived from access.guardians
 union all
-select e.class_id, r.user_id, 'student', e.student_id
-from access.enrolled e join access.roles r on r.student_id = e.student_id;
+select e.class_id, r.user_id, 'student', e.student_id, c.archived_at is not null
+from access.enrolled e join access.roles r on r.student_id = e.student_id left join classes c on c.id = e.class_id;
 
 -- Who sees a class's roster, and who may change it. Rank opens none of the class's content.
 create view access.class_staff as

@@ -1,17 +1,26 @@
 create view access.office_staff as
 select school_id, user_id, role from access.roles where role in ('principal', 'office');
 
--- The schools that a parent's children attend.
+-- Guardians who have an account. Someone whom an import named cannot be written to until they join.
+create view access.joined_guardians as
+select g.* from access.guardians g join users u on u.id = g.user_id and not u.awaited;
+
+-- The schools that a parent's children attend, which includes the summer between two classes.
 create view access.school_families as
-select c.school_id, g.user_id, g.class_id, g.student_id from access.guardians g join classes c on c.id = g.class_id;
+select c.school_id, g.user_id, g.class_id, g.student_id
+from access.joined_guardians g join classes c on c.id = g.class_id
+where not g.archived or exists (select from students s where s.id = g.student_id and s.school_id = c.school_id and s.left_at is null);
 
 -- Who may message whom, and through which child. A parent writes to the office as a whole, by school_families.
 create view access.contacts as
 select t.user_id, 'teacher' as role, g.user_id as other_id, g.class_id, g.student_id
-from access.teachers t join access.guardians g on g.class_id = t.class_id and g.user_id <> t.user_id
+from access.teachers t join access.joined_guardians g on g.class_id = t.class_id and g.user_id <> t.user_id
+where not t.archived
 union all
 select g.user_id, 'parent', t.user_id, g.class_id, g.student_id
 from access.guardians g join access.teachers t on t.class_id = g.class_id and t.user_id <> g.user_id
+join users u on u.id = t.user_id and not u.awaited
+where not t.archived
 union all
 select o.user_id, o.role, f.user_id, f.class_id, f.student_id
 from access.office_staff o join access.school_families f on f.school_id = o.school_id and f.user_id <> o.user_id;
@@ -29,5 +38,5 @@ create view access.open_threads as
 select t.id as thread_id from threads t
 where exists (
   select from access.guardians g join access.teachers teacher on teacher.class_id = g.class_id
-  where g.user_id = t.parent_id and teacher.user_id = t.teacher_id
+  where g.user_id = t.parent_id and teacher.user_id = t.teacher_id and not teacher.archived
 ) or exists (select from access.school_families f where f.user_id = t.parent_id and f.school_id = t.school_id);

@@ -1,16 +1,16 @@
 -- Students read their feed and their own points, and nothing else.
 create view access.class_adults as
-select class_id, user_id, role, student_id from access.class_members where role <> 'student';
+select class_id, user_id, role, student_id, archived from access.class_members where role <> 'student';
 
 create view access.event_readers as
-select c.event_id, m.class_id, m.user_id, m.role, m.student_id
+select c.event_id, m.class_id, m.user_id, m.role, m.student_id, m.archived
 from event_classes c join access.class_adults m on m.class_id = c.class_id;
 
 -- Its author while teaching one of its classes, and whoever teaches them all.
 create view access.event_editors as
 select r.event_id, r.user_id, r.role
 from access.event_readers r join calendar_events e on e.id = r.event_id
-where r.role = 'teacher' and (e.author_id = r.user_id or not exists (
+where r.role = 'teacher' and not r.archived and (e.author_id = r.user_id or not exists (
   select from event_classes c
   where c.event_id = r.event_id
     and not exists (select from access.teachers t where t.class_id = c.class_id and t.user_id = r.user_id)

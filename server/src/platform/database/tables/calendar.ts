@@ -39,6 +39,13 @@ export interface CalendarTables {
   signups: { id: Generated<string>; slotId: string; userId: string; studentId: string | null };
   calendarFeeds: { id: Generated<string>; userId: string; role: Role };
 
-  'access.eventReaders': { eventId: string; classId: string; userId: string; role: Role; studentId: string | null };
+  'access.eventReaders': {
+    archived: boolean;
+    eventId: string;
+    classId: string;
+    userId: string;
+    role: Role;
+    studentId: string | null;
+  };
   'access.eventEditors': { eventId: string; userId: string; role: Role };
 }

@@ -10,6 +10,7 @@ export interface ClassTables {
     joinCode: string;
     codeActive: Generated<boolean>;
     createdAt: Instant;
+    archivedAt: Instant | null;
   };
   classTeachers: { classId: string; userId: string };
   enrollments: { classId: string; studentId: string; endedAt: Instant | null };
@@ -22,11 +23,12 @@ export interface ClassTables {
     lastInitial: string;
     status: 'pending' | 'approved' | 'rejected' | 'revoked';
     requestedAt: Instant;
+    fromRecords: Generated<boolean>;
   };
 
-  'access.teachers': { classId: string; userId: string };
+  'access.teachers': { classId: string; userId: string; archived: boolean };
   'access.enrolled': { classId: string; studentId: string };
-  'access.guardians': { classId: string; studentId: string; userId: string; linkId: string };
-  'access.classMembers': { classId: string; userId: string; role: Role; studentId: string | null };
+  'access.guardians': { classId: string; studentId: string; userId: string; linkId: string; archived: boolean };
+  'access.classMembers': { classId: string; userId: string; role: Role; studentId: string | null; archived: boolean };
   'access.classStaff': { classId: string; userId: string; role: Role; manages: boolean };
 }

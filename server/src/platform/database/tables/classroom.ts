@@ -45,6 +45,6 @@ export interface ClassroomTables {
     undone: Generated<boolean>;
   };
 
-  'access.classAdults': { classId: string; userId: string; role: Role; studentId: string | null };
+  'access.classAdults': { archived: boolean; classId: string; userId: string; role: Role; studentId: string | null };
   'access.pointReaders': { studentId: string; classId: string; userId: string; role: Role };
 }

@@ -6,9 +6,13 @@ import type { NotificationTables } from './notifications';
 import type { PeopleTables } from './people';
 import type { PlatformTables } from './platform';
 import type { PremiumTables } from './premium';
+import type { RosterTables } from './rosters';
+import type { SignOnTables } from './signOn';
 import type { StoryTables } from './stories';
 
 export type Tables = PlatformTables &
+  RosterTables &
+  SignOnTables &
   NotificationTables &
   PeopleTables &
   PremiumTables &

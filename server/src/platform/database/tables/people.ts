@@ -10,8 +10,13 @@ interface Scope {
 }
 
 export interface PeopleTables {
-  districts: { id: Generated<string>; name: string; sponsorship: Generated<Sponsorship> };
-  schools: { id: Generated<string>; districtId: string; name: string; timeZone: string };
+  districts: {
+    id: Generated<string>;
+    name: string;
+    sponsorship: Generated<Sponsorship>;
+    requiresSecondFactor: Generated<boolean>;
+  };
+  schools: { id: Generated<string>; districtId: string; name: string; timeZone: string; yearEndedAt: Instant | null };
   users: {
     id: Generated<string>;
     name: string;
@@ -20,10 +25,22 @@ export interface PeopleTables {
     username: string | null;
     passwordHash: string | null;
     language: string;
+    awaited: Generated<boolean>;
+    invitedAt: Instant | null;
     alwaysTranslate: Generated<boolean>;
     createdAt: Instant;
   };
-  students: { id: Generated<string>; districtId: string; firstName: string; lastInitial: string };
+  students: {
+    id: Generated<string>;
+    districtId: string;
+    firstName: string;
+    lastInitial: string;
+    grade: string | null;
+    sisId: string | null;
+    schoolId: string | null;
+    promotedAt: Instant | null;
+    leftAt: Instant | null;
+  };
   memberships: Scope & {
     id: Generated<string>;
     userId: string;
@@ -31,7 +48,13 @@ export interface PeopleTables {
     createdAt: Instant;
     endedAt: Instant | null;
   };
-  logins: { id: Generated<string>; userId: string; createdAt: Instant; expiresAt: Instant };
+  logins: {
+    id: Generated<string>;
+    userId: string;
+    createdAt: Instant;
+    expiresAt: Instant;
+    awaitsCode: Generated<boolean>;
+  };
   oneTimeLinks: {
     id: Generated<string>;
     purpose: string;

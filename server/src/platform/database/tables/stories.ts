@@ -36,7 +36,14 @@ export interface StoryTables {
     createdAt: Instant;
   };
 
-  'access.postReaders': { postId: string; classId: string; userId: string; role: Role; studentId: string | null };
+  'access.postReaders': {
+    archived: boolean;
+    postId: string;
+    classId: string;
+    userId: string;
+    role: Role;
+    studentId: string | null;
+  };
   'access.postEditors': { postId: string; userId: string; role: Role };
   'access.commentReaders': { commentId: string; postId: string; userId: string; role: Role };
   'access.heldPhotos': { photoId: string };

@@ -5,6 +5,7 @@ import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/http/route';
 
+/** The district whose admin the actor is. */
 export function accessDistrict(db: Db, actor: Actor): Promise<Selectable<Tables['districts']>> {
   return db
     .selectFrom('access.roles as r')
@@ -14,7 +15,7 @@ export function accessDistrict(db: Db, actor: Actor): Promise<Selectable<Tables[
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** Students meet no paywall and hold no plan. */
+/** For what a student has none of, such as a plan or a linked account. */
 export function adultId({ role, userId }: Actor): string {
   if (role === 'student') throw notFound();
   return userId;

@@ -1,0 +1,1 @@
+export { SignOnScreen as default } from '@/features/signOn/SignOnScreen';

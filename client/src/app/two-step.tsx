@@ -1,0 +1,1 @@
+export { RequiredScreen as default } from '@/features/secondFactor/RequiredScreen';

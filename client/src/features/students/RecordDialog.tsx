@@ -1,0 +1,81 @@
+import { displayName } from '@classroom/contract/studentNames';
+import type { StudentRecord } from '@classroom/contract/students';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { api } from '@/sync/api';
+import { AdultAvatar, ChildAvatar } from '@/ui/Avatar';
+import { IconButton } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Dialog } from '@/ui/Dialog';
+import { Row } from '@/ui/Row';
+import { Ruled } from '@/ui/Sheet';
+import { toastError } from '@/ui/toast';
+import { MergeDialog } from './MergeDialog';
+import { MoveDialog } from './MoveDialog';
+import { printResetSlip } from './resetSlip';
+import { factsOf } from './words';
+
+export function RecordDialog({
+  student,
+  onDone,
+  onClose,
+}: {
+  student: StudentRecord;
+  onDone: () => void;
+  onClose: () => void;
+}) {
+  const { t } = useLingui();
+  const [step, setStep] = useState<'move' | 'merge'>();
+  const child = displayName(student);
+  const back = () => setStep(undefined);
+  if (step === 'move') return <MoveDialog students={[student]} onDone={onDone} onClose={back} />;
+  if (step === 'merge') return <MergeDialog {...{ student, onDone }} onClose={back} />;
+
+  async function withdraw() {
+    const question = {
+      title: t`Withdraw ${child} from school?`,
+      message: t`The family loses this year's classes at once. The record is kept.`,
+      action: t`Withdraw from school`,
+      danger: true,
+    };
+    if (await confirm(question))
+      await api('POST /api/students/:studentId/withdraw', { params: { studentId: student.id } }).then(onDone);
+  }
+
+  return (
+    <Dialog title={child} flush onClose={onClose}>
+      <Ruled>
+        <Row
+          start={<ChildAvatar id={student.id} />}
+          title={student.schoolName ?? child}
+          detail={factsOf(student).join(' · ')}
+        />
+        {student.guardians.map((guardian) => {
+          const { id, name, joined, identifier } = guardian;
+          const slip = joined && (
+            <IconButton
+              icon="lock-reset"
+              color="primary"
+              label={t`Reset the password of ${name}`}
+              onPress={() => printResetSlip(guardian).catch(toastError)}
+            />
+          );
+          return (
+            <Row
+              key={id}
+              start={<AdultAvatar name={name} />}
+              title={name}
+              detail={joined ? identifier : t`Not joined yet`}
+              actions={slip}
+            />
+          );
+        })}
+        <Row icon="account-switch-outline" title={t`Move to a class`} onPress={() => setStep('move')} />
+        <Row icon="call-merge" title={t`Merge a duplicate`} onPress={() => setStep('merge')} />
+        {!student.withdrawn && (
+          <Row icon="logout" danger title={t`Withdraw from school`} onPress={() => withdraw().catch(toastError)} />
+        )}
+      </Ruled>
+    </Dialog>
+  );
+}

@@ -1,0 +1,201 @@
+import type { ImportPlan } from '@classroom/contract/rosters';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
+
+// The difference between what is staged and what is stored, as temporary tables. The preview counts them and
+// applying writes them, so the two cannot disagree. Values are literals, because a prepared statement would
+// outlive the tables that it names.
+
+export type Import = Selectable<Tables['imports']>;
+
+/** A school that would lose more than this share of its imported enrollments, and this many, needs a confirmation. */
+const HARD_HIT = { share: 0.1, atLeast: 5 };
+
+function table(name: string, query: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`create temp table ${sql.table(name)} on commit drop as ${query}; analyze ${sql.table(name)}`;
+}
+
+/** `ids`: our id for each of the source's keys. `records`, `pairs` and `scopes`: what is staged, by our ids. */
+function resolveKeys({ id, districtId, source, classId }: Import): RawBuilder<unknown>[] {
+  const [district, own] = [sql.lit(districtId), sql`${sql.lit(classId)}::uuid`];
+  const unresolved = (kind: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`s.state = 'present' and ${kind} and not exists (select from ids i where i.kind = s.kind and i.key = s.key)`;
+  return [
+    table('staged', sql`select * from import_records where import_id = ${sql.lit(id)}`),
+    table(
+      'ids',
+      sql`select r.kind, r.key, r.record_id as id, false as is_new from roster_records r
+          where r.district_id = ${district} and r.source = ${sql.lit(source)}
+            and not exists (select from classes c where c.id = r.record_id and c.archived_at is not null)`,
+    ),
+    // A school or class that was made by hand is recognised by its name. People never are.
+    sql`insert into ids
+        select s.kind, s.key, coalesce(same.id, gen_random_uuid()), same.id is null
+        from (select *, count(*) over (partition by lower(name)) as namesakes from staged where kind = 'school') s
+        left join lateral (
+          select sc.id from schools sc
+          where sc.district_id = ${district} and case
+            when ${own} is not null then sc.id = (select school_id from classes where id = ${own})
+            else lower(sc.name) = lower(s.name) and s.namesakes = 1 and sc.id not in (select id from ids where kind = 'school') end
+          limit 1
+        ) same on true
+        where ${unresolved(sql`true`)};
+        analyze ids`,
+    sql`insert into ids
+        select distinct on (s.key) s.kind, s.key, c.id, false from staged s
+        join ids school on school.kind = 'school' and school.key = s.school_key
+        join classes c on c.school_id = school.id and c.archived_at is null
+          and case when ${own} is not null then c.id = ${own} else ${sql.lit(source === 'sheet')} and lower(c.name) = lower(s.name) end
+        where ${unresolved(sql`s.kind = 'class'`)};
+        analyze ids`,
+    // A student whom another of the district's imports brought in, or who changed school, has the same id and name.
+    sql`insert into ids
+        select s.kind, s.key, (array_agg(st.id))[1], false from staged s
+        join students st on st.district_id = ${district} and st.sis_id = s.sis_id and lower(st.first_name) = lower(s.name) and st.last_initial = s.initial
+        where ${own} is null and ${unresolved(sql`s.kind = 'student'`)}
+          and st.id in (select record_id from roster_records where kind = 'student' and source not like 'class:%')
+          and not exists (select from ids i join staged twin on twin.kind = i.kind and twin.key = i.key where i.id = st.id)
+        group by 1, 2 having count(*) = 1`,
+    sql`insert into ids select s.kind, s.key, gen_random_uuid(), true from staged s where ${unresolved(sql`true`)}; analyze ids`,
+    table(
+      'records',
+      sql`select s.*, i.id, i.is_new, school.id as school_id from staged s
+          join ids i on i.kind = s.kind and i.key = s.key
+          left join ids school on school.kind = 'school' and school.key = s.school_key`,
+    ),
+    table(
+      'pairs',
+      sql`select p.kind, a.id as a, b.id as b, min(p.state) as state from import_pairs p
+          join (values ('enrollment', 'class', 'student'), ('teaching', 'class', 'teacher'), ('guardianship', 'student', 'guardian'))
+            ends (kind, a, b) on ends.kind = p.kind
+          join ids a on a.kind = ends.a and a.key = p.a
+          join ids b on b.kind = ends.b and b.key = p.b
+          where p.import_id = ${sql.lit(id)} group by 1, 2, 3`,
+    ),
+    table(
+      'scopes',
+      sql`select distinct s.covers, coalesce(c.id, i.id) as id from import_scopes s
+          join ids i on i.kind = s.kind and i.key = s.key
+          left join classes c on s.kind = 'school' and c.school_id = i.id
+          where s.import_id = ${sql.lit(id)}`,
+    ),
+  ];
+}
+
+/**
+ * Of the pairs that this source brought in earlier, those to withdraw: not stated again, not in doubt, and either
+ * removed in so many words or missing from a list that claims to be whole. Joins, since `or exists` would be quadratic.
+ */
+function dropped(kind: string, personKind: string, current: RawBuilder<unknown>): RawBuilder<unknown> {
+  const statesOf = (recordKind: string): RawBuilder<unknown> =>
+    sql`(select id, min(state) as state from records where kind = ${sql.lit(recordKind)} group by id)`;
+  return sql`
+    select held.a, held.b from (${current}) held (a, b)
+    left join pairs p on p.kind = ${sql.lit(kind)} and p.a = held.a and p.b = held.b
+    left join ${statesOf(kind === 'guardianship' ? 'student' : 'class')} first on first.id = held.a
+    left join ${statesOf(personKind)} second on second.id = held.b
+    left join scopes whole_a on whole_a.covers = ${sql.lit(kind)} and whole_a.id = held.a
+    left join scopes whole_b on whole_b.covers = ${sql.lit(kind)} and whole_b.id = held.b
+    left join scopes everyone on everyone.covers = 'people' and everyone.id = held.a
+    where coalesce(p.state, 'removed') = 'removed'
+      and first.state is distinct from 'unsure' and second.state is distinct from 'unsure'
+      and (p.state = 'removed' or 'removed' in (first.state, second.state)
+        or whole_a.id is not null or whole_b.id is not null or (everyone.id is not null and second.id is null))`;
+}
+
+function differences(source: string | null): RawBuilder<unknown>[] {
+  const ours = sql`imported_from = ${sql.lit(source)}`;
+  const inCurrentClass = sql`class_id in (select id from ids where kind = 'class')`;
+  const added = (kind: string, stored: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`select a, b from pairs where kind = ${sql.lit(kind)} and state = 'present' except ${stored}`;
+  const held = sql`select class_id, student_id from enrollments where ended_at is null`;
+  return [
+    table('held_enrollments', sql`${held} and ${ours} and ${inCurrentClass}`),
+    table('new_enrollments', added('enrollment', sql`${held} and ${inCurrentClass}`)),
+    table('dropped_enrollments', dropped('enrollment', 'student', sql`table held_enrollments`)),
+    table(
+      'left_students',
+      sql`select b from dropped_enrollments except select b from new_enrollments except
+          select e.student_id from access.enrolled e join classes c on c.id = e.class_id and c.archived_at is null
+          where e.student_id in (select b from dropped_enrollments)
+            and not exists (select from dropped_enrollments d where d.a = e.class_id and d.b = e.student_id)`,
+    ),
+    table(
+      'dropped_teaching',
+      dropped(
+        'teaching',
+        'teacher',
+        sql`select class_id, user_id from class_teachers where ${ours} and ${inCurrentClass}`,
+      ),
+    ),
+    table(
+      'dropped_guardianships',
+      dropped(
+        'guardianship',
+        'guardian',
+        sql`select student_id, user_id from guardianships where ${ours} and student_id in (select id from ids where kind = 'student')`,
+      ),
+    ),
+    // Once someone has joined, their name and language are their own.
+    table(
+      'changed',
+      sql`select r.* from records r
+          left join schools sc on r.kind = 'school' and sc.id = r.id
+          left join classes c on r.kind = 'class' and c.id = r.id
+          left join students s on r.kind = 'student' and s.id = r.id
+          left join users u on r.kind in ('teacher', 'guardian') and u.id = r.id and u.awaited
+          where r.state = 'present' and (
+            lower(coalesce(sc.name, c.name)) <> lower(r.name) and ${sql.lit(source === 'oneroster' || source === 'clever')}
+            or (s.first_name, s.last_initial) <> (r.name, r.initial)
+            or s.id is not null and (s.grade, s.sis_id, s.school_id)
+              is distinct from (coalesce(r.grade, s.grade), coalesce(r.sis_id, s.sis_id), coalesce(r.school_id, s.school_id))
+            or (u.name, u.language) <> (r.name, coalesce(r.language, u.language)))`,
+    ),
+  ];
+}
+
+function countsByKind(rows: RawBuilder<unknown>): RawBuilder<unknown> {
+  const plurals = {
+    school: 'schools',
+    class: 'classes',
+    teacher: 'teachers',
+    student: 'students',
+    guardian: 'guardians',
+  };
+  const counts = Object.entries(plurals).map(
+    ([kind, plural]) => sql`${sql.lit(plural)}, count(*) filter (where kind = ${sql.lit(kind)})`,
+  );
+  return sql`(select jsonb_build_object(${sql.join(counts)}) from ${rows})`;
+}
+
+const summary = sql<ImportPlan>`
+  select
+    ${countsByKind(sql`records where is_new`)} || jsonb_build_object('enrollments', (select count(*) from new_enrollments)) as added,
+    ${countsByKind(sql`changed`)} as changed,
+    json_build_object(
+      'enrollments', (select count(*) from dropped_enrollments),
+      'teaching', (select count(*) from dropped_teaching),
+      'guardians', (select count(*) from dropped_guardianships),
+      'students', (select count(*) from left_students)
+    ) as withdrawn,
+    (select coalesce(json_agg(w), '[]') from (
+      select s.first_name || coalesce(' ' || nullif(s.last_initial, '') || '.', '') as student_name, c.name as class_name
+      from dropped_enrollments d join students s on s.id = d.b join classes c on c.id = d.a order by 2, 1 limit 100
+    ) w) as withdrawals,
+    (select coalesce(json_agg(h), '[]') from (
+      select sc.name as school_name, count(d.a) as losing, count(*) as of from held_enrollments e
+      join classes c on c.id = e.class_id join schools sc on sc.id = c.school_id
+      left join dropped_enrollments d on d.a = e.class_id and d.b = e.student_id
+      group by sc.id having count(d.a) >= ${sql.lit(HARD_HIT.atLeast)} and count(d.a) > count(*) * ${sql.lit(HARD_HIT.share)} order by 1
+    ) h) as hard_hit`;
+
+/** Leaves the temporary tables in `tx` for `applyPlan`. */
+export async function makePlan(tx: Db, job: Import): Promise<ImportPlan> {
+  // Staged rows are too new for the planner to know their number, and every join here is of whole tables.
+  await sql`set local work_mem = '64MB'; analyze import_pairs, import_scopes`.execute(tx);
+  for (const statement of [...resolveKeys(job), ...differences(job.source)]) await statement.execute(tx);
+  const [plan] = (await summary.execute(tx)).rows;
+  if (!plan) throw new Error('The summary has no row');
+  return plan;
+}
