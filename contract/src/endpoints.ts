@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { albumEndpoints } from './albums';
 import { calendarEndpoints } from './calendar';
 import { calendarSyncEndpoints } from './calendarSync';
+import { deletionEndpoints } from './deletion';
 import { emailEndpoints } from './email';
 import { joiningEndpoints } from './joining';
 import { messageEndpoints } from './messages';
@@ -48,6 +49,7 @@ export const endpoints = {
   ...rosterInvitationEndpoints,
   ...schoolEndpoints,
   ...studentEndpoints,
+  ...deletionEndpoints,
   ...signOnEndpoints,
   ...secondFactorEndpoints,
 };

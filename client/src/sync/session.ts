@@ -126,6 +126,12 @@ export async function signOut(): Promise<void> {
   inBackground(endRememberedLogin());
 }
 
+/** The socket may have told of the login's end first, which would keep unsent work for a return. */
+export async function forgetDeletedAccount(): Promise<void> {
+  await saveSession(() => ({ loginId: null, endedBy: 'user' }));
+  await wipeAccounts();
+}
+
 export function acceptEndOfLogin(login: Login): Promise<void> {
   return saveIfStill(login, { loginId: null, endedBy: 'server' });
 }

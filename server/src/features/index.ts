@@ -3,6 +3,7 @@ import { accounts } from './accounts/routes';
 import { albums } from './albums/routes';
 import { calendar } from './calendar/routes';
 import { calendarSync } from './calendarSync/routes';
+import { deletion } from './deletion/routes';
 import { email } from './email/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
@@ -49,6 +50,7 @@ export const features: Feature[] = [
   rosterInvitations,
   schools,
   students,
+  deletion,
   signOn,
   secondFactor,
 ];

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { formatDateTime } from '@/i18n/format';
+import { personName } from '@/i18n/personName';
 import { usePagedQuery } from '@/sync/useQuery';
 import { AdultAvatar } from '@/ui/Avatar';
 import { EmptyState } from '@/ui/EmptyState';
@@ -21,7 +22,7 @@ export function SearchResults({ search }: { search: string }) {
       row={({ threadId, seq, otherName, sentAt, body }) => (
         <Row
           start={<AdultAvatar name={otherName} />}
-          title={otherName}
+          title={personName(otherName)}
           detail={`${formatDateTime(sentAt)} · ${body}`}
           detailLines={3}
           // The words go along, so that a tablet keeps the results beside the thread.

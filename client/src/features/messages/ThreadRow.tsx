@@ -2,6 +2,7 @@ import type { Thread } from '@classroom/contract/messages';
 import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo } from '@/i18n/format';
+import { personName } from '@/i18n/personName';
 import { useMe } from '@/sync/session';
 import { AdultAvatar } from '@/ui/Avatar';
 import { Badge, Tag } from '@/ui/Badge';
@@ -51,7 +52,7 @@ export function ThreadRow({ thread, schoolName, current, ...action }: Props) {
       <View style={styles.fill}>
         <Inline>
           <Text variant="strong" numberOfLines={1} style={styles.fill}>
-            {person?.name ?? t`School office`}
+            {person ? personName(person.name) : t`School office`}
           </Text>
           {last && <Text variant="caption">{formatAgo(last.sentAt)}</Text>}
         </Inline>

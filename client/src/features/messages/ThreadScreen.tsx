@@ -1,6 +1,7 @@
 import { sameLanguage } from '@classroom/contract/languages';
 import type { Thread } from '@classroom/contract/messages';
 import { useLingui } from '@lingui/react/macro';
+import { personName } from '@/i18n/personName';
 import { useLanguageName } from '@/sync/language';
 import { useMe } from '@/sync/session';
 import { cachedReplies, useQuery } from '@/sync/useQuery';
@@ -82,7 +83,7 @@ export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSe
 
   return (
     <Screen
-      title={withOffice ? t`School office` : other.name}
+      title={withOffice ? t`School office` : personName(other.name)}
       subtitle={withOffice ? other.name : about.filter(Boolean).join(' · ')}
       titleStart={withOffice ? <OfficeAvatar size={36} /> : <AdultAvatar name={other.name} size={36} />}
       back="/messages"

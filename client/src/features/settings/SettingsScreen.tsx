@@ -60,6 +60,9 @@ export function SettingsScreen() {
         {(role !== 'parent' || secondFactor.on) && <SecondFactorRow />}
         <SignOutRow />
       </Section>
+      <Section title={t`Privacy`}>
+        <Row icon="delete-outline" title={t`Delete account`} href="/delete-account" />
+      </Section>
     </Screen>
   );
 }

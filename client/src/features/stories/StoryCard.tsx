@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo, formatNumber } from '@/i18n/format';
+import { personName } from '@/i18n/personName';
 import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
 import { optimistic, refresh } from '@/sync/useQuery';
@@ -129,7 +130,7 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
       <Inline gap="m" style={styles.header}>
         <AdultAvatar name={author.name} />
         <View style={styles.names}>
-          <Text variant="strong">{author.name}</Text>
+          <Text variant="strong">{personName(author.name)}</Text>
           <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
         </View>
         {children.map((child) => (

@@ -23,6 +23,7 @@ export async function proposeLinks({ tx, now }: Change, classIds: RawBuilder<unk
     select wanted.user_id, wanted.class_id, s.id, s.first_name, s.last_initial, 'pending', ${sql.lit(now)}::timestamptz, true from (
       select g.user_id, e.class_id, e.student_id from guardianships g
       join access.enrolled e on e.student_id = g.student_id where e.class_id in (${classIds})
+        and g.user_id not in (select user_id from account_deletions)
       except select parent_id, class_id, student_id from parent_links where class_id in (${classIds})
     ) wanted join students s on s.id = wanted.student_id
     order by 2, 3

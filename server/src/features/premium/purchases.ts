@@ -10,7 +10,7 @@ import type { Statement } from './appStore';
 async function ownerOf(tx: Db, { id, subscriptionId, buyerId }: Statement): Promise<string | null> {
   const { rows } = await sql<{ ownerId: string | null }>`select coalesce(
     (select user_id from purchases where id = ${id}),
-    (select id from users where id = ${buyerId ?? null}::uuid),
+    (select id from users where id = ${buyerId ?? null}::uuid and deleted_at is null),
     (select user_id from purchases where subscription_id = ${subscriptionId} and user_id is not null order by expires_at desc limit 1)
   ) as owner_id`.execute(tx);
   return rows[0]?.ownerId ?? null;

@@ -15,7 +15,7 @@ export function mayFill(actor: Actor): RawBuilder<boolean> {
   return sql`exists (
     select from access.grantable g where ${isActor('g', actor)} and g.granted_role = m.role
       and (g.school_id = m.school_id or g.district_id = m.district_id)
-  )`;
+  ) and not exists (select from account_deletions d where d.user_id = m.user_id)`;
 }
 
 export function accessPosition(db: Db, actor: Actor, id: string): Promise<Selectable<Tables['memberships']>> {

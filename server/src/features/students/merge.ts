@@ -19,6 +19,7 @@ export const STUDENT_TABLES: Record<string, string[] | null> = {
   signups: null,
   memberships: null,
   student_codes: [],
+  record_holds: [],
 };
 
 function repoint(table: string, same: string[] | null, keptId: string, duplicateId: string): RawBuilder<unknown>[] {

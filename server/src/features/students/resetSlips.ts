@@ -56,6 +56,7 @@ export async function issueResetSlip(app: App, change: Change, actor: Actor, use
     audience: { kind: 'user', id: userId },
     link: { type: 'account', id: userId },
     params: { by },
+    namedId: actor.userId,
   });
   const classes = await tx
     .selectFrom('access.guardians')
@@ -70,6 +71,7 @@ export async function issueResetSlip(app: App, change: Change, actor: Actor, use
       link: { type: 'roster', id },
       params: { by, parent: name },
       actorId: userId,
+      namedId: actor.userId,
     });
   }
   return {

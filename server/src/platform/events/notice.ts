@@ -19,4 +19,6 @@ export interface Notice<Params extends object = object> {
   params: Params;
   /** Who caused it, and so is not told. */
   actorId?: string;
+  /** Anyone else whom `params` names. A notification goes when this account or the actor's is deleted. */
+  namedId?: string;
 }

@@ -16,11 +16,12 @@ export type NotificationRow = Selectable<Tables['notifications']>;
  * hours. Answers with the senders that have work.
  */
 export async function recordNotice({ tx, now, announce }: Change, kind: NoticeKind, notice: Notice): Promise<string[]> {
-  const { audience, link, params, actorId = null } = notice;
+  const { audience, link, params, actorId = null, namedId } = notice;
+  const namedIds = [actorId, namedId].filter(Boolean);
   const { rows } = await sql<{ sender: string }>`
     with told as (
-      insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at)
-      select user_id, ${kind.name}, ${audience.kind}, ${audience.id}, ${link.type}, ${link.id}, ${JSON.stringify(params)}, ${now}
+      insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, named_ids)
+      select user_id, ${kind.name}, ${audience.kind}, ${audience.id}, ${link.type}, ${link.id}, ${JSON.stringify(params)}, ${now}, ${namedIds}::uuid[]
       from (select distinct user_id from access.audiences where kind = ${audience.kind} and id = ${audience.id}) members
       where user_id is distinct from ${actorId}
       returning id, user_id

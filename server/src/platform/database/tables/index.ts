@@ -6,12 +6,14 @@ import type { NotificationTables } from './notifications';
 import type { PeopleTables } from './people';
 import type { PlatformTables } from './platform';
 import type { PremiumTables } from './premium';
+import type { RecordTables } from './records';
 import type { RosterTables } from './rosters';
 import type { SignOnTables } from './signOn';
 import type { StoryTables } from './stories';
 
 export type Tables = PlatformTables &
   RosterTables &
+  RecordTables &
   SignOnTables &
   NotificationTables &
   PeopleTables &

@@ -15,6 +15,7 @@ export interface PeopleTables {
     name: string;
     sponsorship: Generated<Sponsorship>;
     requiresSecondFactor: Generated<boolean>;
+    retentionYears: number | null;
   };
   schools: { id: Generated<string>; districtId: string; name: string; timeZone: string; yearEndedAt: Instant | null };
   users: {
@@ -28,6 +29,7 @@ export interface PeopleTables {
     awaited: Generated<boolean>;
     invitedAt: Instant | null;
     alwaysTranslate: Generated<boolean>;
+    deletedAt: Instant | null;
     createdAt: Instant;
   };
   students: {
@@ -54,6 +56,7 @@ export interface PeopleTables {
     createdAt: Instant;
     expiresAt: Instant;
     awaitsCode: Generated<boolean>;
+    device: Generated<string>;
   };
   oneTimeLinks: {
     id: Generated<string>;

@@ -1,0 +1,31 @@
+-- Everyone who is or was a student's guardian. It grants nothing: it says whose threads belong to the record.
+create view access.record_guardians as
+select student_id, parent_id as user_id from parent_links where status in ('approved', 'revoked')
+union all
+select student_id, user_id from guardianships;
+
+-- A guardian's threads with the student's teachers and school offices. One thread may stand for two siblings.
+create view access.record_threads as
+select g.student_id, t.id as thread_id, c.school_id
+from access.record_guardians g
+join threads t on t.parent_id = g.user_id
+join enrollments e on e.student_id = g.student_id
+join classes c on c.id = e.class_id
+where t.school_id = c.school_id or t.class_id = c.id
+  or exists (select from class_teachers ct where ct.class_id = c.id and ct.user_id = t.teacher_id);
+
+create view access.held_threads as
+select r.thread_id from record_holds h join access.record_threads r on r.student_id = h.student_id;
+
+create view access.held_classes as
+select e.class_id from record_holds h join enrollments e on e.student_id = h.student_id;
+
+-- Those whose words may be in a record that is under a hold.
+create view access.held_people as
+select g.user_id from record_holds h join access.record_guardians g on g.student_id = h.student_id
+union all
+select t.user_id from access.held_classes c join class_teachers t on t.class_id = c.class_id
+union all
+select p.author_id from access.held_classes c join post_audiences a on a.class_id = c.class_id join posts p on p.id = a.post_id
+union all
+select m.sender_id from access.held_threads t join messages m on m.thread_id = t.thread_id;
