@@ -56,7 +56,9 @@ export async function stage(
   roster: Roster,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const expected = Object.values(roster.counts).reduce((sum, count) => sum + count, roster.scopes.size * 2);
+  const { counts } = roster;
+  // Students and guardians also bring about one pair and one scope each.
+  const expected = Object.values(counts).reduce((sum, count) => sum + count, 2 * (counts.students + counts.guardians));
   let done = 0;
   const onChunk = (): void => {
     done += CHUNK_ROWS;
@@ -65,7 +67,7 @@ export async function stage(
   await unstage(db, importId);
   await insertInChunks(db, 'import_records', importId, recordRows(roster), onChunk);
   await insertInChunks(db, 'import_pairs', importId, pairRows(roster), onChunk);
-  await insertInChunks(db, 'import_scopes', importId, roster.scopes.values(), onChunk);
+  await insertInChunks(db, 'import_scopes', importId, roster.scopes(), onChunk);
 }
 
 export async function unstage(db: Db, importId: string): Promise<void> {

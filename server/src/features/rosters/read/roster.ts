@@ -56,7 +56,7 @@ export class Roster {
     teaching: new Map(),
     guardianship: new Map(),
   };
-  readonly scopes = new Map<string, Scope>();
+  readonly #covered = perKind(() => new Map<Scope['covers'], Set<string>>());
   readonly problems: RowProblem[] = [];
   headings: SheetHeading[] = [];
   otherContacts = 0;
@@ -121,7 +121,15 @@ export class Roster {
   }
 
   cover(covers: Scope['covers'], kind: RecordKind, keys: Iterable<string>): void {
-    for (const key of keys) this.scopes.set(`${covers} ${kind} ${key}`, { covers, kind, key });
+    const covered = this.#covered[kind].get(covers) ?? new Set<string>();
+    this.#covered[kind].set(covers, covered);
+    for (const key of keys) covered.add(key);
+  }
+
+  *scopes(): Generator<Scope> {
+    for (const kind of Object.keys(this.#covered) as RecordKind[]) {
+      for (const [covers, keys] of this.#covered[kind]) for (const key of keys) yield { covers, kind, key };
+    }
   }
 
   email(place: Place, typed: string): string | undefined {
