@@ -35,19 +35,20 @@ test.each([
     const { room, text, entries } = await aSubscriber(schoolZone);
     const content = { ...anOuting, startDay: '2027-05-12', endDay: '2027-05-12', hours: null };
     const { id } = await anEvent(room, content);
-    const title = 'Zoo; lunch, then\nEND:VEVENT \\ 动物园';
-    await room.teacher.api('PUT /api/events/:eventId', { params: { eventId: id }, body: { ...content, title } });
+    const [title, notes] = ['Zoo; lunch, \\ 动物园', 'First this, then\nEND:VEVENT'];
+    await room.teacher.api('PUT /api/events/:eventId', { params: { eventId: id }, body: { ...content, title, notes } });
 
     expect(await text()).toContain('DTSTART;VALUE=DATE:20270512\r\nDTEND;VALUE=DATE:20270513');
     expect(
-      (await entries()).map(({ uid, summary, sequence, startDate, endDate }) => [
+      (await entries()).map(({ uid, summary, description, sequence, startDate, endDate }) => [
         uid,
         summary,
+        description,
         sequence,
         `${startDate}`,
         `${endDate}`,
       ]),
-    ).toEqual([[id, title, 1, '2027-05-12', '2027-05-13']]);
+    ).toEqual([[id, title, notes, 1, '2027-05-12', '2027-05-13']]);
   },
 );
 

@@ -2,8 +2,8 @@ import type { Rows } from '../../testing/accessTable';
 import { aSheet, previewed } from '../../testing/rosters';
 
 const importers = ['districtAdmin', 'teacher', 'otherTeacher'];
-const aPreview = async ({ server, districtAdmin }) => ({
-  importId: (await previewed(server, districtAdmin, aSheet(2))).id,
+const aPreview = async ({ server, districtAdmin, schoolId }) => ({
+  importId: (await previewed(server, districtAdmin, aSheet(2), { schoolId })).id,
 });
 
 export default {
