@@ -2,12 +2,15 @@ import { accountEndpoints } from './accounts';
 import { albumEndpoints } from './albums';
 import { calendarEndpoints } from './calendar';
 import { calendarSyncEndpoints } from './calendarSync';
+import { custodyEndpoints } from './custody';
 import { deletionEndpoints } from './deletion';
 import { emailEndpoints } from './email';
 import { joiningEndpoints } from './joining';
 import { messageEndpoints } from './messages';
+import { moderationEndpoints } from './moderation';
 import { notificationEndpoints } from './notifications';
 import { officeEndpoints } from './office';
+import { photoConsentEndpoints } from './photoConsent';
 import { photoEndpoints } from './photos';
 import { pointEndpoints } from './points';
 import { premiumEndpoints } from './premium';
@@ -50,6 +53,9 @@ export const endpoints = {
   ...schoolEndpoints,
   ...studentEndpoints,
   ...deletionEndpoints,
+  ...custodyEndpoints,
+  ...photoConsentEndpoints,
+  ...moderationEndpoints,
   ...signOnEndpoints,
   ...secondFactorEndpoints,
 };

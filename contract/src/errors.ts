@@ -60,6 +60,11 @@ export const errorStatus = {
   own_link: 403,
   too_many_requests_pending: 409,
 
+  // Custody and moderation
+  office_decides: 403,
+  adult_barred: 403,
+  writing_stopped: 403,
+
   // Photos
   not_a_picture: 415,
   too_many_pixels: 413,

@@ -42,6 +42,8 @@ const Guardian = type({
 
 export const RosterStudent = Child.merge({
   guardians: Guardian.array(),
+  /** Some adult is barred from this child. */
+  restricted: 'boolean',
   /** Where the student is signed in. */
   devices: type({ loginId: Id, since: Instant }).array(),
 });
@@ -57,6 +59,8 @@ export const PendingLink = Guardian.merge({
   fromRecords: 'boolean',
   /** False for one's own request. */
   canDecide: 'boolean',
+  /** What a custody restriction keeps from the viewer: any approval, or one for a new or restricted student. */
+  leftToOffice: "'all' | 'some' | null",
 });
 export type PendingLink = typeof PendingLink.infer;
 

@@ -6,6 +6,7 @@ const screens = {
   points: (id: string) => `/points/${id}`,
   wishlist: () => '/signups/wishlist',
   roster: (id: string) => `/classes/${id}`,
+  report: () => '/reports',
   story: (id: string) => `/stories/${id}`,
   thread: (id: string) => `/messages/${id}`,
 } as const;

@@ -11,6 +11,7 @@ export type LiveEvent =
   | { channel: 'access' }
   | { channel: 'roster'; classId: string }
   | { channel: 'imports'; importId: string }
+  | { channel: 'reports' }
   | { channel: 'stories'; storyId: string }
   | { channel: 'albums'; albumId: string }
   | { channel: 'calendar'; eventId: string }

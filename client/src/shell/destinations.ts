@@ -3,6 +3,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useWaitingFamilies } from '@/features/joining/useWaitingFamilies';
 import { useUnreadMessages } from '@/features/messages/useUnreadMessages';
+import { useWaitingReports } from '@/features/moderation/useWaitingReports';
 import type { IconName } from '@/ui/icons/Icon';
 
 export type Destination = {
@@ -46,6 +47,7 @@ const destinations: Destination[] = [
   },
   { href: '/students', label: msg`Students`, icon: 'account-school-outline', roles: administration },
   { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
+  { href: '/reports', label: msg`Reports`, icon: 'flag-outline', roles: administration, useBadge: useWaitingReports },
   { href: '/admin', label: msg`School`, icon: 'domain', roles: ['principal'] },
   { href: '/admin', label: msg`District`, icon: 'domain', roles: ['district_admin'] },
   { href: '/settings', label: msg`Settings`, icon: 'cog-outline', roles },

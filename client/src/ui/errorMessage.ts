@@ -74,6 +74,11 @@ const refusals: Record<ErrorCode, Wording> = {
   own_link: () => t`Another teacher or the principal has to approve your own request.`,
   too_many_requests_pending: () => t`You have several requests waiting in this class. Wait for the teacher's answer.`,
 
+  // Custody and moderation
+  office_decides: () => t`Only the office can approve this.`,
+  adult_barred: () => t`A custody restriction bars this adult from this child.`,
+  writing_stopped: () => t`The school has stopped this account from writing. Call the office.`,
+
   // Photos
   not_a_picture: () => t`This file isn't a picture.`,
   too_many_pixels: () => t`This picture has too many pixels. Choose a smaller one.`,

@@ -3,12 +3,15 @@ import { accounts } from './accounts/routes';
 import { albums } from './albums/routes';
 import { calendar } from './calendar/routes';
 import { calendarSync } from './calendarSync/routes';
+import { custody } from './custody/routes';
 import { deletion } from './deletion/routes';
 import { email } from './email/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
+import { moderation } from './moderation/routes';
 import { notifications } from './notifications/routes';
 import { office } from './office/routes';
+import { photoConsent } from './photoConsent/routes';
 import { photos } from './photos/routes';
 import { points } from './points/routes';
 import { premium } from './premium/routes';
@@ -51,6 +54,9 @@ export const features: Feature[] = [
   schools,
   students,
   deletion,
+  custody,
+  photoConsent,
+  moderation,
   signOn,
   secondFactor,
 ];

@@ -50,6 +50,7 @@ export const family: Who[] = ['parent', 'otherFamily'];
 export const classAdults: Who[] = ['teacher', ...family];
 export const classMembers: Who[] = [...classAdults, 'student'];
 export const administration: Who[] = ['office', 'principal', 'otherPrincipal', 'districtAdmin'];
+export const ourAdministration: Who[] = ['office', 'principal', 'districtAdmin'];
 export const staff: Who[] = ['teacher', 'otherTeacher', ...administration];
 export const allParents: Who[] = [...family, 'pending', 'revoked', 'outsider', 'otherClassParent'];
 export const adults: Who[] = [...staff, ...allParents];

@@ -22,6 +22,7 @@ import { TextField } from '@/ui/TextField';
 import { Touchable } from '@/ui/Touchable';
 import { toastError } from '@/ui/toast';
 import { unsentStatus } from '@/ui/unsentStatus';
+import { NoPhotosNote } from '../photoConsent/NoPhotosNote';
 import { PhotoView } from '../photos/PhotoView';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
@@ -125,6 +126,7 @@ export function AlbumScreen() {
       actions={edits && tools}
       mainAction={edits ? { label: t`Add photos`, icon: 'plus', onPress: picker.openGallery } : undefined}
     >
+      {edits && <NoPhotosNote inset classIds={[album.classId]} />}
       <Uploads albumId={params.albumId} />
       {picker.error && <Note tone="error" text={picker.error} />}
       <Loaded query={{ ...query, data: query.items }}>

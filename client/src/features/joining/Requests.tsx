@@ -12,6 +12,7 @@ import { Dialog } from '@/ui/Dialog';
 import { FormError } from '@/ui/form/FormError';
 import { useForm } from '@/ui/form/useForm';
 import { Column, Inline } from '@/ui/layout';
+import { Note } from '@/ui/Note';
 import { Row } from '@/ui/Row';
 import { Ruled, Section } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -30,7 +31,11 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
   const [parentName, childName] = [parent.name, displayName(link)];
   const likely = likelyMatches(link, roster.students);
   const comesFromElsewhere = knownStudentId && !roster.students.some(({ id }) => id === knownStudentId);
-  const [choice, setChoice] = useState(knownStudentId ?? (likely.length === 0 ? NEW_STUDENT : undefined));
+  const isForOffice = (id: string) =>
+    link.leftToOffice !== null &&
+    (id === NEW_STUDENT || roster.students.some((each) => each.id === id && each.restricted));
+  const suggested = knownStudentId ?? (likely.length === 0 ? NEW_STUDENT : undefined);
+  const [choice, setChoice] = useState(suggested && isForOffice(suggested) ? undefined : suggested);
 
   const form = useForm('POST /api/links/:linkId/approve', {
     params: { linkId: link.linkId },
@@ -46,7 +51,9 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
   const option = (id: string, title: string, detail: string) => (
     <RadioRow
       key={id}
-      {...{ title, detail }}
+      title={title}
+      detail={isForOffice(id) ? t`Only the office can approve this.` : detail}
+      disabled={isForOffice(id)}
       {...(id === NEW_STUDENT ? { icon: 'plus' } : { start: <ChildAvatar id={id} /> })}
       value={choice === id}
       onChange={() => setChoice(id)}
@@ -74,6 +81,13 @@ function ApproveDialog({ roster, onChange, link, onClose }: Props & { link: Pend
       <Text variant="detail" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
         {t`The request is for ${childName}`}
       </Text>
+      {link.leftToOffice === null && roster.students.some(({ restricted }) => restricted) && (
+        <Note
+          icon="shield-account-outline"
+          text={t`A child in this class has a custody restriction. Make sure who is asking.`}
+          style={{ marginHorizontal: space.l, marginBottom: space.s }}
+        />
+      )}
       <View role="radiogroup" aria-label={t`Student`}>
         <Ruled>
           {likely.map(onRoster)}
@@ -92,6 +106,13 @@ export async function rejectLink(
 ): Promise<void> {
   if (!(await confirm({ title: t`Reject the request from ${name}?`, action: t`Reject`, danger: true }))) return;
   onChange(await api('POST /api/links/:linkId/reject', { params: { linkId } }));
+}
+
+function whoDecides({ can }: Roster, { leftToOffice }: PendingLink): string {
+  if (leftToOffice === 'all') return t`Only the office can approve this.`;
+  return can.manage
+    ? t`Another teacher or the principal has to approve your own request.`
+    : t`The teacher or the principal decides.`;
 }
 
 export function Requests({ roster, onChange }: Props) {
@@ -135,11 +156,7 @@ export function Requests({ roster, onChange }: Props) {
                     />
                   </Inline>
                 ) : (
-                  <Text variant="detail">
-                    {roster.can.manage
-                      ? t`Another teacher or the principal has to approve your own request.`
-                      : t`The teacher or the principal decides.`}
-                  </Text>
+                  <Text variant="detail">{whoDecides(roster, link)}</Text>
                 )}
               </Column>
             </View>

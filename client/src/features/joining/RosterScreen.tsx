@@ -16,6 +16,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
+import { NoPhotosNote } from '../photoConsent/NoPhotosNote';
 import { NotJoined } from '../rosterInvitations/NotJoined';
 import { AddStudentsDialog } from './AddStudentsDialog';
 import { CodeSlate } from './CodeSlate';
@@ -130,6 +131,7 @@ export function RosterScreen({ classId }: { classId: string }) {
                 <Button label={t`Invite families`} icon="qrcode" compact href={`/classes/${classId}/invite`} />
               </CodeSlate>
             )}
+            <NoPhotosNote inset classIds={[classId]} />
             <Students {...{ roster, onChange }} />
             {roster.can.manage && roster.students.length > 0 && (
               <Section>

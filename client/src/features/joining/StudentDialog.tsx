@@ -80,6 +80,14 @@ export function StudentDialog(props: Props) {
   return (
     <Dialog title={child} flush onClose={onClose}>
       <Ruled>
+        {student.restricted && (
+          <Row
+            icon="shield-account-outline"
+            danger
+            title={t`Custody restrictions`}
+            detail={t`Ask the office before you share anything about this child.`}
+          />
+        )}
         {student.guardians.length === 0 && <Row icon="information-outline" title={t`No parent has joined`} />}
         {student.guardians.map(({ linkId, parent: { id, name }, identifier, language, joined }) => (
           <Row

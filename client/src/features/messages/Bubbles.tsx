@@ -19,6 +19,7 @@ import { space } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import { toastError } from '@/ui/toast';
 import { unsentStatus } from '@/ui/unsentStatus';
+import { ReportOnDemand } from '../moderation/onDemand';
 import { KeptPhotoView, PhotoView } from '../photos/PhotoView';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Translatable } from '../translation/Translatable';
@@ -41,7 +42,7 @@ function Bubble({ ours, author, photo, children, caption, icon, beside, below }:
   return (
     <View testID="bubble" style={[styles.place, ours && styles.placeOurs]}>
       <View style={styles.line}>
-        {beside}
+        {ours && beside}
         <View style={[styles.bubble, ours ? styles.ours : styles.theirs]}>
           {author && (
             <Text variant="label" color={ours ? 'onPrimary' : 'primary'}>
@@ -57,6 +58,7 @@ function Bubble({ ours, author, photo, children, caption, icon, beside, below }:
             {icon && <Icon name={icon} size={15} color={quiet} />}
           </Inline>
         </View>
+        {!ours && beside}
       </View>
       {below}
     </View>
@@ -70,6 +72,7 @@ export function MessageBubble({ message, read, named }: MessageProps) {
   const styles = useStyles();
   const me = useMe();
   const [viewing, setViewing] = useState(false);
+  const [reporting, setReporting] = useState(false);
   const { id, threadId, photo, unsent } = message;
   const ours = message.fromFamily === (me.role === 'parent');
   const mine = message.senderId === me.id;
@@ -95,12 +98,17 @@ export function MessageBubble({ message, read, named }: MessageProps) {
       caption={[formatTime(message.sentAt), status].filter(Boolean).join(' · ')}
       icon={status ? (read ? 'check-all' : 'check') : undefined}
       beside={
-        mine && (
+        (mine || !ours) && (
           <View style={styles.menu}>
             <Menu
               label={t`Message options`}
-              items={[{ label: t`Unsend`, icon: 'undo', danger: true, onPress: () => unsend().catch(toastError) }]}
+              items={[
+                mine
+                  ? { label: t`Unsend`, icon: 'undo', danger: true, onPress: () => unsend().catch(toastError) }
+                  : { label: t`Report to the school`, icon: 'flag-outline', onPress: () => setReporting(true) },
+              ]}
             />
+            {reporting && <ReportOnDemand kind="message" targetId={id} onClose={() => setReporting(false)} />}
           </View>
         )
       }

@@ -6,10 +6,12 @@ import { useBackCloses } from '@/device/back';
 import { saving } from '@/device/saving';
 import { useDirection } from '@/i18n/direction';
 import { formatNumber } from '@/i18n/format';
+import { useMe } from '@/sync/session';
 import { usePhotoBytes } from '@/sync/usePhotoBytes';
 import { IconButton } from '@/ui/Button';
 import { UserText } from '@/ui/Text';
 import { toastError } from '@/ui/toast';
+import { PhotoOptionsOnDemand } from '../moderation/onDemand';
 import { Darkroom } from './Darkroom';
 import { PhotoView } from './PhotoView';
 import { useZoom } from './useZoom';
@@ -30,6 +32,8 @@ export function PhotoViewer({ photos, start, onClose, onRemove }: Props) {
   const [wanted, setWanted] = useState(start);
   const index = Math.min(wanted, photos.length - 1);
   const photo = photos[index];
+  const [optionsFor, setOptionsFor] = useState<string>();
+  const isAdult = useMe().role !== 'student';
   const rightward = useDirection() === 'rtl' ? -1 : 1;
   const zoom = useZoom((side) => step(-side * rightward));
   useBackCloses(onClose);
@@ -40,6 +44,7 @@ export function PhotoViewer({ photos, start, onClose, onRemove }: Props) {
   }
 
   const onKey = useEffectEvent(({ key }: KeyboardEvent) => {
+    if (optionsFor) return;
     if (key === 'ArrowRight' || key === 'ArrowLeft') step(key === 'ArrowRight' ? rightward : -rightward);
   });
   useEffect(() => {
@@ -59,6 +64,9 @@ export function PhotoViewer({ photos, start, onClose, onRemove }: Props) {
         <>
           <IconButton icon="magnify-plus-outline" label={t`Zoom`} onPress={zoom.toggle} />
           <SaveButton photo={photo} />
+          {isAdult && (
+            <IconButton icon="flag-outline" label={t`Photo options`} onPress={() => setOptionsFor(photo.id)} />
+          )}
           {onRemove && <IconButton icon="delete-outline" label={t`Remove photo`} onPress={() => onRemove(photo)} />}
         </>
       }
@@ -89,6 +97,9 @@ export function PhotoViewer({ photos, start, onClose, onRemove }: Props) {
           <PhotoView key={photo.id} photo={photo} size="full" whole style={styles.fill} />
         </Animated.View>
       </View>
+      {optionsFor && (
+        <PhotoOptionsOnDemand photoId={optionsFor} onClose={() => setOptionsFor(undefined)} onTakenDown={onClose} />
+      )}
     </Darkroom>
   );
 }

@@ -8,6 +8,7 @@ import { Section } from '@/ui/Sheet';
 import { EmailRow } from '../email/EmailRow';
 import { useSendsMail } from '../email/useSendsMail';
 import { WorkingHoursRow } from '../messages/WorkingHoursRow';
+import { FamilyConsent } from '../photoConsent/FamilyConsent';
 import { PremiumRow } from '../premium/PremiumRow';
 import { SecondFactorRow } from '../secondFactor/SecondFactorRow';
 import { Identities } from '../signOn/Identities';
@@ -52,6 +53,7 @@ export function SettingsScreen() {
         {role === 'teacher' && <WorkingHoursRow />}
         <DarkModeRow />
       </Section>
+      <FamilyConsent />
       <Identities />
       <Section title={t`Account`}>
         <PremiumRow />

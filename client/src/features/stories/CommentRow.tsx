@@ -1,5 +1,6 @@
 import type { Comment } from '@classroom/contract/stories';
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo } from '@/i18n/format';
 import { api } from '@/sync/api';
@@ -11,10 +12,12 @@ import { LinkedText } from '@/ui/LinkedText';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
+import { ReportOnDemand } from '../moderation/onDemand';
 import { Translatable } from '../translation/Translatable';
 
 export function CommentRow({ comment, onReply }: { comment: Comment; onReply: () => void }) {
   const { t } = useLingui();
+  const [reporting, setReporting] = useState(false);
   const name = comment.authorName ?? t`A family`;
 
   async function remove() {
@@ -50,6 +53,15 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply: ()
           />
         )}
       </View>
+      {!comment.mine && (
+        <IconButton
+          icon="flag-outline"
+          color="onSurfaceVariant"
+          label={t`Report the comment by ${name}`}
+          onPress={() => setReporting(true)}
+        />
+      )}
+      {reporting && <ReportOnDemand kind="comment" targetId={comment.id} onClose={() => setReporting(false)} />}
       {comment.can.delete && (
         <IconButton
           icon="delete-outline"

@@ -65,6 +65,7 @@ function Editor({ story }: { story: Story }) {
         (next) => setEdits((now) => (typeof next === 'function' ? next(now ?? posted) : next)),
         clearEdits,
       ]}
+      classIds={story.classes.map(({ id }) => id)}
       stored={story.photos}
       changed={edits !== null}
       onSubmit={save}

@@ -38,7 +38,14 @@ export function NewStoryScreen() {
   }
 
   return (
-    <StoryForm title={t`New story`} action={t`Post`} draft={saved} changed={!isBlank(draft)} onSubmit={post}>
+    <StoryForm
+      title={t`New story`}
+      action={t`Post`}
+      draft={saved}
+      classIds={classIds}
+      changed={!isBlank(draft)}
+      onSubmit={post}
+    >
       {(classes.length > 1 || albums.length > 0) && (
         <Sheet padded>
           <ClassChoice

@@ -13,6 +13,7 @@ import { Section, Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { goBack } from '@/ui/TopBar';
 import { SwitchRow } from '@/ui/toggles';
+import { NoPhotosNote } from '../photoConsent/NoPhotosNote';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { PhraseButton } from '../translation/PhraseButton';
 import { DraftPhotos } from './DraftPhotos';
@@ -23,6 +24,7 @@ type Props = {
   action: string;
   draft: Draft<StoryDraft>;
   stored?: Photo[];
+  classIds?: string[];
   /** Whether the draft holds anything that is not posted. */
   changed: boolean;
   /** The choice of classes. */
@@ -45,6 +47,7 @@ export function StoryForm({
   action,
   draft: [draft, setDraft, clearDraft],
   stored = [],
+  classIds,
   changed,
   children,
   onSubmit,
@@ -106,6 +109,7 @@ export function StoryForm({
         {draft.photos.length > 0 && (
           <DraftPhotos photos={draft.photos} stored={stored} onChange={(photos) => change({ photos })} />
         )}
+        <NoPhotosNote classIds={classIds} />
         <Inline wrap>
           <Button
             label={t`Camera`}

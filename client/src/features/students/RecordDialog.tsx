@@ -10,6 +10,7 @@ import { Dialog } from '@/ui/Dialog';
 import { Row } from '@/ui/Row';
 import { Ruled } from '@/ui/Sheet';
 import { toastError } from '@/ui/toast';
+import { SafetyRows } from '../custody/SafetyRows';
 import { MergeDialog } from './MergeDialog';
 import { MoveDialog } from './MoveDialog';
 import { printResetSlip } from './resetSlip';
@@ -70,6 +71,7 @@ export function RecordDialog({
             />
           );
         })}
+        <SafetyRows student={student} />
         <Row icon="account-switch-outline" title={t`Move to a class`} onPress={() => setStep('move')} />
         <Row icon="call-merge" title={t`Merge a duplicate`} onPress={() => setStep('merge')} />
         {!student.withdrawn && (

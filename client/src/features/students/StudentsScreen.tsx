@@ -119,7 +119,13 @@ export function StudentsScreen() {
         )}
       </Loaded>
       {open === 'move' && picked && <MoveDialog students={picked} onDone={done} onClose={close} />}
-      {open && open !== 'move' && <RecordDialog student={open} onDone={done} onClose={close} />}
+      {open && open !== 'move' && (
+        <RecordDialog
+          student={students.data?.items.find(({ id }) => id === open.id) ?? open}
+          onDone={done}
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

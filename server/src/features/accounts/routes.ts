@@ -1,6 +1,6 @@
 import { ApiError, fieldError } from '@classroom/contract/errors';
 import { audit } from '../../platform/audit';
-import { endLogins, liveActor, prolongLogin, startLogin } from '../../platform/auth/logins';
+import { endLogins, heldActor, liveActor, prolongLogin, startLogin } from '../../platform/auth/logins';
 import { accessLink } from '../../platform/auth/oneTimeLinks';
 import { clearSessionCookie, sessionFor } from '../../platform/auth/requests';
 import { perAddress, spend } from '../../platform/auth/throttle';
@@ -63,6 +63,9 @@ export const accounts: Feature = {
 
     route('PATCH /api/me', async ({ app, actor, body }) => {
       if (actor.role === 'student' && body.name !== undefined) throw notFound();
+      // Others read a name, so changing it counts as writing.
+      if (body.name !== undefined && (await heldActor(app, actor))?.writingStopped)
+        throw new ApiError('writing_stopped');
       if (Object.keys(body).length > 0)
         await app.db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
       return describeMe(app, actor);

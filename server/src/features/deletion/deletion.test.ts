@@ -20,7 +20,7 @@ const messagesIn = async ({ api }, threadId) =>
 
 /** Columns that hold an id with no foreign key, and never an account's. A `user` audience is its own reader. */
 const NOT_ACCOUNTS =
-  /^(notifications\.(audience|link)_id|translations\.source_id|import_\w+\.import_id|audit_entries\.(school|district)_ids)$/;
+  /^(notifications\.(audience|link)_id|translations\.source_id|reports\.target_id|import_\w+\.import_id|audit_entries\.(school|district)_ids)$/;
 
 test('every column that can name an account has a stated fate', async () => {
   const { rows } = await sql`

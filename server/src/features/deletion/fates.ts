@@ -30,6 +30,7 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'rsvps.user_id': { atOnce: 'delete' },
   'signups.user_id': { atOnce: 'delete' },
   'likes.user_id': { atOnce: 'delete' },
+  'writing_stops.user_id': { atOnce: 'delete' },
   'threads.assignee_id': { atOnce: { set: 'assignee_id = null' } },
   // Unowned, so that a new account can restore a subscription that is still paid for.
   'purchases.user_id': { atOnce: { set: 'user_id = null' } },
@@ -38,6 +39,8 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'parent_links.parent_id': { purge: 'delete' },
   'guardianships.user_id': { purge: 'delete' },
   'class_teachers.user_id': { purge: 'delete' },
+  'reports.author_id': { purge: 'delete' },
+  'reports.reporter_id': { purge: { set: "reason = ''" } },
 
   'staff_invitations.invited_by': { step: 'Their open invitations are withdrawn at once' },
   'printed_invitations.printed_by': { step: 'The links that they printed are voided at once' },
@@ -54,6 +57,8 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'threads.parent_id': { stays: 'The other side keeps its own messages' },
   'threads.teacher_id': { stays: 'The other side keeps its own messages' },
   'comments.private_to': { stays: "A teacher's private reply must stay private" },
+  'restrictions.user_id': { stays: 'With the name that it was placed under, or a new account would get round it' },
+  'photo_consents.user_id': { stays: 'A no protects the child until the office clears it' },
   'imports.actor_id': { stays: "An import's report is swept after 30 days" },
   'audit_entries.actor_id': { stays: 'The log is append-only, and holds ids alone' },
   'audit_entries.subject_id': { stays: 'The log is append-only, and holds ids alone' },

@@ -8,6 +8,7 @@ import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/http/route';
+import { decidesForOffice } from './guardedLinks';
 
 export interface SchoolClass extends Selectable<Tables['classes']> {
   schoolName: string;
@@ -61,11 +62,15 @@ export function accessRoster(db: Db, actor: Actor, classId: string): Promise<Sch
     .executeTakeFirstOrThrow(notFound);
 }
 
+async function lockClass(tx: Db, classId: string): Promise<void> {
+  await tx.selectFrom('classes').select('id').where('id', '=', classId).forNoKeyUpdate().execute();
+}
+
 /** Locked until commit, so that its roster changes one step at a time. Access can be ended even in a past year's class. */
 export async function accessRosterToEndAccess(tx: Db, actor: Actor, classId: string): Promise<SchoolClass> {
   const schoolClass = await accessRoster(tx, actor, classId);
   if (!schoolClass.manages) throw notFound();
-  await tx.selectFrom('classes').select('id').where('id', '=', classId).forNoKeyUpdate().execute();
+  await lockClass(tx, classId);
   return schoolClass;
 }
 
@@ -74,7 +79,7 @@ export async function accessRosterToManage(tx: Db, actor: Actor, classId: string
   return requireCurrent(await accessRosterToEndAccess(tx, actor, classId));
 }
 
-/** A link in the given state, in a class that the actor manages. */
+/** A link in the given state, in a class that the actor manages, or one that they decide for the office. */
 export async function accessLinkToDecide(
   tx: Db,
   actor: Actor,
@@ -83,11 +88,15 @@ export async function accessLinkToDecide(
 ): Promise<{ link: ParentLink; schoolClass: SchoolClass }> {
   const find = tx.selectFrom('parentLinks').selectAll().where('id', '=', linkId);
   const { classId } = await find.executeTakeFirstOrThrow(notFound);
-  const schoolClass = await (status === 'approved' ? accessRosterToEndAccess : accessRosterToManage)(
-    tx,
-    actor,
-    classId,
-  );
+  const forOffice = await tx
+    .selectFrom('parentLinks as l')
+    .select('l.id')
+    .where('l.id', '=', linkId)
+    .where(decidesForOffice(actor))
+    .executeTakeFirst();
+  const schoolClass = await (forOffice ? accessRoster : accessRosterToEndAccess)(tx, actor, classId);
+  if (forOffice) await lockClass(tx, classId);
+  if (status !== 'approved') requireCurrent(schoolClass);
   const link = await find.forUpdate().executeTakeFirstOrThrow(notFound);
   if (link.status !== status) throw new ApiError('already_decided');
   return { link, schoolClass };

@@ -37,8 +37,10 @@ export const classRoutes: Route[] = [
       .execute();
     const { pendingTotal } = await db
       .selectFrom('parentLinks')
-      .where('classId', 'in', mine.where('staff.manages', '=', true))
-      .where('status', '=', 'pending')
+      .where(sql<boolean>`id in (
+        select id from parent_links where status = 'pending' and class_id in ${mine.where('staff.manages', '=', true)}
+        union all select o.link_id from access.link_offices o where ${isActor('o', actor)}
+      )`)
       .select((eb) => eb.fn.countAll<number>().as('pendingTotal'))
       .executeTakeFirstOrThrow();
     const past = await db

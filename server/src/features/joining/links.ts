@@ -10,6 +10,7 @@ import type { Db } from '../../platform/database/database';
 import { notFound } from '../../platform/http/route';
 import { grantRole } from '../accounts/users';
 import type { ParentLink, SchoolClass } from './access';
+import { requireUnrestricted } from './guardedLinks';
 import { linkApproved, linkRequested } from './notices';
 import { announceRoster, knownStudentId } from './roster';
 import { accessEnrolledStudent, addStudents, enroll } from './students';
@@ -74,12 +75,13 @@ export async function requestLink(
     .returning('id')
     .executeTakeFirstOrThrow();
   announceRoster(change, schoolClass.id);
-  await change.notify(linkRequested, {
-    audience: { kind: 'class_teachers', id: schoolClass.id },
+  const notice = {
     link: { type: 'roster', id: schoolClass.id },
     params: { className: schoolClass.name },
     actorId: parentId,
-  });
+  } as const;
+  await change.notify(linkRequested, { ...notice, audience: { kind: 'class_teachers', id: schoolClass.id } });
+  await change.notify(linkRequested, { ...notice, audience: { kind: 'link_office', id } });
   return id;
 }
 
@@ -112,6 +114,7 @@ export async function approveLink(
 ): Promise<void> {
   const { tx } = change;
   if (link.parentId === actor.userId) throw new ApiError('own_link');
+  await requireUnrestricted(tx, actor, link.id, chosenId);
   const studentId = await studentFor(tx, link, schoolClass, chosenId);
 
   // One approved link per parent, child and class: this one replaces any other.

@@ -16,7 +16,7 @@ export async function recordGuardians({ tx }: Change, studentIds: RawBuilder<unk
   `.execute(tx);
 }
 
-/** A pending link in these classes for each recorded guardian who has none there. A teacher's earlier "no" stands. */
+/** A pending link in these classes for each recorded guardian who has none there. An earlier "no" or a restriction stands. */
 export async function proposeLinks({ tx, now }: Change, classIds: RawBuilder<unknown>): Promise<void> {
   await sql`
     insert into parent_links (parent_id, class_id, student_id, first_name, last_initial, status, requested_at, from_records)
@@ -26,6 +26,7 @@ export async function proposeLinks({ tx, now }: Change, classIds: RawBuilder<unk
         and g.user_id not in (select user_id from account_deletions)
       except select parent_id, class_id, student_id from parent_links where class_id in (${classIds})
     ) wanted join students s on s.id = wanted.student_id
+    where not exists (select from restrictions r where r.student_id = s.id and r.user_id = wanted.user_id)
     order by 2, 3
   `.execute(tx);
 }

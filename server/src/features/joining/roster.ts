@@ -10,6 +10,7 @@ import type { Db } from '../../platform/database/database';
 import { alphabetical } from '../../platform/database/paging';
 import { identifierOf } from '../accounts/users';
 import { accessRoster } from './access';
+import { decidesForOffice, isGuarded, isOfficeOnly } from './guardedLinks';
 
 const parentColumns = [
   sql<Person>`json_build_object('id', u.id, 'name', u.name)`.as('parent'),
@@ -23,8 +24,8 @@ export const knownStudentId: RawBuilder<string | null> = sql`coalesce(case when 
   select g.student_id from access.guardians g where g.user_id = l.parent_id and g.student_id = l.student_id limit 1
 ))`;
 
-/** Whether the link `l` may be approved with the rest. One that some teacher has refused or ended needs its own decision. */
-export const isRoutine: RawBuilder<boolean> = sql`(l.from_records and not exists (
+/** Whether the link `l` may be approved with the rest: not if a teacher has refused or ended it, or it is the office's. */
+export const isRoutine: RawBuilder<boolean> = sql`(l.from_records and not ${isOfficeOnly} and not exists (
   select from parent_links refused
   where refused.student_id = l.student_id and refused.parent_id = l.parent_id and refused.status in ('rejected', 'revoked')
 ))`;
@@ -48,6 +49,7 @@ function studentsOf(db: Db, classId: string): Promise<RosterStudent[]> {
       's.id',
       's.firstName',
       's.lastInitial',
+      sql<boolean>`exists (select from restrictions r where r.student_id = s.id)`.as('restricted'),
       jsonArrayFrom(
         eb
           .selectFrom('access.guardians as g')
@@ -86,10 +88,18 @@ async function pendingOf(db: Db, actor: Actor, classId: string, manages: boolean
       'l.requestedAt',
       isRoutine.as('fromRecords'),
       knownStudentId.as('knownStudentId'),
+      decidesForOffice(actor).as('isOffice'),
+      sql<PendingLink['leftToOffice']>`case when ${isOfficeOnly} then 'all' when ${isGuarded} then 'some' end`.as(
+        'leftToOffice',
+      ),
     ])
     .orderBy('l.requestedAt')
     .execute();
-  return links.map((link) => ({ ...link, canDecide: manages && link.parent.id !== actor.userId }));
+  return links.map(({ isOffice, ...link }) => ({
+    ...link,
+    leftToOffice: isOffice ? null : link.leftToOffice,
+    canDecide: (isOffice || (manages && link.leftToOffice !== 'all')) && link.parent.id !== actor.userId,
+  }));
 }
 
 export async function describeRoster({ db, config }: App, actor: Actor, classId: string): Promise<Roster> {

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { markTargetRead } from '../../platform/events/notifications';
@@ -8,6 +7,7 @@ import { invalidField } from '../../platform/http/validation';
 import { accessThread, readableThreadIds, sideOf } from './access';
 import { broadcast } from './broadcast';
 import { contactsPage } from './contacts';
+import { hideMessage } from './hiding';
 import { messagesPage, searchMessages } from './history';
 import { messageSent, sendMessage } from './send';
 import { describeThread, inboxPage, openThreadWith, unreadTotal } from './threads';
@@ -38,22 +38,15 @@ async function markRead(change: Change, actor: Actor, threadId: string, upTo: nu
   if (seq === lastSeq) await markTargetRead(change, actor.userId, id);
 }
 
-async function unsend({ tx, now, announce }: Change, actor: Actor, messageId: string): Promise<void> {
-  const { threadId } = await tx
-    .updateTable('messages')
-    .set({ unsentAt: sql`coalesce(unsent_at, ${now})` })
+async function unsend(change: Change, actor: Actor, messageId: string): Promise<void> {
+  const { id } = await change.tx
+    .selectFrom('messages')
+    .select('id')
     .where('id', '=', messageId)
     .where('senderId', '=', actor.userId)
     .where('threadId', 'in', readableThreadIds(actor))
-    .returning('threadId')
     .executeTakeFirstOrThrow(notFound);
-  await tx
-    .deleteFrom('notifications')
-    .where('linkId', '=', threadId)
-    .where(sql`params ->> 'messageId'`, '=', messageId)
-    .execute();
-  announce({ kind: 'thread', id: threadId }, { channel: 'threads', threadId, unsent: true });
-  announce({ kind: 'thread', id: threadId }, { channel: 'notifications' });
+  await hideMessage(change, id);
 }
 
 export const messages: Feature = {

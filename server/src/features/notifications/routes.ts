@@ -27,6 +27,7 @@ const openers: Record<LinkType, AudienceKind> = {
   home: 'class_parents',
   account: 'user',
   roster: 'class_staff',
+  report: 'report',
   story: 'post',
   thread: 'thread',
   event: 'event',

@@ -5,6 +5,7 @@ import { announceAccess } from '../../platform/auth/logins';
 import { accessLink, hashToken, voidLinks } from '../../platform/auth/oneTimeLinks';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
+import { endBarredAccess, inheritRestrictions } from '../custody/enforce';
 import { announceRoster } from '../joining/roster';
 
 export interface Awaited {
@@ -87,10 +88,14 @@ export async function foldInto(change: Change, awaitedId: string, userId: string
         select ${to}, role, district_id, school_id, created_at, ended_at from moved on conflict do nothing`,
     sql`update roster_records set record_id = ${to} where record_id = ${from}`,
     sql`update audit_entries set subject_id = ${to} where subject_id = ${from}`,
+    sql`with moved as (delete from writing_stops where user_id = ${from} returning *)
+        insert into writing_stops select ${to}, role, school_id from moved on conflict do nothing`,
     sql`delete from notifications where user_id = ${from}`,
     sql`delete from one_time_links where user_id = ${from}`,
     sql`delete from users where id = ${from}`,
   ];
+  const barred = await inheritRestrictions(change, awaitedId, userId);
   for (const statement of statements) await statement.execute(change.tx);
+  if (barred) await endBarredAccess(change, userId);
   announceAccess(change, userId);
 }

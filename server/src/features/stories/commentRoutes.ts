@@ -1,6 +1,7 @@
 import { pageSizes } from '@classroom/contract/limits';
 import type { Comment } from '@classroom/contract/stories';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { audit } from '../../platform/audit';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
@@ -132,6 +133,8 @@ export const commentRoutes: Route[] = [
       if (!presentComment(actor, comment).can.delete) throw notFound();
       await change.tx.deleteFrom('comments').where('id', '=', comment.id).execute();
       announceStory(change, comment.postId);
+      if (comment.authorId !== actor.userId)
+        await audit(change, { actorId: actor.userId, action: 'comment_removed', subjectId: comment.authorId });
     }),
   ),
 ];

@@ -5,6 +5,7 @@ import { announceAccess, endLogins } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
+import { enforceRestrictions } from '../custody/enforce';
 import { announceRoster } from '../joining/roster';
 import { administeredSchools } from '../schools/access';
 import { accessStudents } from './records';
@@ -20,6 +21,8 @@ export const STUDENT_TABLES: Record<string, string[] | null> = {
   memberships: null,
   student_codes: [],
   record_holds: [],
+  restrictions: ['user_id'],
+  photo_consents: ['user_id'],
 };
 
 function repoint(table: string, same: string[] | null, keptId: string, duplicateId: string): RawBuilder<unknown>[] {
@@ -55,6 +58,10 @@ export async function mergeStudents(change: Change, actor: Actor, keptId: string
   const statements = [
     sql`update enrollments kept set ended_at = case when d.ended_at is not null then kept.ended_at end, imported_from = coalesce(kept.imported_from, d.imported_from)
         from enrollments d where kept.student_id = ${keptId} and d.student_id = ${duplicateId} and d.class_id = kept.class_id`,
+    // Of two answers by one guardian, or by the office, the stricter stays.
+    sql`with d as (delete from photo_consents where student_id = ${duplicateId} returning *)
+        insert into photo_consents as kept select ${keptId}, user_id, allowed from d
+        on conflict (student_id, user_id) do update set allowed = kept.allowed and excluded.allowed`,
     ...Object.entries(STUDENT_TABLES).flatMap(([table, same]) => repoint(table, same, keptId, duplicateId)),
     sql`update roster_records set record_id = ${keptId} where record_id = ${duplicateId}`,
     sql`with d as (delete from students where id = ${duplicateId} returning *)
@@ -63,6 +70,7 @@ export async function mergeStudents(change: Change, actor: Actor, keptId: string
         from d where kept.id = ${keptId}`,
   ];
   for (const statement of statements) await statement.execute(tx);
+  await enforceRestrictions(change, keptId);
 
   for (const { id } of classes) announceRoster(change, id);
   for (const { userId } of await tx

@@ -48,6 +48,7 @@ export async function studentsPage(
       (select coalesce(json_agg(json_build_object('id', u.id, 'name', u.name, 'joined', not u.awaited, 'identifier', ${identifierOf('u')}) order by u.name), '[]')
         from users u where u.id = any (array(
           select user_id from access.guardians where student_id = st.id union select user_id from guardianships where student_id = st.id
+          except select user_id from restrictions where student_id = st.id
         ))) as guardians
     from (
       select st.*, count(*) over () as total, lower(unaccent(st.first_name)) as sort_name from students st

@@ -1,7 +1,6 @@
-import { administration, type Rows } from '../../testing/accessTable';
+import { administration, ourAdministration, type Rows } from '../../testing/accessTable';
 import { aPerson, join } from '../../testing/people';
 
-const ourAdministration = ['office', 'principal', 'districtAdmin'];
 const aStudent = async ({ server, room }) => (await join(await aPerson(server), room)).studentId;
 
 export default {

@@ -25,20 +25,21 @@ export async function rolesOf(db: Db, userId: string): Promise<Role[]> {
 export async function heldActor(
   app: App,
   { loginId, role }: Omit<Actor, 'userId'>,
-): Promise<{ actor: Actor; hold: LoginHold | null } | undefined> {
+): Promise<{ actor: Actor; hold: LoginHold | null; writingStopped: boolean } | undefined> {
   // Only these roles can be required to have one, so the others' requests do not pay for the check.
   const lacksFactor =
     role === 'district_admin' || role === 'principal'
       ? sql`exists (select from access.second_factor_required q where q.user_id = l.user_id and q.role = ${role})
           and not exists (select from second_factors f where f.user_id = l.user_id and f.confirmed)`
       : sql`false`;
-  const { rows } = await sql<{ userId: string; hold: LoginHold | null }>`
-    select l.user_id, case when l.awaits_code then 'second_factor_needed' when ${lacksFactor} then 'second_factor_required' end as hold
+  const { rows } = await sql<{ userId: string; hold: LoginHold | null; writingStopped: boolean }>`
+    select l.user_id, case when l.awaits_code then 'second_factor_needed' when ${lacksFactor} then 'second_factor_required' end as hold,
+      exists (select from writing_stops w where w.user_id = l.user_id and w.role = ${role}) as writing_stopped
     from logins l
     where l.id = ${loginId} and l.expires_at > ${app.clock.now()}
       and exists (select from access.roles r where r.user_id = l.user_id and r.role = ${role})
   `.execute(app.db);
-  return rows[0] && { actor: { userId: rows[0].userId, role, loginId }, hold: rows[0].hold };
+  return rows[0] && { ...rows[0], actor: { userId: rows[0].userId, role, loginId } };
 }
 
 /** The actor of a login that has given its code, if it needs one. */

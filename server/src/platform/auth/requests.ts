@@ -20,12 +20,14 @@ export async function authenticate(
   app: App,
   headers: IncomingHttpHeaders,
   despite: readonly LoginHold[] = [],
+  writing = false,
 ): Promise<Actor> {
   const token = headers.authorization?.replace(/^Bearer /i, '') ?? parse(headers.cookie ?? '')[SESSION_COOKIE];
   const claimed = token ? await app.tokens.read(token) : undefined;
-  const { actor, hold } = (claimed && (await heldActor(app, claimed))) || {};
+  const { actor, hold, writingStopped } = (claimed && (await heldActor(app, claimed))) || {};
   if (!actor || (headers[ACCOUNT_HEADER] ?? actor.userId) !== actor.userId) throw new ApiError('signed_out');
   if (hold && !despite.includes(hold)) throw new ApiError(hold);
+  if (writing && writingStopped) throw new ApiError('writing_stopped');
   return actor;
 }
 

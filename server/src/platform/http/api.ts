@@ -5,6 +5,7 @@ import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import type { App } from '../app';
 import { authenticate, refuseOtherSites } from '../auth/requests';
 import type { Actor } from '../auth/tokens';
+import { isWriting } from '../auth/writingStops';
 import { jsonSchemaOf } from './jsonSchema';
 import type { Route } from './route';
 import { checkParams, parserOf } from './validation';
@@ -12,6 +13,7 @@ import { checkParams, parserOf } from './validation';
 function register(http: FastifyInstance, app: App, { name, handle }: Route): void {
   const endpoint: Endpoint = endpoints[name];
   const [method = '', url = ''] = name.split(' ');
+  const writing = isWriting(name);
   const parseQuery = parserOf(endpoint.query);
   const parseBody = endpoint.upload
     ? (body: unknown) => (Buffer.isBuffer(body) ? body : Buffer.alloc(0))
@@ -28,7 +30,7 @@ function register(http: FastifyInstance, app: App, { name, handle }: Route): voi
       reply.header('cache-control', 'private, no-store');
       if (method !== 'GET' && !endpoint.fromProvider) refuseOtherSites(app, request.headers);
       if (endpoint.public) return;
-      const actor = await authenticate(app, request.headers, endpoint.despite);
+      const actor = await authenticate(app, request.headers, endpoint.despite, writing);
       if (endpoint.upload?.roles?.includes(actor.role) === false) throw new ApiError('not_found');
       request.setDecorator('actor', actor);
     },

@@ -1,12 +1,15 @@
 -- Who keeps a student's record: the administration of their school, and of any other where they have a class.
+-- Never someone who is barred from the student.
 create view access.student_staff as
+select * from (
 select st.id as student_id, s.user_id, s.role
 from students st join access.school_staff s on s.school_id = st.school_id and s.role <> 'teacher'
 union all
 select e.student_id, s.user_id, s.role
 from access.enrolled e
 join classes c on c.id = e.class_id and c.archived_at is null
-join access.school_staff s on s.school_id = c.school_id and s.role <> 'teacher';
+join access.school_staff s on s.school_id = c.school_id and s.role <> 'teacher'
+) keeper where not exists (select from restrictions r where r.student_id = keeper.student_id and r.user_id = keeper.user_id);
 
 -- People from an import who have no account yet, with each class that waits for them.
 create view access.awaited as
@@ -14,7 +17,7 @@ select u.id as user_id, 'parent' as role, c.school_id, c.id as class_id, l.stude
 from users u
 join parent_links l on l.parent_id = u.id and l.status in ('pending', 'approved')
 join classes c on c.id = l.class_id and c.archived_at is null
-where u.awaited
+where u.awaited and not exists (select from restrictions r where r.student_id = l.student_id and r.user_id = u.id)
 union all
 select u.id, 'teacher', r.school_id, null, null from users u join access.roles r on r.user_id = u.id and r.role = 'teacher'
 where u.awaited;

@@ -25,9 +25,22 @@ union all
 select o.user_id, o.role, f.user_id, f.class_id, f.student_id
 from access.office_staff o join access.school_families f on f.school_id = o.school_id and f.user_id <> o.user_id;
 
--- A thread stays readable after the relationship ends.
+-- A barred adult's threads with the child's teachers and schools, past or present, unless a sibling still connects the two.
+create view access.barred_threads as
+select t.id as thread_id from threads t join restrictions r on r.user_id = t.parent_id
+where exists (
+  select from enrollments e join classes c on c.id = e.class_id left join class_teachers ct on ct.class_id = c.id
+  where e.student_id = r.student_id and (c.id = t.class_id or c.school_id = t.school_id or ct.user_id = t.teacher_id)
+) and not exists (
+  select from access.guardians g join classes c on c.id = g.class_id left join class_teachers ct on ct.class_id = c.id
+  where g.user_id = t.parent_id and (c.school_id = t.school_id or ct.user_id = t.teacher_id)
+);
+
+-- A thread stays readable after the relationship ends, unless a restriction hides it.
 create view access.thread_readers as
-select id as thread_id, parent_id as user_id, 'parent' as role from threads
+select t.id as thread_id, t.parent_id as user_id, 'parent' as role from threads t
+-- A scalar subquery, so that it is one look-up a thread.
+where (select true from access.barred_threads b where b.thread_id = t.id limit 1) is null
 union all
 select id, teacher_id, 'teacher' from threads where teacher_id is not null
 union all

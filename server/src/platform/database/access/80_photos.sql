@@ -19,5 +19,7 @@ union all
 select m.photo_id, r.user_id, r.role from messages m join access.thread_readers r on r.thread_id = m.thread_id
 where m.unsent_at is null
 union all
+select p.photo_id, r.user_id, r.role from reports p join access.report_readers r on r.report_id = p.id where p.outcome is null
+union all
 select p.id, r.user_id, r.role from photos p join access.roles r on r.user_id = p.owner_id
 where not exists (select from access.held_photos h where h.photo_id = p.id);

@@ -14,6 +14,10 @@ select 'class_teachers', class_id, user_id, 'teacher' from access.teachers
 union all
 select 'class_staff', class_id, user_id, role from access.class_staff
 union all
+select 'link_office', link_id, user_id, role from access.link_offices where role <> 'district_admin'
+union all
+select 'report', report_id, user_id, role from access.report_readers
+union all
 select 'post', post_id, user_id, role from access.post_readers
 union all
 select 'post_parents', post_id, user_id, role from access.post_readers where role = 'parent'

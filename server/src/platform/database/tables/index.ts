@@ -8,12 +8,14 @@ import type { PlatformTables } from './platform';
 import type { PremiumTables } from './premium';
 import type { RecordTables } from './records';
 import type { RosterTables } from './rosters';
+import type { SafetyTables } from './safety';
 import type { SignOnTables } from './signOn';
 import type { StoryTables } from './stories';
 
 export type Tables = PlatformTables &
   RosterTables &
   RecordTables &
+  SafetyTables &
   SignOnTables &
   NotificationTables &
   PeopleTables &

@@ -11,6 +11,8 @@ export type AudienceKind =
   | 'class_parents'
   | 'class_teachers'
   | 'class_staff'
+  | 'link_office'
+  | 'report'
   | 'post'
   | 'post_parents'
   | 'comment'
