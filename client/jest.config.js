@@ -1,15 +1,22 @@
 const esmPackages = ['arktype', '@ark', 'arkregex', '@legendapp', '@formatjs', 'uqr', 'qr'].join('|');
 
+// renderRouter fakes timers for its first render. StatusBar would keep a fake immediate from it and later hand that to
+// Node's clearImmediate, which then loses count: no immediate runs again, and the event loop spins.
+const realTimers = [
+  ...['Immediate', 'Timeout', 'Interval'].flatMap((timer) => [`set${timer}`, `clear${timer}`]),
+  ...['requestAnimationFrame', 'cancelAnimationFrame', 'nextTick', 'queueMicrotask', 'performance', 'Date'],
+];
+
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/phone-tests', '<rootDir>/src'],
-    // Android leaves out the whole-app tests until the hang that the README lists is mended.
-    testMatch: [`<rootDir>/phone-tests/${platform === 'android' ? 'device' : '**'}/*.test.tsx`],
+    testMatch: ['<rootDir>/phone-tests/**/*.test.tsx'],
     testEnvironment: '<rootDir>/phone-tests/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/phone-tests/support/phone.ts'],
+    fakeTimers: { doNotFake: realTimers },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -6,8 +6,7 @@ import { storage } from '@/device/storage';
 import { enqueue } from '@/sync/outbox';
 import { api, demoLogin, fill, newLogin, openApp, press, screen, waitFor } from './support/app';
 
-// Skipped for a known fault, listed in the README: under Jest, the app hangs after a sign-out.
-test.skip('a link waits behind sign-in, and the token is kept in secure storage until sign-out', async () => {
+test('a link waits behind sign-in, and the token is kept in secure storage until sign-out', async () => {
   const { identifier, password } = demoLogin('teacher');
   await openApp('/settings');
   await fill('Email or username', identifier);
@@ -43,8 +42,7 @@ test("sign-up words the contract's rules beside their fields, with plurals that 
   await expect(api('POST /api/sessions', { body: login })).resolves.toHaveProperty('token');
 });
 
-// Skipped for the same fault: it passes alone, but the file hangs with more than one test running.
-test.skip('dark mode is kept on the device, and the system is told', async () => {
+test('dark mode is kept on the device, and the system is told', async () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   await openApp('/settings', demoLogin('parent'));
   await press('radio', 'Dark');
@@ -53,8 +51,7 @@ test.skip('dark mode is kept on the device, and the system is told', async () =>
   expect(await storage.get('appearance')).toBe('dark');
 });
 
-// Skipped for the same reason as the last.
-test.skip('a principal reaches Staff by its tab, invites a teacher and withdraws the invitation', async () => {
+test('a principal reaches Staff by its tab, invites a teacher and withdraws the invitation', async () => {
   const name = newLogin().identifier;
   const alert = jest.spyOn(Alert, 'alert');
   await openApp('/settings', demoLogin('principal'));
@@ -70,8 +67,7 @@ test.skip('a principal reaches Staff by its tab, invites a teacher and withdraws
   await waitFor(() => expect(screen.queryByText(name)).toBeNull());
 });
 
-// Skipped for the same fault.
-test.skip('signing out with something unsent asks first', async () => {
+test('signing out with something unsent asks first', async () => {
   const alert = jest.spyOn(Alert, 'alert');
   const answer = (label: string) =>
     act(async () => alert.mock.lastCall[2].find(({ text }) => text === label).onPress());

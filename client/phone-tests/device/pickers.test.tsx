@@ -5,29 +5,14 @@ import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DaySelect } from '@/ui/DaySelect';
 import { TimeSelect } from '@/ui/TimeSelect';
-
-/** Android's native dialogs, each waiting for its answer. */
-const mockDialogs = [];
-function mockDialog() {
-  return {
-    __esModule: true,
-    default: {
-      open: ({ value }) => new Promise((answer) => mockDialogs.push({ value, answer })),
-      dismiss: async () => true,
-    },
-  };
-}
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => mockDialog());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => mockDialog());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => mockDialog());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => mockDialog());
+import { phone } from '../support/native';
 
 const iosView = () => screen.UNSAFE_getByType('RNDateTimePicker');
 const system = {
   android: {
-    shown: () => new Date(mockDialogs[0].value),
-    pick: (date) => act(async () => mockDialogs[0].answer({ action: 'dateSetAction', timestamp: date.getTime() })),
-    dismiss: () => act(async () => mockDialogs[0].answer({ action: 'dismissedAction' })),
+    shown: () => new Date(phone.dialogs[0].value),
+    pick: (date) => act(async () => phone.dialogs[0].answer({ action: 'dateSetAction', timestamp: date.getTime() })),
+    dismiss: () => act(async () => phone.dialogs[0].answer({ action: 'dismissedAction' })),
   },
   ios: {
     shown: () => new Date(iosView().props.date),
@@ -51,12 +36,12 @@ function open(Select, value) {
   render(field());
   fireEvent.press(screen.getByRole('button', { name: /^When/ }));
   screen.rerender(field());
-  expect(mockDialogs).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  expect(phone.dialogs).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   return onChange;
 }
 
 beforeEach(() => {
-  mockDialogs.length = 0;
+  phone.dialogs.length = 0;
   i18n.loadAndActivate({ locale: 'en', messages: {} });
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@classroom/contract/api';
-import { cleanup, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { cleanup, configure, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 import { server } from '@/device/server';
 import { signIn, signOut } from '@/sync/session';
 
@@ -8,11 +8,21 @@ export { screen, waitFor, within } from 'expo-router/testing-library';
 
 type Login = { identifier: string; password: string };
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// The app shows a screen that threw as "This didn't load", which would hide the reason.
+const logged = jest.spyOn(console, 'error');
 afterEach(async () => {
+  await closeApp();
+  const crash = logged.mock.calls.flat().find((part) => part?.stack);
+  logged.mockClear();
+  if (crash) throw crash;
+});
+
+export async function closeApp(): Promise<void> {
   cleanup();
   await signOut();
-});
+}
 
 /** Calls the server as nobody, apart from the app. */
 export const api = createApi(() => ({ baseUrl: server.url() }));
@@ -30,16 +40,21 @@ export function newLogin(): Login {
 export async function openApp(path: string, login?: Login): Promise<void> {
   if (login) await signIn(await api('POST /api/sessions', { body: login }));
   renderRouter('src/app', { initialUrl: path });
-  // renderRouter turns fake timers on, under which no reply from a real server would be awaited.
   jest.useRealTimers();
 }
 
+/** What a finger can reach: the topmost dialog, or else the screen. */
+function front() {
+  const dialog = screen.UNSAFE_queryAllByType('Modal').at(-1);
+  return dialog ? within(dialog) : screen;
+}
+
 export async function press(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await waitFor(() => front().getByRole(role, { name, disabled: false })));
 }
 
 export async function fill(label: string, text: string): Promise<void> {
   const isInput = (element: { type: unknown }) => element.type === 'TextInput';
-  const [input] = (await screen.findAllByLabelText(label)).filter(isInput);
+  const [input] = (await waitFor(() => front().getAllByLabelText(label))).filter(isInput);
   fireEvent.changeText(input, text);
 }

@@ -1,5 +1,13 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
-const { WebSocket } = require('ws');
+const ws = require('ws');
+
+/** Node throws an error event that nobody listens for. A phone only closes the socket. */
+class WebSocket extends ws.WebSocket {
+  constructor(...args) {
+    super(...args);
+    this.on('error', () => {});
+  }
+}
 
 const startingZone = process.env.TZ;
 

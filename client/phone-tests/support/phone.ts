@@ -1,5 +1,8 @@
 // Makes Node stand for a phone: a real network, Hermes's smaller Intl, and native modules kept in memory.
 
+import './layout';
+import { phone as mockPhone } from './native';
+
 for (const [name, value] of Object.entries(globalThis.realNetwork)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
@@ -45,8 +48,41 @@ jest.mock('expo-calendar', () => ({ getCalendarPermissions: mockUnasked }));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: () => {},
   getPermissionsAsync: mockUnasked,
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+  getLastNotificationResponse: () => mockPhone.lastTap,
+  clearLastNotificationResponse() {
+    mockPhone.lastTap = null;
+  },
+  addNotificationResponseReceivedListener(listener) {
+    mockPhone.tapListeners.add(listener);
+    return { remove: () => mockPhone.tapListeners.delete(listener) };
+  },
   dismissAllNotificationsAsync: async () => {},
   unregisterForNotificationsAsync: async () => {},
 }));
+
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: async () => ({ assets: mockPhone.gallery }) }));
+
+function mockDialog() {
+  return {
+    __esModule: true,
+    default: {
+      open: ({ value }) => new Promise((answer) => mockPhone.dialogs.push({ value, answer })),
+      dismiss: async () => true,
+    },
+  };
+}
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => mockDialog());
+
+// The preset keeps files in memory, but its upload sends nothing.
+require('expo-file-system').File.prototype.upload = async function (url: string, { httpMethod, headers, signal }) {
+  const response = await fetch(url, { method: httpMethod, headers, signal, body: Buffer.from(await this.bytes()) });
+  return { status: response.status, body: await response.text() };
+};
+
+// Replies from a real server arrive when they will, outside any act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

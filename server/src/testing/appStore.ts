@@ -1,16 +1,15 @@
+// The phone tests use this too, so it imports no test runner.
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as x509 from '@peculiar/x509';
-import { CompactSign } from 'jose';
-import { beforeAll } from 'vitest';
 import { DAY } from '../platform/clock';
 
 export const BUNDLE_ID = 'example.school.classroom';
 
 const algorithm = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const marker = (oid) => new x509.Extension(oid, false, new Uint8Array([5, 0]));
+const base64url = (data) => Buffer.from(data).toString('base64url');
 const authority = new x509.BasicConstraintsExtension(true);
 
 async function certify(subject, issuer, extensions) {
@@ -37,10 +36,10 @@ export async function aSigner({ ocsp }: { ocsp?: string } = {}) {
   const x5c = [leaf, middle, root].map(({ certificate }) => certificate.toString('base64'));
   return {
     root: Buffer.from(root.certificate.rawData),
-    sign: (payload): Promise<string> =>
-      new CompactSign(new TextEncoder().encode(JSON.stringify(payload)))
-        .setProtectedHeader({ alg: 'ES256', x5c })
-        .sign(leaf.keys.privateKey),
+    async sign(payload): Promise<string> {
+      const signed = [{ alg: 'ES256', x5c }, payload].map((part) => base64url(JSON.stringify(part))).join('.');
+      return `${signed}.${base64url(await crypto.subtle.sign(algorithm, leaf.keys.privateKey, Buffer.from(signed)))}`;
+    },
   };
 }
 
@@ -82,14 +81,4 @@ export async function appStoreSettings(folder: string) {
   const path = join(folder, 'root.cer');
   await writeFile(path, (await trusted).root);
   return { APPLE_BUNDLE_ID: BUNDLE_ID, APPLE_ROOT_CERTIFICATE: path, APPLE_ENVIRONMENTS: 'sandbox' };
-}
-
-export function useAppStore() {
-  const store = { settings: {} };
-  beforeAll(async () => {
-    const folder = await mkdtemp(join(tmpdir(), 'classroom-store-'));
-    store.settings = await appStoreSettings(folder);
-    return () => rm(folder, { recursive: true });
-  });
-  return store;
 }

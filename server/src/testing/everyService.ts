@@ -1,8 +1,8 @@
 import { beforeAll } from 'vitest';
-import { useAppStore } from './appStore';
 import { useMailbox, useService } from './outside';
 import { type TestServer, useServer } from './server';
 import { useProviders } from './signOn';
+import { useAppStore } from './useAppStore';
 
 /** A server with each outside service on loopback, for tests that call every endpoint. */
 export function useServerWithEveryService(): TestServer {

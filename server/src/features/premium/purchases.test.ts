@@ -1,12 +1,13 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { DAY } from '../../platform/clock';
 import { readConfig } from '../../platform/config';
-import { aNotification, aSigner, aTransaction, BUNDLE_ID, trusted, useAppStore } from '../../testing/appStore';
+import { aNotification, aSigner, aTransaction, BUNDLE_ID, trusted } from '../../testing/appStore';
 import { useService } from '../../testing/outside';
 import { aPerson } from '../../testing/people';
 import { grantPremium } from '../../testing/premium';
 import { useServer } from '../../testing/server';
 import { listen } from '../../testing/socket';
+import { useAppStore } from '../../testing/useAppStore';
 
 const ocsp = useService(() => ({ status: 503 }));
 const store = useAppStore();
