@@ -101,7 +101,7 @@ test('the office writes first, keeps photos under its school, and loses a family
   const photo = await upload(clerk, { threadId });
   await send(clerk, threadId, 'Is this yours?', { photoId: photo.id });
   expect((await parents[1].api('GET /api/offices')).items).toMatchObject([{ thread: { id: threadId, unread: 1 } }]);
-  expect(await readdir(joinPath(server.app.config.dataDir, 'schools', schoolId))).toContain(`${photo.id}.jpg`);
+  expect(await readdir(joinPath(server.app.config.dataDir, 'files/schools', schoolId))).toContain(`${photo.id}.jpg`);
 
   await revoke(room, parents[1]);
   expect(await refusalOf(send(clerk, threadId, 'Hello?'))).toEqual({ error: 'thread_closed' });

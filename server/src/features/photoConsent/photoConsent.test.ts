@@ -68,7 +68,7 @@ test('a photo that is taken down leaves stories, albums, the wishlist, its links
   await anItem(room, 1, undefined, { photoId: id });
   const { links } = (await parent.api('GET /api/stories')).items[0].photos[0];
   const onDisk = async () =>
-    (await readdir(`${server.app.config.dataDir}/classes/${classId}`)).filter((name) => name.startsWith(id));
+    (await readdir(`${server.app.config.dataDir}/files/classes/${classId}`)).filter((name) => name.startsWith(id));
   expect(await onDisk()).toHaveLength(3);
   const socket = await listen(server, parent);
 

@@ -16,7 +16,7 @@ const server = useServer();
 const download = (link) => fetch(server.url + link);
 const statusOf = async (link) => (await download(link)).status;
 const bytesOf = async (link) => Buffer.from(await (await download(link)).arrayBuffer());
-const folderOf = ({ classId }) => join(server.app.config.dataDir, 'classes', classId);
+const folderOf = ({ classId }) => join(server.app.config.dataDir, 'files/classes', classId);
 const uploadTo = (room, bytes?, id?) => upload(room.teacher, { classId: room.classId }, bytes, id);
 
 async function aSharedPhoto() {

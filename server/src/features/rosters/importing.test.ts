@@ -18,7 +18,7 @@ test('a preview changes nothing, applying does what it said, and a repeat does n
     plan: { added: { ...none, classes: 1, teachers: 1, students: 3, guardians: 3, enrollments: 3 } },
   });
   expect(await totalOf(admin)).toBe(0);
-  expect(await readdir(`${server.app.config.dataDir}/imports`)).toEqual([]);
+  expect(await readdir(`${server.app.config.dataDir}/files/imports`)).toEqual([]);
 
   expect(await applied(server, admin, preview)).toMatchObject({ status: 'applied', plan: preview.plan });
   await applied(server, admin, preview);
