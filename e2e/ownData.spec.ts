@@ -1,4 +1,36 @@
 import { aStory, aThread, button, expect, expectAccessible, send, shown, storedOnDevice, test } from './support';
+import { downloadedBy } from './support/downloads';
+
+test('a parent reads the privacy page before signing in, then downloads her data and signs a device out', async ({
+  school,
+  open,
+}) => {
+  const { teacher, parents } = await school.aClass();
+  const parent = parents[0]!;
+  await send(parent, await aThread(parent, teacher), 'Ana will be late');
+  const visitor = await open(school.server, '/welcome');
+  await visitor.getByRole('link', { name: 'How your data is used' }).click();
+  await expect(shown(visitor, 'No ads. No tracking. Nothing is sold.')).toBeVisible();
+  await expectAccessible(visitor);
+  await button(visitor, 'Back').click();
+  await visitor.getByLabel('Email or username').fill(parent.identifier);
+  await visitor.getByLabel('Password', { exact: true }).fill(parent.password);
+  await button(visitor, 'Sign in').click();
+  await expect(shown(visitor, 'No posts yet.')).toBeVisible();
+
+  const page = await open(parent, '/settings');
+  await page.getByRole('link', { name: 'My data and devices' }).click();
+  const { text } = await downloadedBy(page, button(page, /^Download my data/));
+  expect(text).toContain(parent.identifier);
+  expect(text).toContain('Ana will be late');
+  await expectAccessible(page);
+
+  await button(page, /^Sign out .*Linux$/).click();
+  await expect(visitor).toHaveURL(/\/welcome/);
+  await button(page, 'Sign out all other devices').click();
+  await expect(button(page, /^Sign out/)).toHaveCount(0);
+  await expect(shown(page, 'This device')).toBeVisible();
+});
 
 test('a teacher deletes her account, and a family keeps her story under "Former member"', async ({ school, open }) => {
   const room = await school.aClass();

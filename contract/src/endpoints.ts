@@ -1,10 +1,13 @@
 import { accountEndpoints } from './accounts';
 import { albumEndpoints } from './albums';
+import { auditEndpoints } from './audit';
 import { calendarEndpoints } from './calendar';
 import { calendarSyncEndpoints } from './calendarSync';
 import { custodyEndpoints } from './custody';
 import { deletionEndpoints } from './deletion';
+import { deviceEndpoints } from './devices';
 import { emailEndpoints } from './email';
+import { exportEndpoints } from './exports';
 import { joiningEndpoints } from './joining';
 import { messageEndpoints } from './messages';
 import { moderationEndpoints } from './moderation';
@@ -14,6 +17,7 @@ import { photoConsentEndpoints } from './photoConsent';
 import { photoEndpoints } from './photos';
 import { pointEndpoints } from './points';
 import { premiumEndpoints } from './premium';
+import { recordEndpoints } from './records';
 import { rosterInvitationEndpoints } from './rosterInvitations';
 import { rosterEndpoints } from './rosters';
 import { schoolEndpoints } from './schools';
@@ -52,6 +56,10 @@ export const endpoints = {
   ...rosterInvitationEndpoints,
   ...schoolEndpoints,
   ...studentEndpoints,
+  ...auditEndpoints,
+  ...recordEndpoints,
+  ...exportEndpoints,
+  ...deviceEndpoints,
   ...deletionEndpoints,
   ...custodyEndpoints,
   ...photoConsentEndpoints,

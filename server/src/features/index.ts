@@ -1,11 +1,14 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts/routes';
 import { albums } from './albums/routes';
+import { auditLog } from './audit/routes';
 import { calendar } from './calendar/routes';
 import { calendarSync } from './calendarSync/routes';
 import { custody } from './custody/routes';
 import { deletion } from './deletion/routes';
+import { devices } from './devices/routes';
 import { email } from './email/routes';
+import { dataExports } from './exports/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
 import { moderation } from './moderation/routes';
@@ -15,6 +18,7 @@ import { photoConsent } from './photoConsent/routes';
 import { photos } from './photos/routes';
 import { points } from './points/routes';
 import { premium } from './premium/routes';
+import { records } from './records/routes';
 import { rosterInvitations } from './rosterInvitations/routes';
 import { rosters } from './rosters/routes';
 import { schools } from './schools/routes';
@@ -57,6 +61,10 @@ export const features: Feature[] = [
   custody,
   photoConsent,
   moderation,
+  auditLog,
+  records,
+  dataExports,
+  devices,
   signOn,
   secondFactor,
 ];

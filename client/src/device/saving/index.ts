@@ -4,6 +4,10 @@ import type { Saving } from './types';
 
 export const saving: Saving = {
   saveFile: (_name, uri) => shareAsync(uri),
+  async saveDownload(name, url, headers) {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers, idempotent: true });
+    await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+  },
   async saveCsv(name, bytes) {
     const file = new File(Paths.cache, name);
     file.write(new Uint8Array(bytes));

@@ -30,6 +30,7 @@ export function SignUpScreen() {
       <Column gap="xs">
         <Button label={t`Create account`} busy={form.busy} onPress={form.submit} />
         <Button label={t`I already have an account`} variant="text" compact href={welcome} />
+        <Button label={t`How your data is used`} variant="text" compact href="/privacy" />
       </Column>
     </BoardScreen>
   );

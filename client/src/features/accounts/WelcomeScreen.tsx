@@ -45,6 +45,7 @@ export function WelcomeScreen() {
         variant="outlined"
         href={{ pathname: '/sign-up', params: next ? { next } : {} }}
       />
+      <Button label={t`How your data is used`} variant="text" compact href="/privacy" />
     </BoardScreen>
   );
 }

@@ -86,6 +86,7 @@ export function DeleteAccountScreen() {
               {lastAdmin && (
                 <Note icon="alert-circle-outline" text={t`The district needs an admin. Add another first.`} />
               )}
+              <Button label={t`Download my data first`} variant="outlined" href="/my-data" />
               <Button
                 label={t`Delete account`}
                 variant="danger"

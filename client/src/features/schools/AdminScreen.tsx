@@ -4,6 +4,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { SponsorshipRow } from '../premium/SponsorshipRow';
+import { RecordsSection } from '../records/RecordsSection';
 import { NotJoined } from '../rosterInvitations/NotJoined';
 import { RequirementRow } from '../secondFactor/RequirementRow';
 import { EngineRow } from '../translation/EngineRow';
@@ -32,6 +33,7 @@ export function AdminScreen() {
         />
       </Section>
       <NotJoined />
+      <RecordsSection />
       {isDistrict && <Schools />}
       {isDistrict && (
         <Section title={t`Settings`}>

@@ -63,6 +63,8 @@ export function SettingsScreen() {
         <SignOutRow />
       </Section>
       <Section title={t`Privacy`}>
+        <Row icon="shield-lock-outline" title={t`How your data is used`} href="/privacy" />
+        <Row icon="cellphone" title={t`My data and devices`} href="/my-data" />
         <Row icon="delete-outline" title={t`Delete account`} href="/delete-account" />
       </Section>
     </Screen>

@@ -3,6 +3,7 @@ import type { StaffMember } from '@classroom/contract/staff';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { api } from '@/sync/api';
+import { useMe } from '@/sync/session';
 import { refresh } from '@/sync/useQuery';
 import { AdultAvatar } from '@/ui/Avatar';
 import { confirm } from '@/ui/confirm';
@@ -11,6 +12,7 @@ import { Row } from '@/ui/Row';
 import { Picker } from '@/ui/Select';
 import { Ruled } from '@/ui/Sheet';
 import { toastError } from '@/ui/toast';
+import { StaffExportRow } from '../exports/StaffExportRow';
 import { printResetSlip } from '../students/resetSlip';
 import { LinkDialog } from './LinkDialog';
 import { describePosition, signsInAs } from './position';
@@ -27,6 +29,7 @@ export function MemberDialog({
   onClose: () => void;
 }) {
   const { t } = useLingui();
+  const isDistrictAdmin = useMe().role === 'district_admin';
   const [granting, setGranting] = useState(false);
   const [invitation, setInvitation] = useState<Reply<'POST /api/staff/:positionId/invitation'>>();
   const { name, status, can } = member;
@@ -83,6 +86,7 @@ export function MemberDialog({
         {can.manage && status === 'active' && (
           <Row icon="account-switch-outline" title={t`Give another role`} onPress={() => setGranting(true)} />
         )}
+        {isDistrictAdmin && <StaffExportRow member={member} />}
         {can.manage && status === 'deactivated' && (
           <Row icon="account-check-outline" title={t`Reactivate`} onPress={() => grant(member)} />
         )}

@@ -11,6 +11,7 @@ import { Row } from '@/ui/Row';
 import { Ruled } from '@/ui/Sheet';
 import { toastError } from '@/ui/toast';
 import { SafetyRows } from '../custody/SafetyRows';
+import { RecordRows } from '../records/RecordRows';
 import { MergeDialog } from './MergeDialog';
 import { MoveDialog } from './MoveDialog';
 import { printResetSlip } from './resetSlip';
@@ -74,6 +75,7 @@ export function RecordDialog({
         <SafetyRows student={student} />
         <Row icon="account-switch-outline" title={t`Move to a class`} onPress={() => setStep('move')} />
         <Row icon="call-merge" title={t`Merge a duplicate`} onPress={() => setStep('merge')} />
+        <RecordRows student={student} />
         {!student.withdrawn && (
           <Row icon="logout" danger title={t`Withdraw from school`} onPress={() => withdraw().catch(toastError)} />
         )}

@@ -38,6 +38,7 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'memberships.user_id': { purge: 'delete' },
   'parent_links.parent_id': { purge: 'delete' },
   'guardianships.user_id': { purge: 'delete' },
+  'guardian_history.user_id': { purge: 'delete' },
   'class_teachers.user_id': { purge: 'delete' },
   'reports.author_id': { purge: 'delete' },
   'reports.reporter_id': { purge: { set: "reason = ''" } },

@@ -3,6 +3,7 @@ import type { ClassPoints } from '@classroom/contract/points';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
+import { audit } from '../../platform/audit';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
 import type { Feature } from '../../platform/feature';
@@ -74,6 +75,9 @@ export const points: Feature = {
 
     route('GET /api/classes/:classId/points/report.csv', async ({ app, actor, params, query }) => {
       const rows = await classReport(app.db, actor, params.classId, query);
+      await app.write((change) =>
+        audit(change, { actorId: actor.userId, action: 'points_exported', subjectId: params.classId }),
+      );
       return stringify(rows, {
         bom: true,
         header: true,

@@ -87,7 +87,6 @@ export async function foldInto(change: Change, awaitedId: string, userId: string
         insert into memberships (user_id, role, district_id, school_id, created_at, ended_at)
         select ${to}, role, district_id, school_id, created_at, ended_at from moved on conflict do nothing`,
     sql`update roster_records set record_id = ${to} where record_id = ${from}`,
-    sql`update audit_entries set subject_id = ${to} where subject_id = ${from}`,
     sql`with moved as (delete from writing_stops where user_id = ${from} returning *)
         insert into writing_stops select ${to}, role, school_id from moved on conflict do nothing`,
     sql`delete from notifications where user_id = ${from}`,
@@ -97,5 +96,11 @@ export async function foldInto(change: Change, awaitedId: string, userId: string
   const barred = await inheritRestrictions(change, awaitedId, userId);
   for (const statement of statements) await statement.execute(change.tx);
   if (barred) await endBarredAccess(change, userId);
+  await audit(change, {
+    actorId: userId,
+    action: 'roster_person_merged',
+    subjectId: userId,
+    details: { formerId: awaitedId },
+  });
   announceAccess(change, userId);
 }

@@ -152,7 +152,12 @@ export function apply(app: App, importId: string, confirmed: boolean): Promise<I
     await applyPlan(change, job, plan.added.classes);
     await unstage(tx, job.id);
     await updateImport(change, job, { status: 'applied', plan: JSON.stringify(plan) });
-    const details = { source: job.source, added: plan.added.students, withdrawn: plan.withdrawn.enrollments };
+    const details = {
+      ...(job.classId ? { classId: job.classId } : { districtId }),
+      source: job.source,
+      added: plan.added.students,
+      withdrawn: plan.withdrawn.enrollments,
+    };
     await audit(change, { actorId: job.actorId, action: 'roster_imported', subjectId: job.id, details });
     return plan;
   });

@@ -23,6 +23,7 @@ export const STUDENT_TABLES: Record<string, string[] | null> = {
   record_holds: [],
   restrictions: ['user_id'],
   photo_consents: ['user_id'],
+  guardian_history: ['user_id'],
 };
 
 function repoint(table: string, same: string[] | null, keptId: string, duplicateId: string): RawBuilder<unknown>[] {

@@ -8,7 +8,7 @@ import { after, DAY, MINUTE } from '../clock';
 import type { Db } from '../database/database';
 import type { Actor } from './tokens';
 
-const IDLE_LIMIT = 90 * DAY;
+export const IDLE_LIMIT = 90 * DAY;
 const TIME_FOR_CODE = 15 * MINUTE;
 
 /** The rows of an access view that are about this actor: `.where(isActor('m', actor))`. */

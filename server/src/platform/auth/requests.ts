@@ -5,6 +5,7 @@ import { ApiError } from '@classroom/contract/errors';
 import { parse, type SerializeOptions, serialize } from 'cookie';
 import type { FastifyReply } from 'fastify';
 import type { App } from '../app';
+import { deviceName } from './deviceName';
 import { heldActor } from './logins';
 import type { Actor } from './tokens';
 
@@ -43,6 +44,8 @@ export async function sessionFor(
   actor: Actor,
 ): Promise<{ token: string }> {
   const token = await app.tokens.issue(actor);
+  const device = deviceName(reply.request.headers['user-agent']);
+  await app.db.updateTable('logins').set({ device }).where('id', '=', actor.loginId).execute();
   reply.header('set-cookie', serialize(SESSION_COOKIE, token, { ...cookieOptions(app), maxAge: COOKIE_SECONDS }));
   return { token };
 }

@@ -9,6 +9,7 @@ export const sweepExpired: Job = {
     await db.deleteFrom('logins').where('expiresAt', '<', now).execute();
     await db.deleteFrom('oneTimeLinks').where('expiresAt', '<', now).execute();
     await db.deleteFrom('signOns').where('expiresAt', '<', now).execute();
+    await db.deleteFrom('exports').where('expiresAt', '<', now).execute();
     await db.deleteFrom('throttles').where('resetsAt', '<', now).execute();
   },
 };

@@ -1,13 +1,7 @@
--- Everyone who is or was a student's guardian. It grants nothing: it says whose threads belong to the record.
-create view access.record_guardians as
-select student_id, parent_id as user_id from parent_links where status in ('approved', 'revoked')
-union all
-select student_id, user_id from guardianships;
-
 -- A guardian's threads with the student's teachers and school offices. One thread may stand for two siblings.
 create view access.record_threads as
 select g.student_id, t.id as thread_id, c.school_id
-from access.record_guardians g
+from guardian_history g
 join threads t on t.parent_id = g.user_id
 join enrollments e on e.student_id = g.student_id
 join classes c on c.id = e.class_id
@@ -22,10 +16,17 @@ select e.class_id from record_holds h join enrollments e on e.student_id = h.stu
 
 -- Those whose words may be in a record that is under a hold.
 create view access.held_people as
-select g.user_id from record_holds h join access.record_guardians g on g.student_id = h.student_id
+select g.user_id from record_holds h join guardian_history g on g.student_id = h.student_id
 union all
 select t.user_id from access.held_classes c join class_teachers t on t.class_id = c.class_id
 union all
 select p.author_id from access.held_classes c join post_audiences a on a.class_id = c.class_id join posts p on p.id = a.post_id
 union all
 select m.sender_id from access.held_threads t join messages m on m.thread_id = t.thread_id;
+
+-- Who may export a student's record. The office keeps the roster, and opens no thread.
+create view access.record_exporters as
+select student_id, user_id, role from access.student_staff where role = 'principal'
+union all
+select s.id, r.user_id, r.role from students s join access.roles r on r.district_id = s.district_id
+where not exists (select from restrictions x where x.student_id = s.id and x.user_id = r.user_id);

@@ -15,6 +15,23 @@ alter table notifications add named_ids uuid[] not null default '{}';
 
 alter table logins add device text not null default '';
 
+-- Everyone who was ever approved as a student's guardian. It grants nothing: links go when a child leaves a class,
+-- and the record must still know whose threads are part of it.
+create table guardian_history (
+  student_id uuid not null references students,
+  user_id uuid not null references users on delete cascade,
+  primary key (student_id, user_id)
+);
+create index on guardian_history (user_id);
+
+create function remember_guardian() returns trigger language plpgsql as $$
+begin
+  insert into guardian_history values (new.student_id, new.parent_id) on conflict do nothing;
+  return null;
+end $$;
+create trigger remember_guardian after insert or update on parent_links
+for each row when (new.status = 'approved') execute function remember_guardian();
+
 create table record_holds (
   student_id uuid primary key references students,
   placed_at timestamptz not null
@@ -37,3 +54,10 @@ alter table audit_entries add school_ids uuid[] not null default '{}', add distr
 create index on audit_entries using gin (school_ids);
 create index on audit_entries using gin (district_ids);
 create index on audit_entries ((details ->> 'formerId')) where action = 'roster_person_merged';
+
+create function refuse_change() returns trigger language plpgsql as $$
+begin
+  raise exception 'The audit log is append-only';
+end $$;
+create trigger append_only before update or delete or truncate on audit_entries
+for each statement execute function refuse_change();

@@ -1,0 +1,64 @@
+import type { AuditLine } from '@classroom/contract/audit';
+import { auditActions } from '@classroom/contract/auditActions';
+import { pageSizes } from '@classroom/contract/limits';
+import { type RawBuilder, sql } from 'kysely';
+import { isActor } from '../../platform/auth/logins';
+import type { Actor } from '../../platform/auth/tokens';
+import { contains, tableOf } from '../../platform/database/paging';
+import type { Feature } from '../../platform/feature';
+import { notFound, route } from '../../platform/http/route';
+import { barredStudents } from '../custody/barred';
+
+function isInScope(actor: Actor): RawBuilder<boolean> {
+  const mine = sql`from access.roles r where ${isActor('r', actor)}`;
+  if (actor.role === 'district_admin') return sql`e.district_ids && array(select r.district_id ${mine})`;
+  if (actor.role === 'principal') return sql`e.school_ids && array(select r.school_id ${mine})`;
+  throw notFound();
+}
+
+/** Everything that an entry can name, by id. Someone from an import who joined an account goes by that account's name. */
+const names = sql`(
+  select id, name from users
+  union all select id, concat(first_name, ' ', nullif(last_initial, '') || '.') from students
+  union all select id, name from classes
+  union all select id, name from schools
+  union all select id, name from staff_invitations
+  union all select id, file_name from imports
+  union all select (m.details ->> 'formerId')::uuid, u.name from audit_entries m join users u on u.id = m.subject_id
+    where m.action = 'roster_person_merged'
+)`;
+
+const namedIds = sql`array_remove(array[e.subject_id, ${sql.join(
+  ['userId', 'studentId', 'classId', 'schoolId'].map((key) => sql`(e.details ->> ${sql.lit(key)})::uuid`),
+)}], null)`;
+
+function matches(search: string | undefined): RawBuilder<boolean> {
+  if (!search) return sql`true`;
+  return sql`exists (
+    select from unnest(${namedIds} || e.actor_id) named (id)
+    where named.id in (select n.id from ${names} n where ${contains(search, 'n.name')})
+  )`;
+}
+
+export const auditLog: Feature = {
+  routes: [
+    // The page is chosen first, so that only its rows look up their names.
+    route('GET /api/audit', async ({ app, actor, query: { search, kind, offset = 0 } }) => {
+      const { rows } = await sql<AuditLine & { total: number }>`
+        select e.id, e.at, e.action, e.total, (select name from users where id = e.actor_id) as actor_name,
+          array(
+            select name from (
+              select at, (select n.name from ${names} n where n.id = named.id limit 1) from unnest(${namedIds}) with ordinality named (id, at)
+            ) found where name is not null order by at
+          ) as about,
+          e.details ->> 'role' as role, e.details ->> 'from' as from, e.details ->> 'to' as to, (e.details ->> 'years')::int as years
+        from (
+          select e.*, count(*) over () as total from audit_entries e
+          where ${isInScope(actor)} and not ${namedIds} && array${barredStudents(actor)}
+            and ${matches(search)} and ${kind ? sql`e.action = any (${auditActions[kind]}::text[])` : sql`true`}
+          order by e.at desc, e.id desc limit ${sql.lit(pageSizes.table)} offset ${offset}
+        ) e order by e.at desc, e.id desc`.execute(app.db);
+      return tableOf(rows);
+    }),
+  ],
+};
