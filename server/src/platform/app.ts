@@ -1,6 +1,6 @@
 import { constants } from 'node:fs';
 import { access, mkdir } from 'node:fs/promises';
-import { type Logger, pino } from 'pino';
+import type { Logger } from 'pino';
 import { sweepExpired } from './auth/sweep';
 import { Tokens } from './auth/tokens';
 import { type Change, commitChange } from './change';
@@ -11,6 +11,7 @@ import type { Driver } from './database/driver';
 import { Dispatcher } from './events/dispatcher';
 import type { Feature } from './feature';
 import { Live } from './live/live';
+import { createLog } from './log';
 import { type SendMail, smtpSender } from './mail';
 import { OperatorError } from './operatorError';
 import { storedSecret } from './secrets';
@@ -42,11 +43,7 @@ export class App {
 
   static async open(config: Config, clock: Clock, features: Feature[]): Promise<App> {
     await prepareFolder(config.dataDir);
-    // A database error's detail repeats the row, which may hold a name or a message.
-    const log = pino({
-      level: config.logLevel,
-      redact: { paths: ['err.detail', 'err.params', 'err.where'], remove: true },
-    });
+    const log = createLog(config.logLevel);
     const { db, driver } = await openDatabase(config, log);
     return new App(config, clock, features, { db, driver, log, secret: await storedSecret(db, 'signing') });
   }

@@ -1,13 +1,13 @@
 import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { limits } from '@classroom/contract/limits';
-import { fastifyHelmet } from '@fastify/helmet';
 import { type FastifyBaseLogger, fastify, LogController } from 'fastify';
 import { App } from './app';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Feature } from './feature';
 import { serveApi } from './http/api';
+import { sendSafetyHeaders } from './http/headers';
 import { listen } from './http/listen';
 import { serveWebApp } from './http/webApp';
 
@@ -35,24 +35,7 @@ async function requestHandler(app: App, webDir: string | undefined): Promise<Req
     bodyLimit: limits.jsonBytes,
     trustProxy: trustedProxies,
   });
-  await http.register(fastifyHelmet, {
-    strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // react-native-web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        // Safari before 15.4 does not count a socket as 'self'.
-        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), 'blob:', 'data:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
+  await sendSafetyHeaders(http, publicUrl);
   serveApi(http, app);
   await serveWebApp(http, webDir);
   await http.ready();

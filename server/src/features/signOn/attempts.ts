@@ -1,9 +1,8 @@
 import { ApiError } from '@classroom/contract/errors';
-import { parse, serialize } from 'cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../platform/app';
 import { hashToken } from '../../platform/auth/oneTimeLinks';
-import { cookieOptions } from '../../platform/auth/requests';
+import { readCookie, setCookie } from '../../platform/auth/requests';
 import { perAddress, spend } from '../../platform/auth/throttle';
 import { after, MINUTE } from '../../platform/clock';
 import { notFound } from '../../platform/http/route';
@@ -69,7 +68,7 @@ export async function startAttempt(
     .insertInto('signOns')
     .values({ ...checks, provider: providerId, client, loginId, secretHash: hashToken(secret), expiresAt })
     .execute();
-  reply.header('set-cookie', serialize(COOKIE, secret, { ...cookieOptions(app), maxAge: LIFETIME / 1000 }));
+  setCookie({ app, reply }, COOKIE, secret, LIFETIME / 1000);
   return { url, secret };
 }
 
@@ -98,7 +97,7 @@ export async function finishAttempt(
   loginId: string | null,
 ): Promise<Identity & { provider: string }> {
   const answer = new URLSearchParams(body.answer);
-  const secret = body.secret ?? parse(request.headers.cookie ?? '')[COOKIE] ?? '';
+  const secret = body.secret ?? readCookie(app, request.headers, COOKIE) ?? '';
   const attempt = await app.db
     .deleteFrom('signOns')
     .where('state', '=', (answer.get('state') ?? '').replace(/[^\w-]/g, ''))

@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { ACCOUNT_HEADER } from '@classroom/contract/api';
 import type { LoginHold } from '@classroom/contract/endpoint';
 import { ApiError } from '@classroom/contract/errors';
-import { parse, type SerializeOptions, serialize } from 'cookie';
+import { parse, serialize } from 'cookie';
 import type { FastifyReply } from 'fastify';
 import type { App } from '../app';
 import { deviceName } from './deviceName';
@@ -13,8 +13,23 @@ export const SESSION_COOKIE = 'classroom_session';
 /** The longest that browsers allow. The login's row decides how long it really lasts. */
 const COOKIE_SECONDS = 400 * 86_400;
 
-export function cookieOptions({ config }: App): SerializeOptions {
-  return { httpOnly: true, sameSite: 'lax', path: '/api', secure: config.publicUrl.startsWith('https:') };
+const isSecure = ({ config }: App): boolean => config.publicUrl.startsWith('https:');
+
+/** A district has many sites under one domain. With this prefix, none of them can plant a cookie for ours. */
+const fullName = (app: App, name: string): string => (isSecure(app) ? `__Host-${name}` : name);
+
+export function setCookie(
+  { app, reply }: { app: App; reply: FastifyReply },
+  name: string,
+  value: string,
+  maxAge: number,
+): void {
+  const options = { httpOnly: true, sameSite: 'lax', path: '/', secure: isSecure(app), maxAge } as const;
+  reply.header('set-cookie', serialize(fullName(app, name), value, options));
+}
+
+export function readCookie(app: App, headers: IncomingHttpHeaders, name: string): string | undefined {
+  return parse(headers.cookie ?? '')[fullName(app, name)];
 }
 
 export async function authenticate(
@@ -23,7 +38,7 @@ export async function authenticate(
   despite: readonly LoginHold[] = [],
   writing = false,
 ): Promise<Actor> {
-  const token = headers.authorization?.replace(/^Bearer /i, '') ?? parse(headers.cookie ?? '')[SESSION_COOKIE];
+  const token = headers.authorization?.replace(/^Bearer /i, '') ?? readCookie(app, headers, SESSION_COOKIE);
   const claimed = token ? await app.tokens.read(token) : undefined;
   const { actor, hold, writingStopped } = (claimed && (await heldActor(app, claimed))) || {};
   if (!actor || (headers[ACCOUNT_HEADER] ?? actor.userId) !== actor.userId) throw new ApiError('signed_out');
@@ -33,9 +48,11 @@ export async function authenticate(
 }
 
 /** Browsers name the page behind a write or a socket. Another site's page must not ride on the cookie. */
-export function refuseOtherSites({ config }: App, { origin, host }: IncomingHttpHeaders): void {
-  if (origin === undefined || origin === config.publicUrl) return;
-  if (!URL.canParse(origin) || new URL(origin).host !== host) throw new ApiError('cross_site');
+export function refuseOtherSites(app: App, { origin, host, 'sec-fetch-site': site }: IncomingHttpHeaders): void {
+  // The scheme counts too: anyone on the network can forge a plain-HTTP page under our name.
+  const ours = [app.config.publicUrl, `https://${host}`, !isSecure(app) && `http://${host}`];
+  const isOurs = origin === undefined ? site !== 'cross-site' && site !== 'same-site' : ours.includes(origin);
+  if (!isOurs) throw new ApiError('cross_site');
 }
 
 /** The answer of every endpoint that signs someone in or changes their role. */
@@ -46,10 +63,10 @@ export async function sessionFor(
   const token = await app.tokens.issue(actor);
   const device = deviceName(reply.request.headers['user-agent']);
   await app.db.updateTable('logins').set({ device }).where('id', '=', actor.loginId).execute();
-  reply.header('set-cookie', serialize(SESSION_COOKIE, token, { ...cookieOptions(app), maxAge: COOKIE_SECONDS }));
+  setCookie({ app, reply }, SESSION_COOKIE, token, COOKIE_SECONDS);
   return { token };
 }
 
 export function clearSessionCookie({ app, reply }: { app: App; reply: FastifyReply }): void {
-  reply.header('set-cookie', serialize(SESSION_COOKIE, '', { ...cookieOptions(app), maxAge: 0 }));
+  setCookie({ app, reply }, SESSION_COOKIE, '', 0);
 }

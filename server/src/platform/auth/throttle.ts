@@ -1,4 +1,5 @@
 import { ApiError } from '@classroom/contract/errors';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { App } from '../app';
 import { after, MINUTE } from '../clock';
@@ -17,9 +18,17 @@ export function perAccount(what: string, account: string): Allowance {
   return { key: hashToken(`${what} ${account}`), attempts: 10 };
 }
 
+/** Some proxies add the port, and one IPv6 customer has a whole /64. Neither may buy a fresh allowance. */
+function networkOf(reported: string): string {
+  const address = reported.replace(/^\[(.*)\](:\d+)?$|^([\d.]+):\d+$/, '$1$3');
+  if (!ipaddr.isValid(address)) return reported;
+  const parsed = ipaddr.process(address);
+  return parsed.toByteArray().slice(0, 8).join('.');
+}
+
 /** A whole school shares one address on back-to-school night, typing errors and all. */
 export function perAddress(what: string, address: string): Allowance {
-  return { key: hashToken(`${what} ${address}`), attempts: 1_000 };
+  return { key: hashToken(`${what} ${networkOf(address)}`), attempts: 1_000 };
 }
 
 /** Counts an attempt, and refuses it past the allowance. Call it outside the transaction, which a failure rolls back. */

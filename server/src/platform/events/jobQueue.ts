@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { App } from '../app';
 import type { Db } from '../database/database';
 import { withConnection } from '../database/driver';
+import { withoutInput } from '../log';
 import type { Job } from './job';
 import { Loop } from './loop';
 
@@ -77,7 +78,7 @@ export class JobQueue {
           await job.run(this.#app, data);
         } catch (err) {
           this.#app.log.warn({ err, job: job.name }, 'a job failed');
-          return this.#boss.fail(job.name, id, { reason: String(err) });
+          return this.#boss.fail(job.name, id, { reason: withoutInput(err) });
         }
         await this.#boss.deleteJob(job.name, id);
       }),
