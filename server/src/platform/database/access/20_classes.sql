@@ -16,7 +16,8 @@ join access.enrolled e on e.class_id = l.class_id and e.student_id = l.student_i
 left join classes c on c.id = l.class_id
 where l.status = 'approved'
   -- A custody restriction outranks any link. Every view of what a parent sees is built on this one.
-  and not exists (select from restrictions r where r.student_id = l.student_id and r.user_id = l.parent_id);
+  -- A scalar subquery, since one more join would slow the planning of them all.
+  and (select true from restrictions r where r.student_id = l.student_id and r.user_id = l.parent_id) is null;
 
 -- Who reads a class's content. A parent stands once for each child in the class.
 create view access.class_members as

@@ -36,11 +36,16 @@ where exists (
   where g.user_id = t.parent_id and (c.school_id = t.school_id or ct.user_id = t.teacher_id)
 );
 
+-- A function, so that the view above is planned only when a barred adult's thread is met.
+create function access.is_barred_thread(thread uuid) returns boolean language plpgsql stable as $$
+begin
+  return exists (select from access.barred_threads where thread_id = thread);
+end $$;
+
 -- A thread stays readable after the relationship ends, unless a restriction hides it.
 create view access.thread_readers as
 select t.id as thread_id, t.parent_id as user_id, 'parent' as role from threads t
--- A scalar subquery, so that it is one look-up a thread.
-where (select true from access.barred_threads b where b.thread_id = t.id limit 1) is null
+where (select access.is_barred_thread(t.id) from restrictions r where r.user_id = t.parent_id limit 1) is not true
 union all
 select id, teacher_id, 'teacher' from threads where teacher_id is not null
 union all
