@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { albumEndpoints } from './albums';
 import { auditEndpoints } from './audit';
+import { backupEndpoints } from './backups';
 import { calendarEndpoints } from './calendar';
 import { calendarSyncEndpoints } from './calendarSync';
 import { custodyEndpoints } from './custody';
@@ -34,6 +35,7 @@ import { wishlistEndpoints } from './wishlist';
 
 export const endpoints = {
   ...systemEndpoints,
+  ...backupEndpoints,
   ...accountEndpoints,
   ...setupEndpoints,
   ...staffEndpoints,

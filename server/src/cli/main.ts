@@ -64,6 +64,32 @@ program
     await (await import('./importRoster')).importRoster(config, { ...options, path: resolve(path) });
   });
 
+program
+  .command('backup')
+  .description('write the data and photos to one file; the server may be running')
+  .argument('<file>', 'a new file, such as classroom.tar')
+  .action(async (file: string) => {
+    const config = settings();
+    await (await import('./backup')).backup(config, resolve(file));
+  });
+
+program
+  .command('restore')
+  .description('check a backup and restore it into either database; stop the server first')
+  .argument('<file>', "a backup file, or a nightly backup's folder")
+  .option('--overwrite', 'replace the data and photos that are here')
+  .action(async (file: string, { overwrite }: { overwrite?: boolean }) => {
+    const config = settings();
+    await (await import('./backup')).restoreBackup(config, { path: resolve(file), overwrite });
+  });
+
+program
+  .command('doctor')
+  .description('check the settings, database, storage, disk space and services, and say how to mend them')
+  .action(async () => {
+    process.exitCode = (await (await import('./doctor')).doctor(settings)) ? 0 : 1;
+  });
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);
   process.exit(1);

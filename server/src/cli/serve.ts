@@ -1,4 +1,5 @@
 import { features } from '../features';
+import { keepNightlyBackups } from '../features/backups/nightly';
 import { issueSetupLink } from '../features/setup/setupLink';
 import { systemClock } from '../platform/clock';
 import type { Config } from '../platform/config';
@@ -9,8 +10,9 @@ import { stopOnSignal, webDir } from './lifecycle';
 export async function serve(config: Config): Promise<void> {
   const { app, stop } = await startServer({ config, clock: systemClock, features, webDir });
   const stopAccepting = config.databaseUrl ? undefined : await acceptTasks(app);
+  const stopBackups = keepNightlyBackups(app);
   stopOnSignal(async () => {
-    await stopAccepting?.();
+    await Promise.all([stopAccepting?.(), stopBackups()]);
     await stop();
   });
 

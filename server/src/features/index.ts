@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts/routes';
 import { albums } from './albums/routes';
 import { auditLog } from './audit/routes';
+import { backups } from './backups/routes';
 import { calendar } from './calendar/routes';
 import { calendarSync } from './calendarSync/routes';
 import { custody } from './custody/routes';
@@ -35,6 +36,7 @@ import { wishlist } from './wishlist/routes';
 
 export const features: Feature[] = [
   system,
+  backups,
   accounts,
   setup,
   staff,

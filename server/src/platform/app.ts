@@ -15,6 +15,7 @@ import { createLog } from './log';
 import { type SendMail, smtpSender } from './mail';
 import { OperatorError } from './operatorError';
 import { storedSecret } from './secrets';
+import { keepingForBackups } from './setAside';
 import { diskStorage, type Storage } from './storage';
 import { Translators } from './translation';
 
@@ -55,7 +56,7 @@ export class App {
     this.db = db;
     this.driver = driver;
     this.log = log;
-    this.storage = diskStorage(config.dataDir);
+    this.storage = keepingForBackups(diskStorage(config.dataDir));
     this.sendMail = smtpSender(config);
     this.translators = new Translators(config.engine, log);
     this.tokens = new Tokens(secret);
@@ -74,7 +75,7 @@ export class App {
   }
 }
 
-async function prepareFolder(dataDir: string): Promise<void> {
+export async function prepareFolder(dataDir: string): Promise<void> {
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     await access(dataDir, constants.W_OK);

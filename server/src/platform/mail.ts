@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from './config';
 
 const TIMEOUT_MS = 15_000;
@@ -14,15 +14,19 @@ export interface Mail {
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
-/** Nothing until SMTP is configured. Call it from a job, which retries. */
-export function smtpSender({ smtp }: Config): SendMail | undefined {
-  if (!smtp) return undefined;
-  const transport = createTransport({
-    url: smtp.url,
+export function smtpTransport(url: string): Transporter {
+  return createTransport({
+    url,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
+}
+
+/** Nothing until SMTP is configured. Call it from a job, which retries. */
+export function smtpSender({ smtp }: Config): SendMail | undefined {
+  if (!smtp) return undefined;
+  const transport = smtpTransport(smtp.url);
   return async ({ to, subject, paragraphs, unsubscribeUrl }) => {
     const headers = unsubscribeUrl
       ? { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }

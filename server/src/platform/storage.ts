@@ -21,8 +21,8 @@ export interface Storage {
   /** Rejects with the code ENOENT if there is no such file. */
   read(path: string): Promise<Readable>;
   remove(path: string): Promise<void>;
-  /** Every file, in no particular order. */
-  list(): AsyncIterable<StoredFile>;
+  /** Every file, or those under a `folder/`, in no particular order. */
+  list(folder?: string): AsyncIterable<StoredFile>;
 }
 
 export function isMissingFile(error: unknown): boolean {
@@ -45,9 +45,9 @@ const UNFINISHED = /\.\d+$/;
 async function* filesIn(root: string, folder: string): AsyncGenerator<StoredFile> {
   const entries: Dirent[] = (await readdir(join(root, folder), { withFileTypes: true }).catch(unlessMissing)) ?? [];
   for (const entry of entries) {
-    const path = folder ? `${folder}/${entry.name}` : entry.name;
+    const path = folder + entry.name;
     const found = UNFINISHED.test(path) ? undefined : await stat(join(root, path)).catch(unlessMissing);
-    if (found?.isDirectory()) yield* filesIn(root, path);
+    if (found?.isDirectory()) yield* filesIn(root, `${path}/`);
     else if (found) yield { path, size: found.size, version: String(found.mtimeMs) };
   }
 }
@@ -73,6 +73,6 @@ export function diskStorage(dataDir: string): Storage {
     },
     read: async (path) => (await open(join(root, path))).createReadStream(),
     remove: (path) => rm(join(root, path), { force: true }),
-    list: () => filesIn(root, ''),
+    list: (folder = '') => filesIn(root, folder),
   };
 }

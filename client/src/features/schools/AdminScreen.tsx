@@ -9,6 +9,7 @@ import { NotJoined } from '../rosterInvitations/NotJoined';
 import { RequirementRow } from '../secondFactor/RequirementRow';
 import { EngineRow } from '../translation/EngineRow';
 import { Schools } from './Schools';
+import { Upkeep } from './Upkeep';
 
 /** The district for its admins, and the school for its principal. */
 export function AdminScreen() {
@@ -42,6 +43,7 @@ export function AdminScreen() {
           <RequirementRow />
         </Section>
       )}
+      {isDistrict && <Upkeep />}
     </Screen>
   );
 }

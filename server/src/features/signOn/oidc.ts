@@ -38,7 +38,7 @@ async function clientSecretOf({ credential, clientId, issuer }: OidcConfig): Pro
 }
 
 /** openid-client itself resolves Microsoft's `{tenantid}` issuer from each token. */
-async function discover(config: OidcConfig): Promise<oidc.Configuration> {
+export async function discover(config: OidcConfig): Promise<oidc.Configuration> {
   const secret = await clientSecretOf(config);
   // Settings allow plain HTTP on loopback only.
   const execute = [

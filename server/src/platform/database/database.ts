@@ -9,18 +9,25 @@ import type { Tables } from './tables';
 /** The database, or a transaction on it. Inside a transaction use only that: the embedded database has one connection. */
 export type Db = Kysely<Tables>;
 
-export async function openDatabase({ databaseUrl, dataDir }: Config, log: Logger): Promise<{ db: Db; driver: Driver }> {
-  const driver = databaseUrl
-    ? await openPostgres(databaseUrl, log)
-    : await (await import('./embedded')).openEmbedded(dataDir, log);
+/** The database as it is, without migrating it. */
+export async function openDriver({ databaseUrl, dataDir }: Config, log: Logger): Promise<Driver> {
+  return databaseUrl ? openPostgres(databaseUrl, log) : (await import('./embedded')).openEmbedded(dataDir, log);
+}
+
+export function queriesOn(driver: Driver): Db {
+  const dialect = new PostgresDialect({ pool: driver as unknown as PostgresPool });
+  return new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
+}
+
+export async function openDatabase(config: Config, log: Logger): Promise<{ db: Db; driver: Driver }> {
+  const driver = await openDriver(config, log);
   try {
     await migrate(driver);
   } catch (error) {
     await driver.end();
     throw error;
   }
-  const dialect = new PostgresDialect({ pool: driver as unknown as PostgresPool });
-  return { driver, db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }) };
+  return { driver, db: queriesOn(driver) };
 }
 
 export function isUniqueViolation(error: unknown): boolean {

@@ -37,3 +37,17 @@ export async function withConnection<T>(driver: Driver, work: (connection: Conne
     connection.release();
   }
 }
+
+export function inTransaction<T>(driver: Driver, work: (connection: Connection) => Promise<T>): Promise<T> {
+  return withConnection(driver, async (connection) => {
+    await connection.query('begin');
+    try {
+      const result = await work(connection);
+      await connection.query('commit');
+      return result;
+    } catch (error) {
+      await connection.query('rollback');
+      throw error;
+    }
+  });
+}

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { withConnection } from './driver';
-import { keepTidy, openEmbedded } from './embedded';
+import { keepTidy, openEmbedded, POSTGRES_VERSION } from './embedded';
 import { FolderInUse } from './folderLock';
 import { migrate } from './migrate';
 
@@ -31,6 +31,10 @@ test('a commit reaches the disk with fsync', async () => {
 
 test('a folder in use cannot be opened again', async () => {
   await expect(openEmbedded(folder, log)).rejects.toBeInstanceOf(FolderInUse);
+});
+
+test('the version that folders are held to is the one that PGlite writes', () => {
+  expect(fs.readFileSync(join(folder, 'database/PG_VERSION'), 'utf8').trim()).toBe(POSTGRES_VERSION);
 });
 
 test('upkeep gives back the space of dead rows', async () => {

@@ -15,6 +15,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Driver> {
   const settings = {
     connectionString: url,
     types,
+    // By which a restore sees that a server is running.
+    application_name: 'classroom',
     options: '-c TimeZone=UTC -c jit=off',
     connectionTimeoutMillis: 10_000,
   };

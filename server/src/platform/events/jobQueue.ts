@@ -31,6 +31,8 @@ export class JobQueue {
       db: { executeSql },
       schedule: false,
       archiveCompletedAfterSeconds: 3_600,
+      // The console shows failed jobs for this long.
+      archiveFailedAfterSeconds: 7 * 86_400,
       deleteAfterDays: 1,
     });
     this.#boss.on('error', (err) => app.log.error({ err }, 'job upkeep failed'));

@@ -17,7 +17,11 @@ export function isExpoToken(address: string): boolean {
   return /^Expo(nent)?PushToken\[[^\]]+\]$/.test(address);
 }
 
-function post({ url, accessToken }: NonNullable<Config['expoPush']>, action: string, body: unknown): Promise<Response> {
+export function postToExpo(
+  { url, accessToken }: NonNullable<Config['expoPush']>,
+  action: string,
+  body: unknown,
+): Promise<Response> {
   return fetch(`${url}/--/api/v2/push/${action}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...(accessToken && { authorization: `Bearer ${accessToken}` }) },
@@ -40,7 +44,7 @@ export const readExpoReceipts: Job<{ tickets: { id: string; address: string }[] 
   name: 'read-expo-receipts',
   async run(app, { tickets }) {
     if (!app.config.expoPush) return;
-    const response = await post(app.config.expoPush, 'getReceipts', { ids: tickets.map(({ id }) => id) });
+    const response = await postToExpo(app.config.expoPush, 'getReceipts', { ids: tickets.map(({ id }) => id) });
     if (!response.ok) throw new Error(`Expo answered ${response.status}`);
     const { data } = (await response.json()) as { data: Record<string, Verdict> };
     const dead = tickets
@@ -61,7 +65,7 @@ export const expoSender: PushSender = {
       priority: 'high',
       ttl: PUSH_LIFETIME_SECONDS,
     }));
-    const response = await post(app.config.expoPush, 'send', messages);
+    const response = await postToExpo(app.config.expoPush, 'send', messages);
     if (!response.ok) {
       await response.body?.cancel();
       app.log.warn({ status: response.status }, 'Expo refused a batch of pushes');

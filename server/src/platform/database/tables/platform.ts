@@ -33,6 +33,7 @@ export type AudienceKind =
 
 export interface PlatformTables {
   secrets: { name: string; value: string };
+  lastBackups: { outcome: 'made' | 'failed'; at: Instant; reason: string | null };
   throttles: { key: string; attempts: number; resetsAt: Instant };
   auditEntries: {
     id: Generated<number>;

@@ -1,0 +1,5 @@
+import type { Rows } from '../../testing/accessTable';
+
+export default {
+  'GET /api/district/upkeep': { allowed: ['districtAdmin'] },
+} satisfies Rows;
