@@ -27,8 +27,9 @@ function countsIn(path: string): Counts {
   return { passed: report.numPassedTests, failed: report.numFailedTests };
 }
 
-function vitest(env?: Env): Step {
-  return (report) => run(['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile=${report}`], { env });
+function vitest(env?: Env, ...flags: string[]): Step {
+  return (report) =>
+    run(['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile=${report}`, ...flags], { env });
 }
 
 async function exportPhoneBundles(): Promise<void> {
@@ -64,6 +65,7 @@ const usualSteps: Record<string, Step> = {
 const slowSteps: Record<string, Step> = {
   'Server tests on the embedded database': vitest({ TEST_DATABASE: 'embedded' }),
   'Phone bundles': exportPhoneBundles,
+  'Native projects and Swift': vitest({}, '--config', 'scripts/native/vitest.config.ts'),
 };
 
 // Each tool sets its own, and React's production build cannot be tested.

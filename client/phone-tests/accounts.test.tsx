@@ -77,7 +77,7 @@ test('signing out with something unsent asks first', async () => {
   await act(() => enqueue('message', { threadId: randomUUID(), body: 'Running late' }));
 
   await press('button', 'Sign out');
-  expect(alert.mock.lastCall[1]).toBe("1 story or message hasn't been sent yet. Signing out deletes it.");
+  expect(alert.mock.lastCall[1]).toBe("1 story, message or award hasn't been sent yet. Signing out deletes it.");
   await answer('Cancel');
   expect(screen).toHavePathname('/settings');
 

@@ -47,9 +47,18 @@ async function renderAppIcons(): Promise<void> {
       .extract({ left: 160, top: 160, width: 880, height: 880 })
       .resize(size)
       .flatten({ background: palettes.light.board });
+  // Android draws its themed icon and its status bar icon from opacity alone, so the plane's fold is cut out.
+  const silhouette = async (size: number, file: string, area = { left: 0, top: 0, width: 1200, height: 1200 }) => {
+    const shape = mark().extract(area).resize(size).flatten({ background: palettes.light.board });
+    const opacity = await shape.threshold(128).toColourspace('b-w').png().toBuffer();
+    const white = sharp({ create: { width: size, height: size, channels: 3, background: 'white' } });
+    await white.joinChannel(opacity).png().toFile(file);
+  };
   await Promise.all([
     copyFile('assets/mark.svg', 'public/generated/mark.svg'),
     mark().resize(1024).toFile('assets/generated/mark.png'),
+    silhouette(1024, 'assets/generated/monochrome.png'),
+    silhouette(384, 'assets/generated/notification.png', { left: 240, top: 240, width: 720, height: 720 }),
     icon(1024).toFile('assets/generated/icon.png'),
     icon(180).toFile('public/generated/touch-icon.png'),
     icon(192).toFile('public/generated/icon-192.png'),

@@ -14,6 +14,7 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+require('./nativeWatch').installNativeWatch();
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('expo-localization', () => ({

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { CodePrompt } from '@/features/secondFactor/CodePrompt';
+import { WatchBridge } from '@/features/watch/WatchBridge';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { useLanguage } from '@/sync/language';
 import { SyncProvider } from '@/sync/SyncProvider';
@@ -22,6 +23,7 @@ export function Root() {
             <CodePrompt />
             <ConfirmHost />
             <ToastHost />
+            <WatchBridge />
           </InReadersLanguage>
         </SyncProvider>
       </ThemeProvider>

@@ -15,7 +15,12 @@ export interface Credentials {
   token?: string | null;
 }
 
+/** A token's first use is with the server that gave it. Work that outlives a change of server may still hold one. */
+const issuers = new Map<string, string>();
+
 export function headersFor({ userId, token }: Credentials): Record<string, string> {
+  if (token && !issuers.has(token)) issuers.set(token, server.url());
+  if (token && issuers.get(token) !== server.url()) return {};
   return { ...(userId && { [ACCOUNT_HEADER]: userId }), ...(token && { authorization: `Bearer ${token}` }) };
 }
 
@@ -40,7 +45,10 @@ export async function exchange<T>(
   // A device can report no network and still reach its server, as a laptop reaches itself.
   const answered = useNetwork.getState().connected ? { answering: true } : { answering: true, connected: true };
   try {
+    const asked = server.url();
     const answer = await send(controller.signal, stillMoving);
+    // It could hold a token, which would pass for the new server's.
+    if (server.url() !== asked) throw new Error('The server changed');
     useNetwork.setState(answered);
     return answer;
   } catch (error) {

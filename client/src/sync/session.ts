@@ -2,6 +2,7 @@ import type { Me } from '@classroom/contract/accounts';
 import type { Role } from '@classroom/contract/roles';
 import { useRef } from 'react';
 import { newId } from '@/device/ids';
+import { server } from '@/device/server';
 import { storage } from '@/device/storage';
 import { tabs } from '@/device/tabs';
 import { tokens } from '@/device/token';
@@ -82,6 +83,7 @@ async function showSignedOut(endedBy: 'user' | 'server'): Promise<void> {
 }
 
 export const showSavedSession = coalesce(async () => {
+  await server.restore();
   const saved = await storage.get<SavedSession>(KEY);
   await (saved?.loginId == null ? showSignedOut(saved?.endedBy ?? 'server') : showSignedIn(saved.loginId, saved.me));
 });

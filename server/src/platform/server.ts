@@ -7,6 +7,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Feature } from './feature';
 import { serveApi } from './http/api';
+import { serveAppLinks } from './http/appLinks';
 import { sendSafetyHeaders } from './http/headers';
 import { listen } from './http/listen';
 import { serveWebApp } from './http/webApp';
@@ -37,6 +38,7 @@ async function requestHandler(app: App, webDir: string | undefined): Promise<Req
   });
   await sendSafetyHeaders(http, publicUrl);
   serveApi(http, app);
+  serveAppLinks(http, app.config.phoneApps);
   await serveWebApp(http, webDir);
   await http.ready();
   return http.routing;

@@ -1,11 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { server as device } from '@/device/server';
 import { useSession } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { BoardScreen } from '@/ui/BoardScreen';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Rule } from '@/ui/Sheet';
+import { ServerButton } from '../servers/ServerButton';
 import { ProviderButtons } from '../signOn/ProviderButtons';
 import { DemoAccounts } from './DemoAccounts';
 import { returnPath } from './returnPath';
@@ -16,6 +18,7 @@ export function WelcomeScreen() {
   const { next } = useLocalSearchParams<{ next?: string }>();
   const { data: server } = useQuery('GET /api/server');
   if (useSession().me) return <Redirect href={returnPath(next)} />;
+  if (!device.url()) return <Redirect href="/server" />;
 
   const district = server?.districtName;
   return (
@@ -46,6 +49,7 @@ export function WelcomeScreen() {
         href={{ pathname: '/sign-up', params: next ? { next } : {} }}
       />
       <Button label={t`How your data is used`} variant="text" compact href="/privacy" />
+      <ServerButton />
     </BoardScreen>
   );
 }

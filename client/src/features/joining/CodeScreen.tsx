@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { errorMessage } from '@/ui/errorMessage';
 import { typeScale } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { detourFor } from '../servers/links';
 import { useQrScanner } from './useQrScanner';
 
 /** The code in what was typed, or in a join link that was scanned or pasted. */
@@ -35,6 +36,8 @@ export function CodeScreen() {
   }
 
   async function submit(text: string) {
+    const detour = detourFor(text);
+    if (detour) return router.push(detour);
     const code = codeIn(text);
     if (code.length !== CLASS_CODE_LENGTH && code.length !== STUDENT_CODE_LENGTH) {
       return setError(t`A class code has 6 letters and digits, and a student's code has 8.`);

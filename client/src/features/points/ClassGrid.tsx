@@ -24,6 +24,7 @@ import { radius, space } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import { nameInClass } from '../joining/matching';
 import { ScopeChips } from '../joining/ScopeSwitcher';
+import { UnsentAwards } from '../watch/UnsentAwards';
 import { giveAward } from './awarding';
 import { Cheer } from './Cheer';
 import { LatestAwards } from './LatestAwards';
@@ -172,6 +173,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
           : undefined
       }
     >
+      <UnsentAwards />
       <Loaded query={query}>
         {() =>
           students.length === 0 ? (

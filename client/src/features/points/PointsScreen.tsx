@@ -5,6 +5,7 @@ import { Screen } from '@/ui/Screen';
 import { FirstStep } from '../joining/JoinStatus';
 import { ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
+import { UnsentAwards } from '../watch/UnsentAwards';
 import { ChildPoints } from './ChildPoints';
 import { ClassGrid } from './ClassGrid';
 
@@ -24,6 +25,7 @@ export function PointsScreen() {
       back={id ? '/points' : undefined}
       toolbar={!id && Boolean(filter.studentId) && <ScopeChips oneOnly />}
     >
+      {!id && <UnsentAwards />}
       {studentId ? <ChildPoints key={studentId} studentId={studentId} /> : <FirstStep />}
     </Screen>
   );

@@ -11,8 +11,8 @@ export function SignOutRow() {
 
   async function leave() {
     const message = plural(unsent, {
-      one: "# story or message hasn't been sent yet. Signing out deletes it.",
-      other: "# stories or messages haven't been sent yet. Signing out deletes them.",
+      one: "# story, message or award hasn't been sent yet. Signing out deletes it.",
+      other: "# stories, messages or awards haven't been sent yet. Signing out deletes them.",
     });
     const warning = { title: t`Sign out and lose what's unsent?`, message, action: t`Sign out anyway`, danger: true };
     if (unsent === 0 || (await confirm(warning))) await signOut();

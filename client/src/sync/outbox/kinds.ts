@@ -9,6 +9,8 @@ export interface Contents {
   story: Omit<Body<'POST /api/stories'>, 'id' | 'photos'>;
   message: { threadId: string; body: string };
   albumPhoto: { albumId: string; classId: string };
+  /** `awardedAt` is in milliseconds, by the watch's clock, which the phone sets. */
+  watchAward: { classId: string; studentId: string; skillId: string; awardedAt: number; label: string };
 }
 
 export type Kind = keyof Contents;
@@ -36,6 +38,18 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     async send({ content: { albumId }, photos }, signal) {
       await api('POST /api/albums/:albumId/photos', { params: { albumId }, body: { photos }, signal });
       await refresh('GET /api/albums/:albumId');
+    },
+  },
+  watchAward: {
+    lane: () => 'watch',
+    async send({ id, content: { classId, studentId, skillId, awardedAt } }, signal) {
+      const secondsAgo = Math.max(0, Math.round((Date.now() - awardedAt) / 1000));
+      await api('POST /api/classes/:classId/awards', {
+        params: { classId },
+        body: { id, skillId, studentIds: [studentId], source: 'watch', secondsAgo },
+        signal,
+      });
+      await refresh('GET /api/classes/:classId/points');
     },
   },
   message: {

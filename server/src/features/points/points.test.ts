@@ -96,6 +96,20 @@ test("the other Ana R.'s points are out of reach, and a teacher awards nothing i
   expect((await pointsFor(own.parent)).total).toBe(0);
 });
 
+test('an award from the watch, synced twice at once, counts once and keeps its own time', async () => {
+  server.clock.set('2027-01-12T15:00:00Z');
+  const room = await aClass(server);
+  const [skillId, studentIds] = [await aSkill(room, 2), [room.parent.studentId]];
+  const waited = { id: randomUUID(), source: 'watch', secondsAgo: 3 * 3600 };
+  await Promise.all([award(room, skillId, studentIds, waited), award(room, skillId, studentIds, waited)]);
+
+  const { total, items } = await pointsFor(room.parent);
+  expect(total).toBe(2);
+  expect(items).toMatchObject([{ source: 'watch', createdAt: expect.stringMatching(/^2027-01-12T12:00/) }]);
+  const tooOld = award(room, skillId, studentIds, { source: 'watch', secondsAgo: 31 * 86_400 });
+  expect((await refusalOf(tooOld)).fields).toHaveProperty('secondsAgo');
+});
+
 test('achievements count positive points only, and an undo takes them back', async () => {
   const room = await aClass(server);
   const child = [room.parent.studentId];

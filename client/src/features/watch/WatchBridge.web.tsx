@@ -1,0 +1,4 @@
+/** Keeps the bridge out of the browser's first download. */
+export function WatchBridge() {
+  return null;
+}
