@@ -9,6 +9,13 @@ class WebSocket extends ws.WebSocket {
   }
 }
 
+/** Compiling the app can block a worker for longer than the server keeps an idle connection, so none is kept. */
+function fetch(url, options = {}) {
+  const headers = new Headers(options.headers);
+  headers.set('connection', 'close');
+  return globalThis.fetch(url, { ...options, headers });
+}
+
 const startingZone = process.env.TZ;
 
 /** Hands Node's real network to phone.ts, since the presets replace it with stubs. */
