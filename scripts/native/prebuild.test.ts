@@ -29,7 +29,8 @@ function tool([name, ...args]: string[], { cwd = inApp(''), env = {} } = {}): st
 }
 
 beforeAll(() => {
-  tool(['tsx', 'scripts/generate.mts'], { cwd: join(root, 'client') });
+  if (!existsSync(join(root, 'client/assets/generated/monochrome.png')))
+    tool(['tsx', 'scripts/generate.mts'], { cwd: join(root, 'client') });
   for (const path of ['app.json', 'app.config.ts', 'package.json', 'assets', 'targets'])
     cpSync(join(root, 'client', path), inApp(path), { recursive: true, filter: (from) => !from.endsWith('.xcassets') });
   for (const path of ['node_modules', 'contract', 'client/node_modules'])
