@@ -65,7 +65,7 @@ const usualSteps: Record<string, Step> = {
 const slowSteps: Record<string, Step> = {
   'Server tests on the embedded database': vitest({ TEST_DATABASE: 'embedded' }),
   'Phone bundles': exportPhoneBundles,
-  'Native projects and Swift': vitest({}, '--config', 'scripts/native/vitest.config.ts'),
+  'Native projects and Swift': vitest({}, '--config', 'vitest.native.config.ts'),
 };
 
 // Each tool sets its own, and React's production build cannot be tested.
