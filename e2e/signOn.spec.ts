@@ -23,6 +23,12 @@ test('sign-on through OpenID Connect and Clever, in a browser', async ({ startSe
     await expect(shown(phone, 'Who is your child in this class?')).toBeVisible();
     expect(await signedInAs(phone)).toBe('Rosa Reyes');
 
+    // With no password, the sign-on of a moment ago is the proof.
+    await phone.goto('/delete-account');
+    await button(phone, 'Delete account').click();
+    await button(phone, 'Delete for good').click();
+    await expect(shown(phone, 'Your account is deleted.')).toBeVisible();
+
     oidc.person = { sub: 'priya', email: 'priya@district.example' };
     const desk = await open(teacher, '/settings');
     await button(desk, 'Link District login').click();

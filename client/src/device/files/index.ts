@@ -1,12 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
+import { folderIn } from './folder';
 import type { FileStore, PutFile } from './types';
 
 function fileStore(parent: () => Directory): FileStore {
-  const folder = (): Directory => {
-    const directory = new Directory(parent(), 'photos');
-    directory.create({ idempotent: true });
-    return directory;
-  };
+  const folder = (): Directory => folderIn(parent());
   return {
     copyIn: (name, uri) => new File(uri).copy(new File(folder(), name)),
     write: async (name, bytes) => new File(folder(), name).write(new Uint8Array(bytes)),

@@ -1,11 +1,15 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { folderIn } from '../files/folder';
 import type { Saving } from './types';
 
 export const saving: Saving = {
   saveFile: (_name, uri) => shareAsync(uri),
   async saveDownload(name, url, headers) {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers, idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(folderIn(Paths.cache), name), {
+      headers,
+      idempotent: true,
+    });
     await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   },
   async saveCsv(name, bytes) {

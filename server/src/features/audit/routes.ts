@@ -28,23 +28,24 @@ const names = sql`(
     where m.action = 'roster_person_merged'
 )`;
 
-const namedIds = sql`array_remove(array[e.subject_id, ${sql.join(
-  ['userId', 'studentId', 'classId', 'schoolId'].map((key) => sql`(e.details ->> ${sql.lit(key)})::uuid`),
-)}], null)`;
+const namedColumns = [
+  sql`e.subject_id`,
+  ...['userId', 'studentId', 'classId', 'schoolId'].map((key) => sql`(e.details ->> ${sql.lit(key)})::uuid`),
+];
+const namedIds = sql`array_remove(array[${sql.join(namedColumns)}], null)`;
 
-function matches(search: string | undefined): RawBuilder<boolean> {
-  if (!search) return sql`true`;
-  return sql`exists (
-    select from unnest(${namedIds} || e.actor_id) named (id)
-    where named.id in (select n.id from ${names} n where ${contains(search, 'n.name')})
-  )`;
-}
+/** A test for each column, so that the names in `wanted` are hashed and not searched again for each entry. */
+const namesWanted = sql.join(
+  [sql`e.actor_id`, ...namedColumns].map((column) => sql`${column} in (table wanted)`),
+  sql` or `,
+);
 
 export const auditLog: Feature = {
   routes: [
     // The page is chosen first, so that only its rows look up their names.
     route('GET /api/audit', async ({ app, actor, query: { search, kind, offset = 0 } }) => {
       const { rows } = await sql<AuditLine & { total: number }>`
+        with wanted as materialized (select n.id from ${names} n where ${contains(search, 'n.name')})
         select e.id, e.at, e.action, e.total, (select name from users where id = e.actor_id) as actor_name,
           array(
             select name from (
@@ -55,7 +56,7 @@ export const auditLog: Feature = {
         from (
           select e.*, count(*) over () as total from audit_entries e
           where ${isInScope(actor)} and not ${namedIds} && array${barredStudents(actor)}
-            and ${matches(search)} and ${kind ? sql`e.action = any (${auditActions[kind]}::text[])` : sql`true`}
+            and (${search ? namesWanted : sql`true`}) and ${kind ? sql`e.action = any (${auditActions[kind]}::text[])` : sql`true`}
           order by e.at desc, e.id desc limit ${sql.lit(pageSizes.table)} offset ${offset}
         ) e order by e.at desc, e.id desc`.execute(app.db);
       return tableOf(rows);

@@ -1,7 +1,8 @@
+import { Readable } from 'node:stream';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MINUTE } from '../../platform/clock';
 import { aJob, anEvent, anItem, aSkill, award, claim, signUp } from '../../testing/classroom';
 import { aStory, aThread, comment, send, upload } from '../../testing/content';
@@ -240,4 +241,28 @@ test('a barred adult gets nothing of the child through a copy, their own data, t
   const log = JSON.stringify(await admin.api('GET /api/audit'));
   expect(log).toContain('Child1');
   expect(log).not.toContain('Child0');
+});
+
+test('a download starts before its photos are read, closes them if it is given up, and breaks off if one fails', async () => {
+  const { teacher, threads } = await aFamily();
+  await send(teacher, threads.mother, '', { photoId: (await upload(teacher, { threadId: threads.mother })).id });
+  const read = vi.spyOn(server.app.storage, 'read');
+  onTestFinished(() => read.mockRestore());
+  async function startOnSlowDisk(signal?: AbortSignal) {
+    const file = new Readable({ read: () => undefined });
+    read.mockResolvedValueOnce(file);
+    const { id } = await teacher.api('POST /api/me/exports');
+    const response = await teacher.api('GET /api/exports/:exportId', { params: { exportId: id }, signal });
+    await expect.poll(() => file.readableFlowing, { timeout: 10_000 }).toBe(true);
+    return { file, response };
+  }
+
+  const givingUp = new AbortController();
+  const abandoned = await startOnSlowDisk(givingUp.signal);
+  givingUp.abort();
+  await expect.poll(() => abandoned.file.destroyed, { timeout: 10_000 }).toBe(true);
+
+  const { file, response } = await startOnSlowDisk();
+  file.destroy(new Error('The disk failed'));
+  await expect(response.arrayBuffer()).rejects.toThrow();
 });
