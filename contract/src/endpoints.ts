@@ -1,5 +1,8 @@
 import { accountEndpoints } from './accounts';
 import { albumEndpoints } from './albums';
+import { announcementEndpoints } from './announcements';
+import { answerEndpoints } from './answers';
+import { attendanceEndpoints } from './attendance';
 import { auditEndpoints } from './audit';
 import { backupEndpoints } from './backups';
 import { calendarEndpoints } from './calendar';
@@ -7,6 +10,7 @@ import { calendarSyncEndpoints } from './calendarSync';
 import { custodyEndpoints } from './custody';
 import { deletionEndpoints } from './deletion';
 import { deviceEndpoints } from './devices';
+import { digestEndpoints } from './digest';
 import { emailEndpoints } from './email';
 import { exportEndpoints } from './exports';
 import { joiningEndpoints } from './joining';
@@ -18,9 +22,11 @@ import { photoConsentEndpoints } from './photoConsent';
 import { photoEndpoints } from './photos';
 import { pointEndpoints } from './points';
 import { premiumEndpoints } from './premium';
+import { reachEndpoints } from './reach';
 import { recordEndpoints } from './records';
 import { rosterInvitationEndpoints } from './rosterInvitations';
 import { rosterEndpoints } from './rosters';
+import { schedulingEndpoints } from './scheduling';
 import { schoolEndpoints } from './schools';
 import { secondFactorEndpoints } from './secondFactor';
 import { setupEndpoints } from './setup';
@@ -30,6 +36,7 @@ import { storyEndpoints } from './stories';
 import { studentCodeEndpoints } from './studentCodes';
 import { studentEndpoints } from './students';
 import { systemEndpoints } from './system';
+import { todoEndpoints } from './todo';
 import { translationEndpoints } from './translation';
 import { wishlistEndpoints } from './wishlist';
 
@@ -44,6 +51,13 @@ export const endpoints = {
   ...joiningEndpoints,
   ...photoEndpoints,
   ...storyEndpoints,
+  ...announcementEndpoints,
+  ...answerEndpoints,
+  ...reachEndpoints,
+  ...schedulingEndpoints,
+  ...todoEndpoints,
+  ...attendanceEndpoints,
+  ...digestEndpoints,
   ...messageEndpoints,
   ...officeEndpoints,
   ...notificationEndpoints,

@@ -69,6 +69,15 @@ export const errorStatus = {
   not_a_picture: 415,
   too_many_pixels: 413,
 
+  // Announcements
+  empty_audience: 400,
+  not_a_pdf: 415,
+  time_passed: 400,
+  too_far_ahead: 400,
+  due_too_early: 400,
+  wording_changed: 409,
+  nudged_recently: 409,
+
   // Messages
   thread_closed: 409,
   already_assigned: 409,

@@ -4,6 +4,16 @@ export const limits = {
   text: 5_000,
   comment: 1_000,
   name: 80,
+  title: 120,
+  attachments: 5,
+  attachmentBytes: 25 * MEGABYTE,
+  questions: 5,
+  question: 200,
+  reply: 500,
+  scheduledDays: 120,
+  scheduledSends: 200,
+  noteDaysBack: 14,
+  noteDaysAhead: 120,
   photoDescription: 300,
   photosPerStory: 20,
   photoBytes: 15 * MEGABYTE,
@@ -28,4 +38,12 @@ export const limits = {
   socketFrameBytes: 16 * 1024,
 } as const;
 
-export const pageSizes = { feed: 20, messages: 50, threads: 50, comments: 100, table: 50, album: 60 } as const;
+export const pageSizes = {
+  feed: 20,
+  messages: 50,
+  threads: 50,
+  comments: 100,
+  table: 50,
+  album: 60,
+  families: 200,
+} as const;

@@ -2,11 +2,13 @@
 const screens = {
   home: () => '/',
   account: () => '/settings',
+  note: () => '/attendance',
   event: (id: string) => `/calendar/${id}`,
   points: (id: string) => `/points/${id}`,
   wishlist: () => '/signups/wishlist',
   roster: (id: string) => `/classes/${id}`,
   report: () => '/reports',
+  scheduled: () => '/scheduled',
   story: (id: string) => `/stories/${id}`,
   thread: (id: string) => `/messages/${id}`,
 } as const;

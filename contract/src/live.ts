@@ -13,6 +13,10 @@ export type LiveEvent =
   | { channel: 'imports'; importId: string }
   | { channel: 'reports' }
   | { channel: 'stories'; storyId: string }
+  /** Who has seen or answered a post. */
+  | { channel: 'reach'; storyId: string }
+  | { channel: 'scheduled' }
+  | { channel: 'attendance' }
   | { channel: 'albums'; albumId: string }
   | { channel: 'calendar'; eventId: string }
   | { channel: 'volunteer_slot'; eventId: string }

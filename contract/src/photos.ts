@@ -17,8 +17,9 @@ export type Photo = typeof Photo.infer;
 
 export const photoEndpoints = defineEndpoints({
   'PUT /api/photos/:photoId': {
-    summary: 'Upload a photo for a class or a thread, under an id made by the caller. A repeat returns the first',
-    query: type({ 'classId?': Id, 'threadId?': Id }),
+    summary:
+      'Upload a photo for a class, a school or a thread, under an id made by the caller. A repeat returns the first',
+    query: type({ 'classId?': Id, 'schoolId?': Id, 'threadId?': Id }),
     upload: { maxBytes: limits.photoBytes },
     reply: Photo,
   },

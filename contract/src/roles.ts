@@ -4,3 +4,7 @@ export type Role = (typeof roles)[number];
 
 export const staffRoles = ['teacher', 'office', 'principal', 'district_admin'] as const;
 export type StaffRole = (typeof staffRoles)[number];
+
+export function isStaff(role: Role): role is StaffRole {
+  return role !== 'parent' && role !== 'student';
+}

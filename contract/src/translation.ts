@@ -2,10 +2,10 @@ import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
 import { Language } from './fields';
 
-export const TextKind = type("'message' | 'story' | 'comment' | 'event'");
+export const TextKind = type("'message' | 'story' | 'question' | 'comment' | 'event'");
 export type TextKind = typeof TextKind.infer;
 
-/** Only an event has a title. */
+/** Only an event or an announcement has a title. */
 export const Words = type({ title: 'string', text: 'string' });
 export type Words = typeof Words.infer;
 
@@ -26,7 +26,7 @@ export const translationEndpoints = defineEndpoints({
     reply: type({ host: 'string | null' }),
   },
   'GET /api/translations/:kind/:sourceId': {
-    summary: 'A machine translation of a message, story, comment or event, whole or not at all. Needs premium',
+    summary: 'A machine translation of a text, whole or not at all. Needs premium, except for an urgent alert',
     params: type({ kind: TextKind }),
     query: type({ to: Language }),
     reply: type({ original: Words, translated: Words }),

@@ -34,6 +34,7 @@ const destinations: Destination[] = [
     roles: ['principal', 'office'],
     useBadge: useUnreadMessages,
   },
+  { href: '/announcements', label: msg`Announcements`, icon: 'bullhorn-outline', roles: ['principal', 'office'] },
   { href: '/calendar', label: msg`Calendar`, icon: 'calendar-outline', roles: ['teacher', 'parent'] },
   { href: '/points', label: msg`Points`, icon: 'star-outline', roles: ['teacher', 'parent', 'student'] },
   { href: '/signups', label: msg`Sign-ups`, icon: 'hand-heart-outline', roles: ['teacher', 'parent'] },
@@ -46,10 +47,17 @@ const destinations: Destination[] = [
     useBadge: useWaitingFamilies,
   },
   { href: '/students', label: msg`Students`, icon: 'account-school-outline', roles: administration },
+  { href: '/announcements', label: msg`Announcements`, icon: 'bullhorn-outline', roles: ['district_admin'] },
   { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
   { href: '/reports', label: msg`Reports`, icon: 'flag-outline', roles: administration, useBadge: useWaitingReports },
   { href: '/admin', label: msg`School`, icon: 'domain', roles: ['principal'] },
   { href: '/admin', label: msg`District`, icon: 'domain', roles: ['district_admin'] },
+  {
+    href: '/attendance',
+    label: msg`Absence notes`,
+    icon: 'account-clock-outline',
+    roles: ['teacher', 'parent', 'principal', 'office'],
+  },
   { href: '/settings', label: msg`Settings`, icon: 'cog-outline', roles },
 ];
 

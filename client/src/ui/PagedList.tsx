@@ -31,7 +31,11 @@ type Props<T> = {
   empty: ReactNode;
   skeleton?: ReactNode;
   separator?: () => ReactElement;
+  /** Gets the ids of the rows that are on screen, whenever those change. */
+  onInView?: (ids: string[]) => void;
 };
+
+const inView = { viewAreaCoveragePercentThreshold: 25 };
 
 /** A list that loads as it scrolls, with its loading, failed and empty states. It fills a `layout="fill"` screen. */
 export function PagedList<T extends { id: string }>(props: Props<T>) {
@@ -68,6 +72,10 @@ export function PagedList<T extends { id: string }>(props: Props<T>) {
       ListFooterComponent={hasMore ? <Column padded>{more}</Column> : null}
       onEndReached={hasMore && !moreError ? loadMore : undefined}
       onEndReachedThreshold={1.5}
+      viewabilityConfig={props.onInView && inView}
+      onViewableItemsChanged={
+        props.onInView && (({ viewableItems }) => props.onInView?.(viewableItems.map(({ key }) => key)))
+      }
       refreshing={pulled}
       onRefresh={pull}
     />

@@ -9,14 +9,15 @@ import { Text } from './Text';
 export function Pager({
   offset,
   total,
+  size = pageSizes.table,
   onChange,
 }: {
   offset: number;
   total: number;
+  size?: number;
   onChange: (offset: number) => void;
 }) {
   const { t } = useLingui();
-  const size = pageSizes.table;
   if (offset === 0 && total <= size) return null;
   const first = formatNumber(offset + 1);
   const last = formatNumber(Math.min(offset + size, total));

@@ -83,6 +83,15 @@ const refusals: Record<ErrorCode, Wording> = {
   not_a_picture: () => t`This file isn't a picture.`,
   too_many_pixels: () => t`This picture has too many pixels. Choose a smaller one.`,
 
+  // Announcements
+  empty_audience: () => t`Nobody would get this. Choose a class or a school that has students.`,
+  not_a_pdf: () => t`This file isn't a PDF. Save it as a PDF, then attach it again.`,
+  time_passed: () => t`That time has already passed. Choose a later one.`,
+  too_far_ahead: ({ limit = 0 }) => t`Choose a day within the next ${limit} days.`,
+  due_too_early: () => t`The due day can't be before the day that this is sent.`,
+  wording_changed: () => t`This was just edited. Read it again, then answer.`,
+  nudged_recently: () => t`These families were reminded less than an hour ago.`,
+
   // Messages
   already_assigned: () => t`Someone else has just taken this conversation.`,
   no_recipients: () => t`Choose at least one family that has joined.`,
@@ -117,7 +126,11 @@ const fieldWordings: Record<FieldProblem['problem'], Wording> = {
 };
 
 export function errorMessage(error: unknown): string {
-  if (error instanceof ApiError) return refusals[error.code](error.details);
+  if (error instanceof ApiError) {
+    // A field's own refusal says more than "invalid" does.
+    const own = Object.values(error.details.fields ?? {}).find(({ problem }) => problem in refusals);
+    return own ? fieldMessage(own) : refusals[error.code](error.details);
+  }
   if (isNoAnswer(error)) return t`Can't reach the school's server. Check your connection and try again.`;
   return t`Something went wrong on this device. Try again.`;
 }

@@ -1,6 +1,9 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts/routes';
 import { albums } from './albums/routes';
+import { announcements } from './announcements/routes';
+import { answers } from './answers/routes';
+import { attendance } from './attendance/routes';
 import { auditLog } from './audit/routes';
 import { backups } from './backups/routes';
 import { calendar } from './calendar/routes';
@@ -8,6 +11,7 @@ import { calendarSync } from './calendarSync/routes';
 import { custody } from './custody/routes';
 import { deletion } from './deletion/routes';
 import { devices } from './devices/routes';
+import { digest } from './digest/routes';
 import { email } from './email/routes';
 import { dataExports } from './exports/routes';
 import { joining } from './joining/routes';
@@ -19,9 +23,11 @@ import { photoConsent } from './photoConsent/routes';
 import { photos } from './photos/routes';
 import { points } from './points/routes';
 import { premium } from './premium/routes';
+import { reach } from './reach/routes';
 import { records } from './records/routes';
 import { rosterInvitations } from './rosterInvitations/routes';
 import { rosters } from './rosters/routes';
+import { scheduling } from './scheduling/routes';
 import { schools } from './schools/routes';
 import { secondFactor } from './secondFactor/routes';
 import { setup } from './setup/routes';
@@ -31,6 +37,7 @@ import { stories } from './stories/routes';
 import { studentCodes } from './studentCodes/routes';
 import { students } from './students/routes';
 import { system } from './system/routes';
+import { todo } from './todo/routes';
 import { translation } from './translation/routes';
 import { wishlist } from './wishlist/routes';
 
@@ -45,6 +52,13 @@ export const features: Feature[] = [
   joining,
   photos,
   stories,
+  announcements,
+  answers,
+  reach,
+  scheduling,
+  todo,
+  attendance,
+  digest,
   messages,
   office,
   notifications,

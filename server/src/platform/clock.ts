@@ -29,3 +29,8 @@ export class SettableClock implements Clock {
     this.#offset += milliseconds;
   }
 }
+
+/** The date on a wall in that zone. */
+export function dayIn(instant: string, timeZone: string | undefined): string {
+  return new Date(instant).toLocaleDateString('sv', { timeZone });
+}

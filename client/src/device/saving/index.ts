@@ -12,9 +12,9 @@ export const saving: Saving = {
     });
     await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   },
-  async saveCsv(name, bytes) {
+  async saveBytes(name, bytes, mimeType) {
     const file = new File(Paths.cache, name);
     file.write(new Uint8Array(bytes));
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+    await shareAsync(file.uri, { mimeType });
   },
 };

@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { api } from '@/sync/api';
 import { refreshMe, useMe } from '@/sync/session';
@@ -10,15 +9,13 @@ import { Note } from '@/ui/Note';
 import { useIsFlush } from '@/ui/Sheet';
 import { space } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
-import { useWaitingFamilies } from './useWaitingFamilies';
 
-/** For the top of Home: a parent's own requests, or those that wait for a teacher. */
+/** For the top of Home: a parent's own requests. */
 export function JoinStatus() {
   const { t } = useLingui();
-  const { requests, classes } = useMe();
-  const waiting = useWaitingFamilies();
+  const { requests } = useMe();
   const flush = useIsFlush();
-  if (requests.length === 0 && waiting === 0) return null;
+  if (requests.length === 0) return null;
 
   async function dismiss(linkId: string, isPending: boolean) {
     const question = {
@@ -34,14 +31,6 @@ export function JoinStatus() {
 
   return (
     <Column gap="s" style={flush ? { padding: space.m } : { paddingBottom: space.m }}>
-      {waiting > 0 && (
-        <Note
-          icon="account-plus-outline"
-          title={plural(waiting, { one: '# family is waiting to join', other: '# families are waiting to join' })}
-        >
-          <Button label={t`Review`} compact href={classes.length === 1 ? `/classes/${classes[0]?.id}` : '/classes'} />
-        </Note>
-      )}
       {requests.map(({ id, className, childName, status }) => (
         <Note
           key={id}

@@ -15,6 +15,7 @@ import { SearchBar } from '@/ui/SearchBar';
 import { Rule } from '@/ui/Sheet';
 import { toastError } from '@/ui/toast';
 import { useDebounced } from '@/ui/useDebounced';
+import { NotesRow } from '../attendance/NotesRow';
 import { Bell } from '../notifications/Bell';
 import { PushOffer } from '../notifications/PushOffer';
 import { FilterChips } from '../office/FilterChips';
@@ -44,6 +45,12 @@ export function Inbox({ openId, searched }: { openId?: string; searched?: string
   const pinned = (
     <View>
       <PushOffer />
+      {atDesk && (
+        <>
+          <NotesRow />
+          <Rule />
+        </>
+      )}
       {offices.map(({ schoolId, schoolName, thread }) => (
         <View key={schoolId}>
           <ThreadRow

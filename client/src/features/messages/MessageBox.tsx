@@ -1,9 +1,11 @@
 import { isWithinHours } from '@classroom/contract/hours';
 import { limits } from '@classroom/contract/limits';
 import type { Thread } from '@classroom/contract/messages';
+import { isStaff } from '@classroom/contract/roles';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { dropKeptPhoto } from '@/sync/outbox';
+import { useMe } from '@/sync/session';
 import { useDraft } from '@/sync/useDraft';
 import type { ThreadMessages } from '@/sync/useThreadMessages';
 import { IconButton } from '@/ui/Button';
@@ -16,6 +18,7 @@ import { radius } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
 import { KeptPhotoView } from '../photos/PhotoView';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { MessageLater } from '../scheduling/MessageLater';
 import { PhraseButton } from '../translation/PhraseButton';
 import { describeHours } from './words';
 
@@ -38,6 +41,7 @@ export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessa
   const { t } = useLingui();
   const [text, setText] = useDraft(`message ${thread.id}`);
   const [photoId, setPhotoId, clearPhoto] = useDraft(`message photo ${thread.id}`);
+  const schedules = isStaff(useMe().role);
   const picker = usePhotoPicker({ limit: 1, count: photoId ? 1 : 0, onPhoto: setPhotoId });
 
   async function onSend(body: string) {
@@ -73,6 +77,9 @@ export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessa
       above={
         <>
           {thread.workingHours && <HoursNote hours={thread.workingHours} name={thread.other.name} />}
+          {schedules && (
+            <MessageLater threadId={thread.id} body={photoId ? '' : text.trim()} onScheduled={() => setText('')} />
+          )}
           {photoId !== '' && (
             <Inline>
               <KeptPhotoView id={photoId} style={{ width: 72, height: 72, borderRadius: radius }} />

@@ -1,9 +1,8 @@
 import type { Message, Thread } from '@classroom/contract/messages';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { AppState, type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { formatDay } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useOnline } from '@/sync/network';
@@ -17,6 +16,7 @@ import { List } from '@/ui/List';
 import { Spinner } from '@/ui/Spinner';
 import { floatingShadow, space } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
+import { useIsLookedAt } from '@/ui/useIsLookedAt';
 import { MessageBubble, OutboxBubble } from './Bubbles';
 import type { Opening } from './useOpening';
 
@@ -27,18 +27,9 @@ const ABOVE_START = 96;
 
 type Entry = Message | Unsent<'message'>;
 
-function useInFront(): boolean {
-  const [active, setActive] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const listening = AppState.addEventListener('change', (state) => setActive(state === 'active'));
-    return () => listening?.remove();
-  }, []);
-  return useIsFocused() && active;
-}
-
 /** Tells the server only what the reader can really see. A failure is tried again when the network returns. */
 function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: boolean): void {
-  const [inFront, online] = [useInFront(), useOnline()];
+  const [inFront, online] = [useIsLookedAt(), useOnline()];
   const due = inFront && online && atEnd && seq > readSeq;
   useEffect(() => {
     if (!due) return;

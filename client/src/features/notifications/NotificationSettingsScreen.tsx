@@ -13,6 +13,7 @@ import { Section } from '@/ui/Sheet';
 import { TimeSelect } from '@/ui/TimeSelect';
 import { toastError } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
+import { DigestSettings } from '../digest/DigestSettings';
 import { useSendsMail } from '../email/useSendsMail';
 import { askForPush, usePushChoice } from './devicePush';
 import { topicLooks } from './topics';
@@ -66,7 +67,7 @@ function Preferences({ settings }: { settings: NotificationSettings }) {
         <SwitchRow
           icon="weather-night"
           title={t`Quiet hours`}
-          detail={t`Notifications wait until they end.`}
+          detail={t`Notifications wait until they end, except for urgent alerts.`}
           value={quietHours !== null}
           onChange={(on) => change({ quietHours: on ? { starts: '21:00', ends: '07:00', timeZone } : null })}
         />
@@ -85,6 +86,7 @@ function Preferences({ settings }: { settings: NotificationSettings }) {
           </Column>
         )}
       </Section>
+      {sendsMail && <DigestSettings timeZone={timeZone} />}
     </>
   );
 }

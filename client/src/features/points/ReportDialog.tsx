@@ -32,7 +32,7 @@ export function ReportDialog({ classId, onClose }: { classId: string; onClose: (
 
   async function download() {
     const file = await api('GET /api/classes/:classId/points/report.csv', input);
-    await saving.saveCsv(`points-${today()}.csv`, await file.arrayBuffer());
+    await saving.saveBytes(`points-${today()}.csv`, await file.arrayBuffer(), 'text/csv');
   }
 
   return (

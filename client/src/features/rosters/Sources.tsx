@@ -14,7 +14,7 @@ import { toastError } from '@/ui/toast';
 type Props = { forClass: boolean; onChooseFile: () => void; onOpen: (job: RosterImport) => void };
 
 async function saveTemplate(): Promise<void> {
-  await saving.saveCsv('roster.csv', await (await api('GET /api/roster-template')).arrayBuffer());
+  await saving.saveBytes('roster.csv', await (await api('GET /api/roster-template')).arrayBuffer(), 'text/csv');
 }
 
 /** Where a roster can come from, and the latest imports. */

@@ -26,11 +26,16 @@ export function EditStoryScreen() {
   );
 }
 
+async function placeOf({ classes: [first] }: Story): Promise<{ classId?: string; schoolId?: string }> {
+  return first ? { classId: first.id } : { schoolId: (await api('GET /api/announcements/schools')).items[0]?.id };
+}
+
 function Editor({ story }: { story: Story }) {
   const { t } = useLingui();
   const [edits, setEdits, clearEdits] = useDraft<StoryDraft | null>(`story ${story.id}`, null);
   const [uploaded, setUploaded] = useState(0);
   const posted: StoryDraft = {
+    title: story.announcement?.title,
     text: story.text,
     commentsOpen: story.commentsOpen,
     photos: story.photos.map(({ id, description }) => ({ id, description })),
@@ -42,7 +47,7 @@ function Editor({ story }: { story: Story }) {
     try {
       for (const [index, { id: photoId }] of added.entries()) {
         setUploaded(index + 1);
-        await uploadKeptPhoto(photoId, { classId: story.classes[0]?.id });
+        await uploadKeptPhoto(photoId, await placeOf(story));
       }
       await api('PUT /api/stories/:storyId', { params: { storyId: story.id }, body: draft });
     } finally {
@@ -51,14 +56,15 @@ function Editor({ story }: { story: Story }) {
     await refresh('GET /api/stories', 'GET /api/stories/:storyId');
     clearEdits();
     for (const { id } of added) await dropKeptPhoto(id);
-    toast(t`Story saved`);
+    toast(story.announcement ? t`Saved` : t`Story saved`);
     goBack('/');
   }
 
   const count = added.length;
   return (
     <StoryForm
-      title={t`Edit story`}
+      title={story.announcement ? t`Edit announcement` : t`Edit story`}
+      noComments={!story.can.react}
       action={uploaded > 0 ? t`Uploading ${uploaded} of ${count}` : t`Save`}
       draft={[
         draft,

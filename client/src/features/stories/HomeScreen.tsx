@@ -3,22 +3,17 @@ import { View } from 'react-native';
 import { useOutbox } from '@/sync/outbox';
 import { useMe } from '@/sync/session';
 import { usePagedQuery } from '@/sync/useQuery';
+import { IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
-import { Skeleton } from '@/ui/Skeleton';
-import { space } from '@/ui/theme/metrics';
 import { FirstStep, JoinStatus } from '../joining/JoinStatus';
 import { JoinButton, ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
 import { Bell } from '../notifications/Bell';
 import { Greeting } from '../points/Greeting';
-import { StoryCard } from './StoryCard';
+import { TodoList } from '../todo/TodoList';
+import { Feed, Gap } from './Feed';
 import { UnsentStory } from './UnsentStory';
-
-function Gap() {
-  return <View style={{ height: space.m }} />;
-}
 
 export function HomeScreen() {
   const { t } = useLingui();
@@ -30,6 +25,7 @@ export function HomeScreen() {
     <View>
       <Greeting />
       <JoinStatus />
+      {role !== 'student' && <TodoList />}
       {[...unsent].reverse().map((story) => (
         <View key={story.id}>
           <UnsentStory story={story} />
@@ -58,6 +54,7 @@ export function HomeScreen() {
         role !== 'student' && (
           <>
             <JoinButton />
+            {can.post && <IconButton icon="bullhorn-outline" label={t`New announcement`} href="/announcements/new" />}
             <Bell />
           </>
         )
@@ -65,13 +62,9 @@ export function HomeScreen() {
       toolbar={<ScopeChips />}
       mainAction={can.post ? { label: t`New story`, icon: 'pencil-outline', href: '/stories/new' } : undefined}
     >
-      <PagedList
-        query={feed}
-        row={(story) => <StoryCard story={story} inFeed />}
-        rowHeight={420}
-        separator={Gap}
+      <Feed
+        feed={feed}
         header={header}
-        skeleton={<Skeleton shape="story" />}
         empty={classes.length === 0 ? <FirstStep /> : unsent.length === 0 && nothingYet}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
+import { newId } from '@/device/ids';
 import { enqueue } from '@/sync/outbox';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
@@ -8,7 +9,10 @@ import { Select } from '@/ui/Select';
 import { Sheet } from '@/ui/Sheet';
 import { goBack } from '@/ui/TopBar';
 import { ClassChoice, useLikelyClassIds } from '../joining/ClassChoice';
+import { SendLater } from '../scheduling/SendLater';
+import { schedule } from '../scheduling/schedule';
 import { StoryForm } from './StoryForm';
+import { sendWithPhotos } from './sendWithPhotos';
 import { isBlank, useNewStoryDraft } from './storyDraft';
 
 export function NewStoryScreen() {
@@ -18,6 +22,7 @@ export function NewStoryScreen() {
   const saved = useNewStoryDraft();
   const [draft, setDraft, clearDraft] = saved;
   const [tried, setTried] = useState(false);
+  const [sendId] = useState(newId);
   const wanted = classes.length === 1 ? likely : (draft.classIds ?? likely);
   const classIds = classes.map(({ id }) => id).filter((id) => wanted.includes(id));
   const allAlbums = useQuery('GET /api/albums', { query: {} }).data?.items ?? [];
@@ -28,11 +33,13 @@ export function NewStoryScreen() {
   async function post() {
     setTried(true);
     if (classIds.length === 0) return;
-    await enqueue(
-      'story',
-      { classIds, albumId, text: draft.text.trim(), commentsOpen: draft.commentsOpen },
-      draft.photos,
-    );
+    const { photos, sendAt } = draft;
+    const story = { classIds, albumId, text: draft.text.trim(), commentsOpen: draft.commentsOpen };
+    if (sendAt)
+      await sendWithPhotos(photos, { classId: classIds[0] }, () =>
+        schedule(sendId, sendAt, { story: { ...story, photos } }),
+      );
+    else await enqueue('story', story, photos);
     clearDraft();
     goBack('/');
   }
@@ -40,9 +47,9 @@ export function NewStoryScreen() {
   return (
     <StoryForm
       title={t`New story`}
-      action={t`Post`}
-      draft={saved}
       classIds={classIds}
+      action={draft.sendAt ? t`Schedule` : t`Post`}
+      draft={saved}
       changed={!isBlank(draft)}
       onSubmit={post}
     >
@@ -67,6 +74,7 @@ export function NewStoryScreen() {
           )}
         </Sheet>
       )}
+      <SendLater value={draft.sendAt} onChange={(sendAt) => setDraft({ ...draft, sendAt })} />
     </StoryForm>
   );
 }

@@ -2,25 +2,30 @@ import type { Story } from '@classroom/contract/stories';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo, formatNumber } from '@/i18n/format';
 import { personName } from '@/i18n/personName';
 import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
-import { optimistic, refresh } from '@/sync/useQuery';
+import { optimistic, refresh, useQuery } from '@/sync/useQuery';
 import { AdultAvatar, ChildAvatar } from '@/ui/Avatar';
+import { Tag } from '@/ui/Badge';
 import { confirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icons/Icon';
 import { LinkedText } from '@/ui/LinkedText';
 import { Inline } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
-import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
+import { Rule, Sheet } from '@/ui/Sheet';
+import { Text, UserText } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space, touchTarget } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
 import { Mosaic } from '../photos/Mosaic';
+import { describeSeen } from '../reach/words';
 import { type Shown, Translatable } from '../translation/Translatable';
+
+const AnnouncementParts = lazy(async () => ({ default: (await import('../announcements/parts')).AnnouncementParts }));
 
 /** A longer story is cut short in the feed. */
 const FEED_LENGTH = 500;
@@ -68,7 +73,7 @@ function Reactions({ story, inFeed }: { story: Story; inFeed?: boolean }) {
   );
 }
 
-function StoryMenu({ story: { id }, inFeed }: { story: Story; inFeed?: boolean }) {
+function StoryMenu({ story: { id, announcement }, inFeed }: { story: Story; inFeed?: boolean }) {
   const { t } = useLingui();
 
   async function remove() {
@@ -87,10 +92,20 @@ function StoryMenu({ story: { id }, inFeed }: { story: Story; inFeed?: boolean }
     await refresh('GET /api/stories');
   }
 
+  async function pin(pinned: boolean) {
+    await api('PUT /api/stories/:storyId/pinned', { params: { storyId: id }, body: { pinned } });
+    await refresh('GET /api/stories', 'GET /api/stories/:storyId');
+  }
+
   return (
     <Menu
       label={t`Story options`}
       items={[
+        announcement && {
+          label: announcement.pinned ? t`Unpin` : t`Pin to the top`,
+          icon: announcement.pinned ? 'pin-off-outline' : 'pin-outline',
+          onPress: () => pin(!announcement.pinned).catch(toastError),
+        },
         { label: t`Edit`, icon: 'pencil-outline', onPress: () => router.push(`/stories/${id}/edit`) },
         { label: t`Delete`, icon: 'delete-outline', danger: true, onPress: () => remove().catch(toastError) },
       ]}
@@ -98,24 +113,54 @@ function StoryMenu({ story: { id }, inFeed }: { story: Story; inFeed?: boolean }
   );
 }
 
-function StoryText({ story, shown: { text, toggle }, inFeed }: { story: Story; shown: Shown; inFeed?: boolean }) {
+function StoryText({
+  story,
+  shown: { title, text, toggle },
+  inFeed,
+}: {
+  story: Story;
+  shown: Shown;
+  inFeed?: boolean;
+}) {
   const { t } = useLingui();
   const isCut = inFeed && (text.length > FEED_LENGTH || text.split('\n').length > 10);
-  if (text === '') return null;
+  if (title + text === '') return null;
   return (
-    <>
-      <LinkedText
-        numberOfLines={isCut ? 8 : undefined}
-        style={[styles.text, story.photos.length > 0 && styles.underPhotos, !story.can.react && styles.last]}
-      >
-        {text}
-      </LinkedText>
+    <View style={[story.photos.length > 0 && styles.underPhotos, !story.can.react && !toggle && styles.last]}>
+      {title !== '' && (
+        <UserText variant="heading" level={2} style={[styles.text, styles.title]}>
+          {title}
+        </UserText>
+      )}
+      {text !== '' && (
+        <LinkedText numberOfLines={isCut ? 8 : undefined} style={styles.text}>
+          {text}
+        </LinkedText>
+      )}
       {isCut && (
         <Touchable href={`/stories/${story.id}`} style={[styles.reaction, styles.more]}>
           <Text variant="label" color="primary">{t`Read more`}</Text>
         </Touchable>
       )}
       {toggle && <View style={styles.text}>{toggle}</View>}
+    </View>
+  );
+}
+
+function SeenBy({ story: { id: storyId } }: { story: Story }) {
+  const { t } = useLingui();
+  const { data } = useQuery('GET /api/stories/:storyId/seen', { params: { storyId } }, { staleOn: ['reach'] });
+  if (data?.families === 0) return null;
+  return (
+    <>
+      <Rule />
+      <Touchable href={`/stories/${storyId}/reach`} style={[styles.reaction, styles.seen]}>
+        <Icon name="eye-outline" size={22} />
+        <Text variant="detail" style={styles.names}>
+          {data ? describeSeen(data) : t`Who has seen this`}
+        </Text>
+        <Icon name="chevron-right" />
+      </Touchable>
     </>
   );
 }
@@ -123,8 +168,12 @@ function StoryText({ story, shown: { text, toggle }, inFeed }: { story: Story; s
 export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean }) {
   const { t } = useLingui();
   const me = useMe();
-  const { author, classes, children, can } = story;
-  const facts = [classes.map(({ name }) => name).join(', '), formatAgo(story.postedAt), story.edited && t`Edited`];
+  const { author, classes, children, can, announcement } = story;
+  const facts = [
+    announcement?.to ?? classes.map(({ name }) => name).join(', '),
+    formatAgo(story.postedAt),
+    story.edited && t`Edited`,
+  ];
   return (
     <Sheet role="article">
       <Inline gap="m" style={styles.header}>
@@ -143,11 +192,30 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
         ))}
         {can.edit && <StoryMenu {...{ story, inFeed }} />}
       </Inline>
+      {announcement && (
+        <Inline style={styles.kind}>
+          <Tag
+            label={announcement.urgent ? t`Urgent` : t`Announcement`}
+            tone={announcement.urgent ? 'error' : 'good'}
+          />
+        </Inline>
+      )}
       <Mosaic photos={story.photos} />
-      <Translatable kind="story" source={story} own={author.id === me.id}>
+      <Translatable
+        kind="story"
+        source={{ ...story, title: announcement?.title }}
+        own={author.id === me.id}
+        free={announcement?.urgent}
+      >
         {(shown) => <StoryText {...{ story, shown, inFeed }} />}
       </Translatable>
+      {announcement && (announcement.ask || announcement.attachments.length > 0) && (
+        <Suspense>
+          <AnnouncementParts {...{ story, announcement }} />
+        </Suspense>
+      )}
       {can.react && <Reactions {...{ story, inFeed }} />}
+      {can.oversee && <SeenBy story={story} />}
     </Sheet>
   );
 }
@@ -157,6 +225,9 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   child: { alignItems: 'center', minWidth: touchTarget, maxWidth: 72 },
   text: { marginHorizontal: space.l },
+  kind: { marginHorizontal: space.l, marginBottom: space.s },
+  title: { marginBottom: space.xs },
+  seen: { paddingHorizontal: space.l, borderRadius: 0 },
   underPhotos: { marginTop: space.m },
   last: { marginBottom: space.l },
   more: { alignSelf: 'flex-start', marginStart: space.xs },

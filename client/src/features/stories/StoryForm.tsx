@@ -19,22 +19,26 @@ import { PhraseButton } from '../translation/PhraseButton';
 import { DraftPhotos } from './DraftPhotos';
 import { isBlank, type StoryDraft } from './storyDraft';
 
-type Props = {
+type Props<D> = {
   title: string;
   action: string;
-  draft: Draft<StoryDraft>;
+  draft: Draft<D>;
   stored?: Photo[];
   classIds?: string[];
   /** Whether the draft holds anything that is not posted. */
   changed: boolean;
-  /** The choice of classes. */
+  /** A post to a whole school takes none. */
+  noComments?: boolean;
+  /** Under the text and photos. */
+  attachments?: ReactNode;
+  /** The choice of audience, and whatever else is to be set. */
   children?: ReactNode;
   onSubmit: () => Promise<void>;
 };
 
 /** Checked here without the server, since a story may be written offline. */
 function problemWith(draft: StoryDraft): string | undefined {
-  if (isBlank(draft)) return t`Write something, or add a photo.`;
+  if (draft.title === undefined && isBlank(draft)) return t`Write something, or add a photo.`;
   if (draft.text.length > limits.text) return fieldMessage({ problem: 'too_long', limit: limits.text });
   const limit = limits.photoDescription;
   return draft.photos.some(({ description = '' }) => description.length > limit)
@@ -42,16 +46,23 @@ function problemWith(draft: StoryDraft): string | undefined {
     : undefined;
 }
 
-export function StoryForm({
+function problemWithTitle({ title }: StoryDraft): string | undefined {
+  if (title?.trim() === '') return fieldMessage({ problem: 'required' });
+  return (title?.length ?? 0) > limits.title ? fieldMessage({ problem: 'too_long', limit: limits.title }) : undefined;
+}
+
+export function StoryForm<D extends StoryDraft>({
   title,
   action,
   draft: [draft, setDraft, clearDraft],
   stored = [],
   classIds,
   changed,
+  noComments,
+  attachments,
   children,
   onSubmit,
-}: Props) {
+}: Props<D>) {
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -62,11 +73,12 @@ export function StoryForm({
     count: draft.photos.length,
     onPhoto: (id) => setDraft((now) => ({ ...now, photos: [...now.photos, { id }] })),
   });
-  const problem = problemWith(draft);
+  const [problem, titleProblem] = [problemWith(draft), problemWithTitle(draft)];
 
   async function submit() {
-    setTried(Boolean(problem));
-    if (problem || submitting.current) return;
+    setTried(Boolean(problem ?? titleProblem));
+    if (problem || titleProblem || submitting.current) return;
+    setFailure(undefined);
     submitting.current = true;
     setBusy(true);
     await onSubmit().catch((error) => setFailure(errorMessage(error)));
@@ -97,8 +109,17 @@ export function StoryForm({
       }
     >
       <Sheet padded>
+        {draft.title !== undefined && (
+          <TextField
+            label={t`Title`}
+            limit={limits.title}
+            value={draft.title}
+            onChange={(typed) => change({ title: typed })}
+            error={tried ? titleProblem : undefined}
+          />
+        )}
         <TextField
-          label={t`What's happening in class?`}
+          label={draft.title === undefined ? t`What's happening in class?` : t`Message`}
           multiline
           limit={limits.text}
           value={draft.text}
@@ -127,21 +148,24 @@ export function StoryForm({
           />
         </Inline>
         {picker.error && <Note tone="error" text={picker.error} />}
+        {attachments}
       </Sheet>
       {children}
-      <Section>
-        <SwitchRow
-          icon="comment-outline"
-          title={t`Show comments to the class`}
-          detail={
-            draft.commentsOpen
-              ? t`Families see each other's comments, without names.`
-              : t`Only teachers see a family's comments.`
-          }
-          value={draft.commentsOpen}
-          onChange={(commentsOpen) => change({ commentsOpen })}
-        />
-      </Section>
+      {!noComments && (
+        <Section>
+          <SwitchRow
+            icon="comment-outline"
+            title={t`Show comments to the class`}
+            detail={
+              draft.commentsOpen
+                ? t`Families see each other's comments, without names.`
+                : t`Only teachers see a family's comments.`
+            }
+            value={draft.commentsOpen}
+            onChange={(commentsOpen) => change({ commentsOpen })}
+          />
+        </Section>
+      )}
       {picker.overlays}
     </Screen>
   );

@@ -18,6 +18,7 @@ import { Section } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
+import { useSeen } from '../reach/useSeen';
 import { PhraseButton } from '../translation/PhraseButton';
 import { CommentRow } from './CommentRow';
 import { StoryCard } from './StoryCard';
@@ -32,6 +33,7 @@ export function StoryScreen() {
   const { t } = useLingui();
   const params = { storyId: useLocalSearchParams<{ id: string }>().id };
   const story = useQuery('GET /api/stories/:storyId', { params }, { staleOn: ['stories'] });
+  useSeen(story.data ? [story.data] : []);
   const reacts = story.data?.can.react;
   const comments = usePagedQuery('GET /api/stories/:storyId/comments', reacts ? { params } : null, {
     staleOn: ['stories'],
@@ -41,7 +43,7 @@ export function StoryScreen() {
 
   return (
     <Screen
-      title={t`Story`}
+      title={story.data?.announcement ? t`Announcement` : t`Story`}
       back="/"
       footer={
         reacts &&

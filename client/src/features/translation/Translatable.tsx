@@ -26,6 +26,10 @@ type Props = {
   source: { id: string; lang: string; title?: string; text: string };
   /** The reader wrote it. */
   own?: boolean;
+  /** An urgent alert: translated at once, with or without premium. */
+  free?: boolean;
+  /** The id of another text, whose button switches this one too. */
+  follows?: string;
   children: (shown: Shown) => ReactNode;
 };
 
@@ -65,11 +69,18 @@ function Unavailable({ error, onRetry }: { error: unknown; onRetry: () => void }
   );
 }
 
-function Foreign({ kind, source: { id, title = '', text }, children }: Props) {
+/** Whether the reader has asked for a text in their own language, and may have it. */
+export function useWantsTranslation(id: string, free = false): boolean {
+  const me = useMe();
+  return (
+    useChoices((choices) => choices[`${me.id} ${id}`] ?? (me.alwaysTranslate || free)) && (free || me.premium.active)
+  );
+}
+
+function Foreign({ kind, source: { id, title = '', text }, free, follows = id, children }: Props) {
   const { t } = useLingui();
   const me = useMe();
-  const key = `${me.id} ${id}`;
-  const wanted = useChoices((choices) => choices[key] ?? me.alwaysTranslate) && me.premium.active;
+  const wanted = useWantsTranslation(follows, free);
   const input = { params: { kind, sourceId: id }, query: { to: me.language } };
   const { data, error, refresh } = useQuery('GET /api/translations/:kind/:sourceId', wanted ? input : null);
   const lapsed = isRefusal(error, 'premium_required');
@@ -84,8 +95,8 @@ function Foreign({ kind, source: { id, title = '', text }, children }: Props) {
 
   const choose = (translate: boolean) => () => {
     // Kept through the paywall, so that a buyer comes back to the translation.
-    useChoices.setState({ [key]: translate });
-    if (!me.premium.active) router.push('/premium');
+    useChoices.setState({ [`${me.id} ${follows}`]: translate });
+    if (!free && !me.premium.active) router.push('/premium');
   };
   const original = (toggle: ReactNode) => children({ title, text, translated: false, toggle });
 

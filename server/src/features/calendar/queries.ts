@@ -2,19 +2,19 @@ import type { CalendarEvent } from '@classroom/contract/calendar';
 import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { isActor } from '../../platform/auth/logins';
-import type { Actor } from '../../platform/auth/tokens';
+import type { Viewer } from '../../platform/auth/tokens';
 import { notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
 
 const MOST_LISTED = 500;
 
 /** Whether the actor may learn that the user `u` answered: their own answer, or as a teacher of that family or of the whole event. */
-function mayName(actor: Actor): RawBuilder<boolean> {
+function mayName(actor: Viewer): RawBuilder<boolean> {
   if (actor.role !== 'teacher') return sql`u.id = ${actor.userId}`;
   return sql`(viewer.edits or exists (select from access.contacts k where ${isActor('k', actor)} and k.other_id = u.id))`;
 }
 
-function slotsOf(actor: Actor): RawBuilder<unknown> {
+function slotsOf(actor: Viewer): RawBuilder<unknown> {
   return sql`(
     select coalesce(json_agg(json_build_object(
       'id', s.id, 'label', s.label, 'time', s.time, 'capacity', s.capacity,
@@ -30,7 +30,7 @@ function slotsOf(actor: Actor): RawBuilder<unknown> {
     ) order by s.position), '[]') from slots s where s.event_id = e.id)`;
 }
 
-export async function loadEvents(app: App, actor: Actor, which: RawBuilder<unknown>): Promise<CalendarEvent[]> {
+export async function loadEvents(app: App, actor: Viewer, which: RawBuilder<unknown>): Promise<CalendarEvent[]> {
   const reading = sql`from access.event_readers r where r.event_id = e.id and ${isActor('r', actor)}`;
   const current = sql`rsvps a join users u on u.id = a.user_id
     where a.event_id = e.id and exists (select from access.event_readers r where r.event_id = e.id and r.user_id = a.user_id)`;
@@ -56,7 +56,7 @@ export async function loadEvents(app: App, actor: Actor, which: RawBuilder<unkno
   return rows;
 }
 
-export async function describeEvent(app: App, actor: Actor, eventId: string): Promise<CalendarEvent> {
+export async function describeEvent(app: App, actor: Viewer, eventId: string): Promise<CalendarEvent> {
   const [event] = await loadEvents(app, actor, sql`r.event_id = ${eventId}`);
   if (!event) throw notFound();
   return event;

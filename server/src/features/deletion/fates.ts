@@ -31,6 +31,9 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'signups.user_id': { atOnce: 'delete' },
   'likes.user_id': { atOnce: 'delete' },
   'writing_stops.user_id': { atOnce: 'delete' },
+  'post_views.user_id': { atOnce: 'delete' },
+  'digests.user_id': { atOnce: 'delete' },
+  'scheduled_sends.author_id': { atOnce: 'delete' },
   'threads.assignee_id': { atOnce: { set: 'assignee_id = null' } },
   // Unowned, so that a new account can restore a subscription that is still paid for.
   'purchases.user_id': { atOnce: { set: 'user_id = null' } },
@@ -42,6 +45,11 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'class_teachers.user_id': { purge: 'delete' },
   'reports.author_id': { purge: 'delete' },
   'reports.reporter_id': { purge: { set: "reason = ''" } },
+  'attendance_notes.author_id': { purge: 'delete' },
+  // That a slip was signed stays in the child's record.
+  'answers.user_id': { purge: { set: "signed_name = '', replies = '{}'" } },
+  // The daily sweep then takes the row and the file.
+  'attachments.owner_id': { purge: { set: "post_id = null, created_at = 'epoch'" } },
 
   'staff_invitations.invited_by': { step: 'Their open invitations are withdrawn at once' },
   'printed_invitations.printed_by': { step: 'The links that they printed are voided at once' },
@@ -60,6 +68,7 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'comments.private_to': { stays: "A teacher's private reply must stay private" },
   'restrictions.user_id': { stays: 'With the name that it was placed under, or a new account would get round it' },
   'photo_consents.user_id': { stays: 'A no protects the child until the office clears it' },
+  'attendance_notes.confirmed_by': { stays: "The confirmation is the office's" },
   'imports.actor_id': { stays: "An import's report is swept after 30 days" },
   'audit_entries.actor_id': { stays: 'The log is append-only, and holds ids alone' },
   'audit_entries.subject_id': { stays: 'The log is append-only, and holds ids alone' },

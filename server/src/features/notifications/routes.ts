@@ -29,6 +29,8 @@ const openers: Record<LinkType, AudienceKind> = {
   roster: 'class_staff',
   report: 'report',
   story: 'post',
+  scheduled: 'user',
+  note: 'note',
   thread: 'thread',
   event: 'event',
   points: 'student_points',

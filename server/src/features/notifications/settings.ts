@@ -13,17 +13,19 @@ export async function settingsOf(db: Db, userId: string): Promise<NotificationSe
   );
 }
 
+/** Postgres works with the zone, and one that it did not know would fail everyone's notifications. */
+export async function requireKnownZone(db: Db, timeZone: string, field: string): Promise<void> {
+  await sql`select now() at time zone ${timeZone}::text`.execute(db).catch(() => {
+    throw invalidField(field);
+  });
+}
+
 export async function saveSettings(
   { db, clock }: App,
   userId: string,
   { quietHours, ...settings }: NotificationSettings,
 ): Promise<void> {
-  if (quietHours) {
-    // Postgres works with the zone, and one that it did not know would fail everyone's notifications.
-    await sql`select now() at time zone ${quietHours.timeZone}::text`.execute(db).catch(() => {
-      throw invalidField('quietHours.timeZone');
-    });
-  }
+  if (quietHours) await requireKnownZone(db, quietHours.timeZone, 'quietHours.timeZone');
   const values = { ...settings, quietHours: quietHours && JSON.stringify(quietHours) };
   await db
     .insertInto('notificationSettings')
@@ -33,5 +35,7 @@ export async function saveSettings(
   // What waited for the old quiet hours now follows the new ones.
   await sql`
     update pushes set due_at = after_quiet_hours(${values.quietHours}::jsonb, ${clock.now()})
-    where attempts = 0 and notification_id in (select id from notifications where user_id = ${userId})`.execute(db);
+    where attempts = 0 and notification_id in (select id from notifications where user_id = ${userId} and not urgent)`.execute(
+    db,
+  );
 }

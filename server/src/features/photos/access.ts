@@ -5,6 +5,7 @@ import type { Db } from '../../platform/database/database';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
 import { accessClassAsTeacher } from '../joining/access';
+import { administeredSchools } from '../schools/access';
 import type { PhotoPlace } from './files';
 
 export function accessPhoto(db: Db, actor: Actor, photoId: string): Promise<PhotoPlace> {
@@ -30,13 +31,21 @@ export async function requireOwnPhotos(tx: Db, actor: Actor, photoIds: string[])
   if (own.length < new Set(photoIds).size) throw notFound();
 }
 
-/** The folder of the class that the actor teaches, or of the thread that they may write in. */
+/** The folder of the class that the actor teaches, the school that they run, or the thread that they may write in. */
 export async function accessUploadFolder(
   db: Db,
   actor: Actor,
-  { classId, threadId }: Query<'PUT /api/photos/:photoId'>,
+  { classId, schoolId, threadId }: Query<'PUT /api/photos/:photoId'>,
 ): Promise<string> {
   if (classId) return `classes/${(await accessClassAsTeacher(db, actor, classId)).id}`;
+  if (schoolId) {
+    const school = db
+      .selectFrom('schools')
+      .select('id')
+      .where('id', '=', schoolId)
+      .where('id', 'in', administeredSchools(actor));
+    return `schools/${(await school.executeTakeFirstOrThrow(notFound)).id}`;
+  }
   if (!threadId) throw invalidField('classId', 'required');
   const thread = await db
     .selectFrom('threads as t')

@@ -49,7 +49,7 @@ export async function discardUnheldPhotos({ tx, enqueue }: Change, photoIds: str
 }
 
 /** Long enough for a device that went offline halfway through a story, over a school holiday. */
-const UNUSED_UPLOAD_KEPT_FOR = 21 * DAY;
+export const UNUSED_UPLOAD_KEPT_FOR = 21 * DAY;
 
 /** Uploads whose story or message was given up. */
 export const sweepUnusedUploads: Job = {

@@ -1,10 +1,10 @@
 import { limits } from '@classroom/contract/limits';
 import type { ClassPoints } from '@classroom/contract/points';
-import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { audit } from '../../platform/audit';
 import type { Actor } from '../../platform/auth/tokens';
+import { toCsv } from '../../platform/csv';
 import type { Db } from '../../platform/database/database';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
@@ -78,15 +78,10 @@ export const points: Feature = {
       await app.write((change) =>
         audit(change, { actorId: actor.userId, action: 'points_exported', subjectId: params.classId }),
       );
-      return stringify(rows, {
-        bom: true,
-        header: true,
-        record_delimiter: 'windows',
-        columns: { firstName: 'First name', lastInitial: 'Last initial', earned: 'Earned', lost: 'Lost', net: 'Total' },
-        // A name stays text in a spreadsheet, and a negative total stays a number.
-        escape_formulas: true,
-        cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
-      });
+      return toCsv([
+        ['First name', 'Last initial', 'Earned', 'Lost', 'Total'],
+        ...rows.map(({ firstName, lastInitial, earned, lost, net }) => [firstName, lastInitial, earned, lost, net]),
+      ]);
     }),
 
     route('GET /api/students/:studentId/points', ({ app, actor, params, query }) =>

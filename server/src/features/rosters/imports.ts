@@ -4,6 +4,7 @@ import type { Updateable } from 'kysely';
 import type { App } from '../../platform/app';
 import { audit } from '../../platform/audit';
 import type { Change } from '../../platform/change';
+import { dayIn } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { applyPlan } from './apply';
@@ -74,7 +75,7 @@ export async function todayIn({ db, clock }: App, districtId: string): Promise<s
     .where('districtId', '=', districtId)
     .limit(1)
     .executeTakeFirst();
-  return new Date(clock.now()).toLocaleDateString('sv', { timeZone: school?.timeZone });
+  return dayIn(clock.now(), school?.timeZone);
 }
 
 /** Reads files with what the district already knows: its day, its only school, a teacher's class, earlier imports. */

@@ -1,5 +1,6 @@
 import { ApiError } from '@classroom/contract/errors';
-import type { Selectable } from 'kysely';
+import { isStaff } from '@classroom/contract/roles';
+import { type NotNull, type RawBuilder, type Selectable, sql } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
@@ -22,6 +23,8 @@ export function accessPostAsAdult(
     .where('r.role', '!=', 'student')
     .selectAll('p')
     .select(['r.classId', 'r.archived'])
+    .where('r.classId', 'is not', null)
+    .$narrowType<{ classId: NotNull }>()
     .orderBy('r.archived')
     .orderBy('r.classId')
     .limit(1)
@@ -43,4 +46,24 @@ export function accessPostToEdit(tx: Db, actor: Actor, postId: string): Promise<
     .selectAll()
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
+}
+
+/** A post that the actor reads as a member of staff, who may see how it fared in their own classes. */
+export async function accessPostAsStaff(db: Db, actor: Actor, postId: string): Promise<Post> {
+  if (!isStaff(actor.role)) throw notFound();
+  const reader = db.selectFrom('access.postReaders as r').where('r.postId', '=', postId).where(isActor('r', actor));
+  return db
+    .selectFrom('posts')
+    .where('id', '=', postId)
+    .where((eb) => eb.exists(reader.select('r.postId')))
+    .selectAll()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** The children whom a post concerns, in the classes whose rosters the actor may see: `student_id` and `class_id`. */
+export function overseenChildren(actor: Actor, postId: string): RawBuilder<unknown> {
+  return sql`(
+    select c.student_id, c.class_id from access.post_children c
+    where c.post_id = ${postId} and c.class_id in (select s.class_id from access.class_staff s where ${isActor('s', actor)})
+  )`;
 }

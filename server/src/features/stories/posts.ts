@@ -1,4 +1,5 @@
-import type { StoryContent } from '@classroom/contract/stories';
+import type { NewStory, StoryContent } from '@classroom/contract/stories';
+import { sql } from 'kysely';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
@@ -11,8 +12,11 @@ import { writtenIn } from '../translation/writtenIn';
 import type { Post } from './access';
 import { storyPosted } from './notices';
 
-function requireContent({ text, photos }: StoryContent): void {
-  if (!text && photos.length === 0) throw invalidField('text', 'required');
+/** Makes an attachment due for the next sweep. */
+const LONG_AGO = new Date(0).toISOString();
+
+function requireContent({ title, text, photos }: StoryContent & { title: string }): void {
+  if (!title && !text && photos.length === 0) throw invalidField('text', 'required');
   if (new Set(photos.map((photo) => photo.id)).size < photos.length) throw invalidField('photos');
 }
 
@@ -37,34 +41,64 @@ export function announceStory({ announce }: Change, storyId: string): void {
   announce({ kind: 'post', id: storyId }, { channel: 'stories', storyId });
 }
 
-export async function createPost(
+export interface NewPost extends StoryContent {
+  id: string;
+  title?: string;
+  pinned?: boolean;
+  urgent?: boolean;
+  districtWide?: boolean;
+}
+
+/** The caller has checked the audience. Answers false for a repeat, which stores nothing. */
+export async function storePost(
   change: Change,
   actor: Actor,
-  story: StoryContent & { id: string; classIds: string[]; albumId?: string },
-): Promise<void> {
+  { id, title = '', text, photos, commentsOpen = false, pinned, urgent, districtWide }: NewPost,
+  { classIds, schoolIds = [] }: { classIds: string[]; schoolIds?: string[] },
+): Promise<boolean> {
   const { tx, now } = change;
-  const { id, text, photos, commentsOpen = false } = story;
-  requireContent(story);
-  const classIds = [...new Set(story.classIds)];
-  for (const classId of classIds) await accessClassAsTeacher(tx, actor, classId);
-
+  requireContent({ title, text, photos });
+  const lang = writtenIn(`${title}\n${text}`, actor.userId);
   const created = await tx
     .insertInto('posts')
-    .values({ id, authorId: actor.userId, text, lang: writtenIn(text, actor.userId), commentsOpen, postedAt: now })
+    .values({
+      id,
+      authorId: actor.userId,
+      title,
+      text,
+      lang,
+      commentsOpen,
+      pinned,
+      urgent,
+      districtWide,
+      postedAt: now,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!created) return;
+  if (!created) return false;
 
-  await tx
-    .insertInto('postAudiences')
-    .values(classIds.map((classId) => ({ postId: id, classId, postedAt: now })))
-    .execute();
+  await sql`insert into post_audiences (post_id, class_id, posted_at, for_adults)
+    select ${id}, unnest(${classIds}::uuid[]), ${now}, ${title !== ''}`.execute(tx);
+  if (schoolIds.length > 0)
+    await tx
+      .insertInto('postSchools')
+      .values(schoolIds.map((schoolId) => ({ postId: id, schoolId, postedAt: now })))
+      .execute();
   await setPhotos(change, actor, id, photos);
+  announceStory(change, id);
+  return true;
+}
+
+export async function createStory(change: Change, actor: Actor, story: NewStory & { id: string }): Promise<void> {
+  const { tx } = change;
+  const { id, photos } = story;
+  const classIds = [...new Set(story.classIds)];
+  for (const classId of classIds) await accessClassAsTeacher(tx, actor, classId);
+  if (!(await storePost(change, actor, story, { classIds }))) return;
   // An album that was deleted while the story waited in a queue must not stop the story.
   const album = story.albumId && (await findAlbumToEdit(tx, actor, story.albumId));
   if (album && classIds.includes(album.classId)) await addToAlbum(change, actor, album, photos);
-  announceStory(change, id);
   await change.notify(storyPosted, {
     audience: { kind: 'post_parents', id },
     link: { type: 'story', id },
@@ -73,10 +107,18 @@ export async function createPost(
   });
 }
 
-export async function editPost(change: Change, actor: Actor, post: Post, content: StoryContent): Promise<void> {
+export async function editPost(
+  change: Change,
+  actor: Actor,
+  post: Post,
+  content: StoryContent & { title?: string },
+): Promise<void> {
   const { text, photos, commentsOpen = post.commentsOpen } = content;
-  requireContent(content);
-  const reworded = text !== post.text && { text, lang: writtenIn(text, actor.userId), editedAt: change.now };
+  // A story stays a story.
+  const title = post.title && (content.title ?? post.title);
+  requireContent({ title, text, photos });
+  const lang = writtenIn(`${title}\n${text}`, actor.userId);
+  const reworded = (text !== post.text || title !== post.title) && { title, text, lang, editedAt: change.now };
   await change.tx
     .updateTable('posts')
     .set({ commentsOpen, ...reworded })
@@ -91,7 +133,16 @@ export async function deletePost(change: Change, actor: Actor, { id }: Post): Pr
   await setPhotos(change, actor, id, []);
   await tx.deleteFrom('likes').where('postId', '=', id).execute();
   await tx.deleteFrom('comments').where('postId', '=', id).execute();
-  await tx.updateTable('posts').set({ text: '' }).where('id', '=', id).execute();
+  await tx.deleteFrom('postViews').where('postId', '=', id).execute();
+  await tx.deleteFrom('asks').where('postId', '=', id).execute();
+  await tx.updateTable('attachments').set({ postId: null, createdAt: LONG_AGO }).where('postId', '=', id).execute();
+  const schools = await tx.deleteFrom('postSchools').where('postId', '=', id).returning('schoolId').execute();
+  for (const { schoolId } of schools) announce({ kind: 'school', id: schoolId }, { channel: 'stories', storyId: id });
+  await tx
+    .updateTable('posts')
+    .set({ title: '', text: '', pinned: false, urgent: false })
+    .where('id', '=', id)
+    .execute();
   const audiences = await tx.deleteFrom('postAudiences').where('postId', '=', id).returning('classId').execute();
   for (const { classId } of audiences) announce({ kind: 'class', id: classId }, { channel: 'stories', storyId: id });
 }

@@ -3,7 +3,7 @@ import { route } from '../../platform/http/route';
 import { accessPostToEdit, accessPostToReact } from './access';
 import { commentRoutes } from './commentRoutes';
 import { commentAdded, storyPosted } from './notices';
-import { announceStory, createPost, deletePost, editPost } from './posts';
+import { announceStory, createStory, deletePost, editPost } from './posts';
 import { accessStory, feedPage } from './queries';
 
 export const stories: Feature = {
@@ -12,7 +12,7 @@ export const stories: Feature = {
     route('GET /api/stories', ({ app, actor, query }) => feedPage(app, actor, query)),
 
     route('POST /api/stories', async ({ app, actor, body }) => {
-      await app.write((change) => createPost(change, actor, body));
+      await app.write((change) => createStory(change, actor, body));
       return accessStory(app, actor, body.id);
     }),
 

@@ -17,6 +17,8 @@ export const STUDENT_TABLES: Record<string, string[] | null> = {
   parent_links: ['class_id', 'parent_id', 'status'],
   // One award to the whole class reached both records.
   awards: ['id'],
+  answers: ['post_id', 'user_id', 'on_paper'],
+  attendance_notes: null,
   signups: null,
   memberships: null,
   student_codes: [],

@@ -31,7 +31,7 @@ export const translation: Feature = {
     route('GET /api/translations/:kind/:sourceId', async ({ app, actor, params, query }) => {
       const access = (): ReturnType<typeof accessSource> => accessSource(app.db, actor, params.kind, params.sourceId);
       const original = await access();
-      await requirePremium(app, actor.userId);
+      if (!original.free) await requirePremium(app, actor.userId);
       const language = await app.translators.targetFor(query.to);
       if (!language) throw new ApiError('translation_unavailable');
       return { original, translated: await translationOf(app, original, language, access) };

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { ApiError } from '@classroom/contract/errors';
 import type { Words } from '@classroom/contract/translation';
 import type { App } from '../../platform/app';
+import type { Db } from '../../platform/database/database';
 import type { Source } from './sources';
 
 /** The translations under way in this process, which later readers wait for. */
@@ -13,6 +14,15 @@ function hashOf({ lang, title, text }: Source): string {
     .digest('base64url');
 }
 
+/** The translation of exactly these words, if one has been made. */
+export function storedTranslation(db: Db, source: Source, language: string): Promise<Words | undefined> {
+  return db
+    .selectFrom('translations')
+    .select(['title', 'text'])
+    .where((eb) => eb.and({ sourceId: source.id, language, sourceHash: hashOf(source) }))
+    .executeTakeFirst();
+}
+
 async function cachedOrMade(
   app: App,
   source: Source,
@@ -20,11 +30,7 @@ async function cachedOrMade(
   stillThere: () => Promise<unknown>,
 ): Promise<Words> {
   const row = { sourceId: source.id, language, sourceHash: hashOf(source) };
-  const cached = await app.db
-    .selectFrom('translations')
-    .select(['title', 'text'])
-    .where((eb) => eb.and(row))
-    .executeTakeFirst();
+  const cached = await storedTranslation(app.db, source, language);
   if (cached) return cached;
 
   const [title, text] = await Promise.all(

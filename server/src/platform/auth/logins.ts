@@ -6,13 +6,13 @@ import type { App } from '../app';
 import type { Change } from '../change';
 import { after, DAY, MINUTE } from '../clock';
 import type { Db } from '../database/database';
-import type { Actor } from './tokens';
+import type { Actor, Viewer } from './tokens';
 
 export const IDLE_LIMIT = 90 * DAY;
 const TIME_FOR_CODE = 15 * MINUTE;
 
 /** The rows of an access view that are about this actor: `.where(isActor('m', actor))`. */
-export function isActor(view: string, { userId, role }: Pick<Actor, 'userId' | 'role'>): RawBuilder<SqlBool> {
+export function isActor(view: string, { userId, role }: Viewer): RawBuilder<SqlBool> {
   return sql`(${sql.ref(`${view}.userId`)} = ${userId} and ${sql.ref(`${view}.role`)} = ${role})`;
 }
 

@@ -10,6 +10,9 @@ export interface Actor {
   loginId: string;
 }
 
+/** Enough to ask the access views, for work that no device is waiting for. */
+export type Viewer = Pick<Actor, 'userId' | 'role'>;
+
 /** Signs session tokens and links. A good signature only says who asks; whether they still may is the database's to say. */
 export class Tokens {
   readonly #sessionKey: KeyObject;

@@ -98,7 +98,7 @@ export class Dispatcher {
     for (const { name, payload } of events.filter(({ type }) => type === 'notice')) {
       const kind = noticeKind(this.#app, name);
       if (!kind) this.#app.log.error({ notice: name }, 'dropped a notice that no feature lists');
-      else for (const sender of await recordNotice(change, kind, payload as Notice)) senders.add(sender);
+      else for (const sender of await recordNotice(this.#app, change, kind, payload as Notice)) senders.add(sender);
     }
 
     const entries = [...wanted, ...[...senders].map((sender) => ({ name: pushJobName(sender), data: {} }))].flatMap(

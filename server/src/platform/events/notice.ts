@@ -1,6 +1,7 @@
 import type { DeepLink } from '@classroom/contract/links';
 import type { Topic } from '@classroom/contract/topics';
 import type { I18n } from '@lingui/core';
+import type { App } from '../app';
 import type { Audience } from '../audience';
 import type { Db } from '../database/database';
 
@@ -11,6 +12,10 @@ export interface NoticeKind<Params extends object = object> {
   word(i18n: I18n, params: Params): string;
   /** That text, read when a push leaves, for those who asked for previews. Null if it is gone, which cancels the push. */
   detail?(db: Db, params: Params): Promise<string | null>;
+  /** Passes mutes and quiet hours. */
+  urgent?: true;
+  /** Sends it by mail too, with these paragraphs between its title and its link. */
+  mail?(app: App, params: Params, language: string): Promise<string[]>;
 }
 
 export interface Notice<Params extends object = object> {

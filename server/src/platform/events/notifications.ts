@@ -13,23 +13,31 @@ export type NotificationRow = Selectable<Tables['notifications']>;
 /**
  * The one way out for notifications. One statement, however large the audience: a row for each person, once however
  * often they stand in it, and unless they muted the topic, a push for each way to reach them, due after their quiet
- * hours. Answers with the senders that have work.
+ * hours. An urgent one heeds neither. Answers with the senders that have work.
  */
-export async function recordNotice({ tx, now, announce }: Change, kind: NoticeKind, notice: Notice): Promise<string[]> {
+export async function recordNotice(
+  app: App,
+  { tx, now, announce }: Change,
+  kind: NoticeKind,
+  notice: Notice,
+): Promise<string[]> {
   const { audience, link, params, actorId = null, namedId } = notice;
   const namedIds = [actorId, namedId].filter(Boolean);
+  const [urgent, mailed] = [kind.urgent === true, Boolean(kind.mail && app.sendMail)];
   const { rows } = await sql<{ sender: string }>`
     with told as (
-      insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, named_ids)
-      select user_id, ${kind.name}, ${audience.kind}, ${audience.id}, ${link.type}, ${link.id}, ${JSON.stringify(params)}, ${now}, ${namedIds}::uuid[]
+      insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, urgent, named_ids)
+      select user_id, ${kind.name}, ${audience.kind}, ${audience.id}, ${link.type}, ${link.id}, ${JSON.stringify(params)}, ${now}, ${urgent}, ${namedIds}::uuid[]
       from (select distinct user_id from access.audiences where kind = ${audience.kind} and id = ${audience.id}) members
       where user_id is distinct from ${actorId}
       returning id, user_id
     ), queued as (
       insert into pushes (notification_id, sender, login_id, due_at)
       select told.id, way.sender, way.login_id, after_quiet_hours(s.quiet_hours, ${now})
-      from told left join notification_settings s on s.user_id = told.user_id, lateral (
+      from told left join notification_settings s on s.user_id = told.user_id and not ${urgent}, lateral (
         select 'local' as sender, null::uuid as login_id
+        union all
+        select 'mail', null from users u where ${mailed} and u.id = told.user_id and u.email_verified_at is not null
         union all
         select * from (
           select d.kind, d.login_id from logins l join push_devices d on d.login_id = l.id where l.user_id = told.user_id for key share of d

@@ -1,3 +1,4 @@
+import type { Alert } from '@classroom/contract/links';
 import { sql } from 'kysely';
 import type { App } from '../app';
 import { MINUTE } from '../clock';
@@ -5,6 +6,7 @@ import type { Job } from '../events/job';
 import { alertOf, noticeKind, stillInAudience } from '../events/notifications';
 import { expoSender, readExpoReceipts } from './expo';
 import { localSender } from './local';
+import { mailSender } from './mail';
 import type { Outcome, Push, PushSender } from './sender';
 import { webSender } from './web';
 
@@ -19,7 +21,7 @@ async function holdForQuietHours({ db, clock }: App, sender: PushSender): Promis
     update pushes set due_at = held.until from (
       select p.id, after_quiet_hours(s.quiet_hours, ${now}) as until
       from pushes p join notifications n on n.id = p.notification_id join notification_settings s on s.user_id = n.user_id
-      where p.sender = ${sender.name} and p.due_at <= ${now} and after_quiet_hours(s.quiet_hours, ${now}) > ${now}
+      where p.sender = ${sender.name} and p.due_at <= ${now} and not n.urgent and after_quiet_hours(s.quiet_hours, ${now}) > ${now}
       for update of p skip locked
     ) held where pushes.id = held.id`.execute(db);
 }
@@ -51,13 +53,20 @@ async function stillWanted(app: App, ids: number[]): Promise<(Push & { id: numbe
     .where(stillInAudience)
     .selectAll('n')
     .select(['p.id as pushId', 'p.attempts', 'u.language', 's.previews', 's.mutedTopics', 'd.address', 'd.keys'])
+    .select(
+      sql<string | null>`case when p.sender = 'mail' and u.email_verified_at is not null then u.email end`.as('email'),
+    )
     .orderBy('p.id')
     .execute();
   const pushes = [];
+  // A batch is often one post to many readers.
+  const alerts = new Map<string, Alert | undefined>();
   for (const row of rows) {
-    if (row.mutedTopics?.some((topic) => topic === noticeKind(app, row.kind)?.topic)) continue;
-    const alert = await alertOf(app, row);
-    const { pushId, attempts, userId, address, keys } = row;
+    if (!row.urgent && row.mutedTopics?.some((topic) => topic === noticeKind(app, row.kind)?.topic)) continue;
+    const { pushId, attempts, userId, address, email, keys, kind, params, language } = row;
+    const same = JSON.stringify([kind, params, row.linkId, language, row.previews]);
+    if (!alerts.has(same)) alerts.set(same, await alertOf(app, row));
+    const alert = alerts.get(same);
     if (alert)
       pushes.push({
         id: pushId,
@@ -65,11 +74,23 @@ async function stillWanted(app: App, ids: number[]): Promise<(Push & { id: numbe
         notificationId: row.id,
         userId,
         alert,
-        address: address ?? '',
+        notice: { kind, params, language },
+        address: address ?? email ?? '',
         keys: keys ?? undefined,
       });
   }
   return pushes;
+}
+
+/** One way that got through is enough, whatever the others did. */
+async function recordDelivery({ db }: App, pushes: Push[], outcomes: Outcome[]): Promise<void> {
+  const tried = pushes.map((push) => push.notificationId);
+  const sent = tried.filter((_, index) => outcomes[index] === 'sent');
+  await sql`
+    update notifications set delivered = id = any (${sent}::uuid[])
+    where id = any (array(
+      select id from notifications where id = any (${tried}::uuid[]) and delivered is not true order by id for no key update
+    ))`.execute(db);
 }
 
 async function sendBatch(app: App, sender: PushSender, ids: number[]): Promise<void> {
@@ -84,6 +105,7 @@ async function sendBatch(app: App, sender: PushSender, ids: number[]): Promise<v
     .filter(({ attempts }, index) => outcomes[index] === 'retry' && attempts < MOST_ATTEMPTS)
     .map(({ id }) => id);
   const dead = pushes.filter((_, index) => outcomes[index] === 'gone').map(({ address }) => address);
+  if (sender !== localSender) await recordDelivery(app, pushes, outcomes);
   await sql`delete from pushes where id = any (${ids.filter((id) => !retried.includes(id))})`.execute(app.db);
   if (dead.length > 0) await app.db.deleteFrom('pushDevices').where('address', 'in', dead).execute();
 }
@@ -105,4 +127,7 @@ export function pushJobName(sender: string): string {
   return `push-${sender}`;
 }
 
-export const pushJobs: Job<object>[] = [...[localSender, webSender, expoSender].map(sendingJob), readExpoReceipts];
+export const pushJobs: Job<object>[] = [
+  ...[localSender, webSender, expoSender, mailSender].map(sendingJob),
+  readExpoReceipts,
+];

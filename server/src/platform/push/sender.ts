@@ -9,7 +9,8 @@ export interface Push {
   notificationId: string;
   userId: string;
   alert: Alert;
-  /** Empty for the local sender. */
+  notice: { kind: string; params: object; language: string };
+  /** A device's, or for mail the reader's. Empty for the local sender. */
   address: string;
   keys?: PushDevice['keys'];
 }
@@ -18,7 +19,7 @@ export interface Push {
 export type Outcome = 'sent' | 'retry' | 'gone' | 'refused';
 
 export interface PushSender {
-  name: 'local' | PushDevice['kind'];
+  name: 'local' | 'mail' | PushDevice['kind'];
   /** Gets at most 100, and answers for each in order. A throw means that all are to be retried. */
   send(app: App, pushes: Push[]): Promise<Outcome[]>;
 }

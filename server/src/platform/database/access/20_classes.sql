@@ -19,14 +19,17 @@ where l.status = 'approved'
   -- A scalar subquery, since one more join would slow the planning of them all.
   and (select true from restrictions r where r.student_id = l.student_id and r.user_id = l.parent_id) is null;
 
+create view access.students as
+select e.class_id, r.user_id, e.student_id, c.archived_at is not null as archived
+from access.enrolled e join access.roles r on r.student_id = e.student_id left join classes c on c.id = e.class_id;
+
 -- Who reads a class's content. A parent stands once for each child in the class.
 create view access.class_members as
 select class_id, user_id, 'teacher' as role, null::uuid as student_id, archived from access.teachers
 union all
 select class_id, user_id, 'parent', student_id, archived from access.guardians
 union all
-select e.class_id, r.user_id, 'student', e.student_id, c.archived_at is not null
-from access.enrolled e join access.roles r on r.student_id = e.student_id left join classes c on c.id = e.class_id;
+select class_id, user_id, 'student', student_id, archived from access.students;
 
 -- Who sees a class's roster, and who may change it. Rank opens none of the class's content.
 create view access.class_staff as

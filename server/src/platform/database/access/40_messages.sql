@@ -1,16 +1,6 @@
 create view access.office_staff as
 select school_id, user_id, role from access.roles where role in ('principal', 'office');
 
--- Guardians who have an account. Someone whom an import named cannot be written to until they join.
-create view access.joined_guardians as
-select g.* from access.guardians g join users u on u.id = g.user_id and not u.awaited;
-
--- The schools that a parent's children attend, which includes the summer between two classes.
-create view access.school_families as
-select c.school_id, g.user_id, g.class_id, g.student_id
-from access.joined_guardians g join classes c on c.id = g.class_id
-where not g.archived or exists (select from students s where s.id = g.student_id and s.school_id = c.school_id and s.left_at is null);
-
 -- Who may message whom, and through which child. A parent writes to the office as a whole, by school_families.
 create view access.contacts as
 select t.user_id, 'teacher' as role, g.user_id as other_id, g.class_id, g.student_id

@@ -4,6 +4,10 @@ select 'user' as kind, user_id as id, user_id, role from access.roles
 union all
 select 'parent', user_id, user_id, role from access.roles where role = 'parent'
 union all
+select 'school', school_id, user_id, role from access.school_staff
+union all
+select 'school', school_id, user_id, 'parent' from access.school_families
+union all
 select 'class', class_id, user_id, role from access.class_members
 union all
 select 'class_adults', class_id, user_id, role from access.class_adults
@@ -21,6 +25,16 @@ union all
 select 'post', post_id, user_id, role from access.post_readers
 union all
 select 'post_parents', post_id, user_id, role from access.post_readers where role = 'parent'
+union all
+select 'post_unseen', post_id, user_id, 'parent' from access.unseen_posts
+union all
+select 'post_owing', post_id, user_id, 'parent' from access.owed_answers
+union all
+select 'note', note_id, user_id, role from access.note_readers
+union all
+select 'note_staff', note_id, user_id, role from access.note_readers where role <> 'parent'
+union all
+select 'note_author', note_id, user_id, role from access.note_readers where role = 'parent'
 union all
 select 'comment', comment_id, user_id, role from access.comment_readers
 union all

@@ -21,6 +21,7 @@ export interface ClassroomTables {
     qty: number;
     createdAt: Instant;
     cancelled: Generated<boolean>;
+    brought: Generated<boolean>;
   };
   studentCodes: { studentId: string; codeHash: string; expiresAt: Instant };
   skills: {

@@ -1,3 +1,4 @@
+import type { AnnouncementTables } from './announcements';
 import type { CalendarTables } from './calendar';
 import type { ClassTables } from './classes';
 import type { ClassroomTables } from './classroom';
@@ -22,6 +23,7 @@ export type Tables = PlatformTables &
   PremiumTables &
   ClassTables &
   StoryTables &
+  AnnouncementTables &
   MessageTables &
   ClassroomTables &
   CalendarTables;

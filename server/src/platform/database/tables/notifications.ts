@@ -18,6 +18,8 @@ export interface NotificationTables {
     createdAt: Instant;
     readAt: Instant | null;
     mailed: Generated<boolean>;
+    urgent: Generated<boolean>;
+    delivered: boolean | null;
   };
   notificationSettings: {
     userId: string;

@@ -1,4 +1,5 @@
 import type { Role } from '@classroom/contract/roles';
+import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export interface StoryTables {
@@ -19,8 +20,13 @@ export interface StoryTables {
     commentsOpen: boolean;
     postedAt: Instant;
     editedAt: Instant | null;
+    title: Generated<string>;
+    pinned: Generated<boolean>;
+    urgent: Generated<boolean>;
+    districtWide: Generated<boolean>;
+    nudgedAt: Instant | null;
   };
-  postAudiences: { postId: string; classId: string; postedAt: Instant };
+  postAudiences: { postId: string; classId: string; postedAt: Instant; forAdults: Generated<boolean> };
   postPhotos: { postId: string; photoId: string; position: number; description: string };
   likes: { postId: string; userId: string };
   comments: {
@@ -39,7 +45,8 @@ export interface StoryTables {
   'access.postReaders': {
     archived: boolean;
     postId: string;
-    classId: string;
+    /** Null for a post to a whole school. */
+    classId: string | null;
     userId: string;
     role: Role;
     studentId: string | null;

@@ -1,0 +1,73 @@
+import type { AttendanceNote } from '@classroom/contract/attendance';
+import { useLingui } from '@lingui/react/macro';
+import { formatDateTime, formatPlainDay, formatTimeOfDay } from '@/i18n/format';
+import { api } from '@/sync/api';
+import { useMe } from '@/sync/session';
+import { optimistic, refresh } from '@/sync/useQuery';
+import { ChildAvatar } from '@/ui/Avatar';
+import { Tag } from '@/ui/Badge';
+import { Button, IconButton } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/Row';
+import { toastError } from '@/ui/toast';
+import { kindLooks, reasonLabels } from './words';
+
+export function NoteRow({ note }: { note: AttendanceNote }) {
+  const { t } = useLingui();
+  const me = useMe();
+  const { id, child, kind, time, reason, pickupBy, authorName, confirmedBy, withdrawn, can } = note;
+  const params = { noteId: id };
+  const name = `${child.firstName} ${child.lastInitial}`.trim();
+  const what = [
+    can.withdraw && formatPlainDay(note.day),
+    t(kindLooks[kind].label),
+    time && formatTimeOfDay(time),
+    reason && t(reasonLabels[reason]),
+    pickupBy && t`Picked up by ${pickupBy}`,
+  ];
+  const from = can.withdraw
+    ? [confirmedBy ? t`Confirmed by the office` : t`Waiting for the office`]
+    : [...note.classNames, authorName, formatDateTime(note.createdAt)];
+
+  function markConfirmed() {
+    const confirmed = (each: AttendanceNote) =>
+      each.id === id ? { ...each, confirmedBy: me.name, can: { ...can, confirm: false } } : each;
+    return optimistic({ 'GET /api/attendance-notes': (list) => ({ ...list, items: list.items.map(confirmed) }) }, () =>
+      api('PUT /api/attendance-notes/:noteId/confirmation', { params }),
+    ).catch(toastError);
+  }
+
+  async function withdraw() {
+    if (!(await confirm({ title: t`Withdraw this note?`, action: t`Withdraw`, danger: true }))) return;
+    await api('DELETE /api/attendance-notes/:noteId', { params });
+    await refresh('GET /api/attendance-notes');
+  }
+
+  const status = withdrawn ? (
+    <Tag label={t`Withdrawn`} tone="error" />
+  ) : (
+    confirmedBy && <Tag label={t`Confirmed`} tone="good" />
+  );
+  return (
+    <Row
+      start={<ChildAvatar id={child.id} size={40} />}
+      title={name}
+      bold
+      detail={[what, from].map((parts) => parts.filter(Boolean).join(' · ')).join('\n')}
+      end={can.withdraw ? null : status}
+      actions={
+        can.confirm ? (
+          <Button label={t`Confirm`} compact onPress={markConfirmed} />
+        ) : (
+          can.withdraw && (
+            <IconButton
+              icon="delete-outline"
+              label={t`Withdraw the note for ${name}`}
+              onPress={() => withdraw().catch(toastError)}
+            />
+          )
+        )
+      }
+    />
+  );
+}

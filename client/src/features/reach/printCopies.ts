@@ -1,0 +1,78 @@
+import { nearestLanguage, ownLanguages, sameLanguage } from '@classroom/contract/languages';
+import type { MissedFamily } from '@classroom/contract/reach';
+import type { Story } from '@classroom/contract/stories';
+import type { Words } from '@classroom/contract/translation';
+import { msg, t } from '@lingui/core/macro';
+import { print } from '@/device/print';
+import { html, type Markup } from '@/device/print/page';
+import { i18nIn, languages } from '@/i18n/languages';
+import { allPages } from '@/sync/allPages';
+import { api } from '@/sync/api';
+import { isRefusal } from '@/sync/failures';
+
+type Page = (family: MissedFamily) => Markup;
+
+const line = html`<div style="height:9mm;border-bottom:1px solid #555;margin-bottom:4mm"></div>`;
+const textOf = ({ title, text }: Words): Markup =>
+  html`<h1 dir="auto">${title}</h1><p dir="auto" style="white-space:pre-wrap">${text}</p>`;
+
+async function translate(
+  story: Story,
+  kind: 'story' | 'question',
+  sourceId: string,
+  to: string,
+): Promise<Words | undefined> {
+  if (!to || sameLanguage(story.lang, to)) return undefined;
+  return api('GET /api/translations/:kind/:sourceId', { params: { kind, sourceId }, query: { to } }).then(
+    ({ translated }) => translated,
+    (error: unknown) => {
+      if (isRefusal(error, 'premium_required') || isRefusal(error, 'translation_unavailable')) return undefined;
+      throw error;
+    },
+  );
+}
+
+async function pageIn(story: Story, language: string): Promise<{ page: Page; asWritten: boolean }> {
+  const own = nearestLanguage(language || story.lang, ownLanguages) ?? 'en';
+  const i18n = await i18nIn(own);
+  const { title = '', ask } = story.announcement ?? {};
+  const translated = await translate(story, 'story', story.id, language);
+  const questions = await Promise.all(
+    (ask?.questions ?? []).map(
+      async ({ id, text }) => (await translate(story, 'question', id, language))?.text ?? text,
+    ),
+  );
+  const day = ask ? i18n.date(ask.dueDay, { dateStyle: 'long', timeZone: 'UTC' }) : '';
+  const choice = (name: string): Markup =>
+    html`<p>${i18n._(msg`Do you give permission for ${name}?`)} &emsp; ☐ ${i18n._(msg`Yes`)} &emsp; ☐ ${i18n._(msg`No`)}</p>`;
+
+  const page: Page = ({ children, className }) => {
+    const names = children.map(({ firstName, lastInitial }) => `${firstName} ${lastInitial}`.trim()).join(', ');
+    const slip =
+      ask &&
+      html`<div style="border-top:1px dashed #555;margin-top:8mm;padding-top:4mm;break-inside:avoid"><p><b>${i18n._(msg`Due ${day}`)}</b></p>
+        ${ask.kind === 'permission' ? children.map(({ firstName }) => choice(firstName)) : html`<p>☐ ${i18n._(msg`I have read this`)}</p>`}
+        ${questions.map((question) => html`<div dir="auto">${question}</div>${line}`)}<div>${i18n._(msg`Signature`)}</div>${line}</div>`;
+    return html`<div lang="${own}" dir="${languages[own].direction}" style="break-before:page">
+      <p>${i18n._(msg`For the family of ${names}`)} · <bdi>${className}</bdi> · <bdi>${story.author.name}</bdi></p>
+      ${translated ? html`${textOf(translated)}<p><i>${i18n._(msg`Machine translation`)}</i></p><div style="font-size:75%">${textOf({ title, text: story.text })}</div>` : textOf({ title, text: story.text })}
+      ${slip ?? ''}</div>`;
+  };
+  return { page, asWritten: !translated && language !== '' && !sameLanguage(story.lang, language) };
+}
+
+/** A page for each family that has not seen a post. Answers with the languages that it could not be translated into. */
+export async function printCopies(story: Story): Promise<string[]> {
+  const families = await allPages((offset) =>
+    api('GET /api/stories/:storyId/reach', { params: { storyId: story.id }, query: { offset } }),
+  );
+  const wanted = [...new Set(families.map(({ language }) => language))];
+  const pages = new Map(
+    await Promise.all(wanted.map(async (language) => [language, await pageIn(story, language)] as const)),
+  );
+  await print(
+    t`Copies for families`,
+    html`${families.map((family) => pages.get(family.language)?.page(family) ?? '')}`,
+  );
+  return wanted.filter((language) => pages.get(language)?.asWritten);
+}

@@ -1,0 +1,107 @@
+import type { Rsvp } from '@classroom/contract/calendar';
+import type { Todo } from '@classroom/contract/todo';
+import { plural, t } from '@lingui/core/macro';
+import { View } from 'react-native';
+import { formatNumber, formatPlainDay, formatTimeOfDay, today } from '@/i18n/format';
+import { api } from '@/sync/api';
+import { optimistic } from '@/sync/useQuery';
+import { Button } from '@/ui/Button';
+import { Inline } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { space } from '@/ui/theme/metrics';
+import { toast, toastError } from '@/ui/toast';
+
+function describe({ kind, day, time, children }: Todo, what?: string): string {
+  const isDeadline = kind === 'sign' || kind === 'acknowledge' || kind === 'collect';
+  const shown = day && (day === today() ? t`Today` : formatPlainDay(day));
+  const when = day && isDeadline ? dueOn(day) : [shown, time && formatTimeOfDay(time)].filter(Boolean).join(', ');
+  return [what, children.map(({ firstName }) => firstName).join(', '), when].filter(Boolean).join(' · ');
+}
+
+function dueOn(plainDay: string): string {
+  if (plainDay < today()) return t`Overdue`;
+  const day = formatPlainDay(plainDay);
+  return plainDay === today() ? t`Due today` : t`Due ${day}`;
+}
+
+/** Takes it off the list at once, and puts it back if the server refuses. */
+function done({ id }: Todo, write: () => Promise<unknown>): Promise<unknown> {
+  return optimistic({ 'GET /api/todo': ({ items }) => ({ items: items.filter((each) => each.id !== id) }) }, write);
+}
+
+function rsvp(todo: Todo, answer: Rsvp['answer']): Promise<unknown> {
+  const write = () =>
+    api('PUT /api/events/:eventId/rsvp', { params: { eventId: todo.id }, body: { answer, guests: 0 } });
+  return done(todo, write).then(() => toast(t`Your answer was sent`), toastError);
+}
+
+function bring(todo: Todo): Promise<unknown> {
+  const mark = (brought: boolean) => () =>
+    api('PUT /api/claims/:claimId/brought', { params: { claimId: todo.id }, body: { brought } });
+  const undo = () =>
+    optimistic({ 'GET /api/todo': ({ items }) => ({ items: [...items, todo] }) }, mark(false)).catch(toastError);
+  return done(todo, mark(true)).then(
+    () => toast(t`Thank you!`, { action: { label: t`Undo`, onPress: undo } }),
+    toastError,
+  );
+}
+
+export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }) {
+  const { kind, id, title, count } = todo;
+  const event = `/calendar/${id}`;
+  switch (kind) {
+    case 'sign':
+      return (
+        <Row
+          icon="draw-pen"
+          title={title}
+          detail={describe(todo)}
+          actions={<Button label={t`Sign`} compact onPress={onAnswer} />}
+        />
+      );
+    case 'acknowledge':
+      return (
+        <Row
+          icon="clipboard-check-outline"
+          title={title}
+          detail={describe(todo)}
+          actions={<Button label={t({ message: 'Read', context: 'a button' })} compact onPress={onAnswer} />}
+        />
+      );
+    case 'rsvp':
+      return (
+        <View>
+          <Row icon="calendar-outline" title={title} detail={describe(todo, t`Are you coming?`)} href={event} />
+          <Inline wrap style={{ paddingStart: 56, paddingBottom: space.m }}>
+            <Button label={t`Yes`} variant="tonal" compact onPress={() => rsvp(todo, 'yes')} />
+            <Button label={t`Maybe`} variant="tonal" compact onPress={() => rsvp(todo, 'maybe')} />
+            <Button label={t`No`} variant="tonal" compact onPress={() => rsvp(todo, 'no')} />
+          </Inline>
+        </View>
+      );
+    case 'book':
+      return <Row icon="calendar-outline" title={title} detail={describe(todo, t`Choose a time`)} href={event} />;
+    case 'attend':
+      return (
+        <Row icon="calendar-check-outline" title={title} detail={describe(todo, t`You are expected`)} href={event} />
+      );
+    case 'bring':
+      return (
+        <Row
+          icon="gift-outline"
+          title={`${title} × ${formatNumber(count)}`}
+          detail={describe(todo, t`To bring`)}
+          actions={<Button label={t`Done`} variant="tonal" compact onPress={() => bring(todo)} />}
+        />
+      );
+    case 'collect':
+      return (
+        <Row
+          icon="clipboard-check-outline"
+          title={title}
+          detail={describe(todo, plural(count, { one: '# answer is missing', other: '# answers are missing' }))}
+          href={`/stories/${id}/answers`}
+        />
+      );
+  }
+}
