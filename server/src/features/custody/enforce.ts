@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { announceAccess, endLogins } from '../../platform/auth/logins';
 import type { Change } from '../../platform/change';
 import { announceRoster } from '../joining/roster';
+import { stillOpens } from '../notifications/openers';
 
 // The access views refuse a barred adult whatever these tables say. This clears away what the views cannot reach.
 
@@ -51,10 +52,7 @@ export async function endBarredAccess(change: Change, userId: string): Promise<v
   await sql`delete from guardianships where user_id = ${userId} and student_id in ${barred}`.execute(tx);
   await freePlaces(change, userId);
   await sql`
-    delete from notifications n where user_id = ${userId}
-      and (select true from access.audiences a where a.id = n.link_id and a.user_id = n.user_id limit 1) is null`.execute(
-    tx,
-  );
+    delete from notifications n where user_id = ${userId} and not ${stillOpens}`.execute(tx);
   announceAccess(change, userId);
 }
 

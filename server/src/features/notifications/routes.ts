@@ -1,13 +1,13 @@
 import type { Reply } from '@classroom/contract/api';
 import { pageSizes } from '@classroom/contract/limits';
-import type { LinkType } from '@classroom/contract/links';
 import type { PushDevice } from '@classroom/contract/notifications';
+import type { Role } from '@classroom/contract/roles';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
+import { audiencesOf } from '../../platform/audience';
 import type { Actor } from '../../platform/auth/tokens';
 import { after, DAY } from '../../platform/clock';
 import { pageOf, past } from '../../platform/database/paging';
-import type { AudienceKind } from '../../platform/database/tables/platform';
 import type { Job } from '../../platform/events/job';
 import { alertOf, markTargetRead, noticeKind, stillInAudience } from '../../platform/events/notifications';
 import type { Feature } from '../../platform/feature';
@@ -18,30 +18,10 @@ import { isExpoToken } from '../../platform/push/expo';
 import { pushJobs } from '../../platform/push/jobs';
 import { isPushService, vapidKeys } from '../../platform/push/web';
 import { loadUser } from '../accounts/users';
+import { openers, stillOpens } from './openers';
 import { saveSettings, settingsOf } from './settings';
 
 const KEPT_FOR = 60 * DAY;
-
-/** Who may open each kind of link. */
-const openers: Record<LinkType, AudienceKind> = {
-  home: 'class_parents',
-  account: 'user',
-  roster: 'class_staff',
-  report: 'report',
-  story: 'post',
-  scheduled: 'user',
-  note: 'note',
-  thread: 'thread',
-  event: 'event',
-  points: 'student_points',
-  wishlist: 'class_adults',
-};
-
-/** A title may name a class, an event or a child, so it leaves the list when its reader can no longer open it. */
-const stillOpens = sql<boolean>`(
-  select true from access.audiences a
-  where a.kind = ${JSON.stringify(openers)}::jsonb ->> n.link_type and a.id = n.link_id and a.user_id = n.user_id limit 1
-) is true`;
 
 const sweepNotifications: Job = {
   name: 'sweep-notifications',
@@ -120,13 +100,10 @@ export const notifications: Feature = {
     route('POST /api/notifications/open', ({ app, actor, body: link }) =>
       app.write(async (change) => {
         await markTargetRead(change, actor.userId, link.id);
-        const ways = await change.tx
-          .selectFrom('access.audiences')
-          .select('role')
-          .where('kind', '=', openers[link.type])
-          .where('id', '=', link.id)
-          .where('userId', '=', actor.userId)
-          .execute();
+        const { rows: ways } = await sql<{ role: Role }>`
+          select role from ${audiencesOf(openers[link.type])} where id = ${link.id} and user_id = ${actor.userId}`.execute(
+          change.tx,
+        );
         return { role: (ways.find(({ role }) => role === actor.role) ?? ways[0])?.role ?? null };
       }),
     ),

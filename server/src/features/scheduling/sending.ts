@@ -63,7 +63,10 @@ export async function carryOut(
 ): Promise<void> {
   // No device is asking, and nothing here is signed for one.
   const actor = { userId: authorId, role, loginId: id };
-  const stop = app.db.selectFrom('writingStops').select('userId').where((eb) => eb.and({ userId: authorId, role }));
+  const stop = app.db
+    .selectFrom('writingStops')
+    .select('userId')
+    .where((eb) => eb.and({ userId: authorId, role }));
   if (await stop.executeTakeFirst()) throw new ApiError('writing_stopped');
   if (content.message) await sendMessage(app, actor, { ...content.message, id });
   await app.write(async (change) => {

@@ -13,7 +13,8 @@ const TIME_FOR_CODE = 15 * MINUTE;
 
 /** The rows of an access view that are about this actor: `.where(isActor('m', actor))`. */
 export function isActor(view: string, { userId, role }: Viewer): RawBuilder<SqlBool> {
-  return sql`(${sql.ref(`${view}.userId`)} = ${userId} and ${sql.ref(`${view}.role`)} = ${role})`;
+  // The role is in the statement's text, so that its plan leaves out the other roles' branches.
+  return sql`(${sql.ref(`${view}.userId`)} = ${userId} and ${sql.ref(`${view}.role`)} = ${sql.lit(role)})`;
 }
 
 export async function rolesOf(db: Db, userId: string): Promise<Role[]> {

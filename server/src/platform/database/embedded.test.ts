@@ -46,9 +46,9 @@ test('upkeep gives back the space of dead rows', async () => {
 });
 
 test('changed access views are made anew, and a database from a newer release is refused', async () => {
-  await query("drop view access.audiences; comment on schema access is 'older'");
+  await query("drop view access.to_class; comment on schema access is 'older'");
   await migrate(driver);
-  expect(await query('select * from access.audiences')).toEqual([]);
+  expect(await query('select * from access.to_class')).toEqual([]);
 
   await query("insert into migrations values ('999_future.sql')");
   await expect(migrate(driver)).rejects.toThrow('newer release');

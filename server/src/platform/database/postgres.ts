@@ -2,22 +2,22 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operatorError';
-import { type Driver, type Result, typeParsers } from './driver';
+import { type Driver, type Result, sessionSettings, statementNames, typeParsers } from './driver';
 
 const OLDEST_VERSION = 15;
-const MOST_PREPARED = 1_000;
 const RELISTEN_MS = 1_000;
 
 export async function openPostgres(url: string, log: Logger): Promise<Driver> {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(typeParsers)) types.setTypeParser(Number(oid), parse);
-  // Compiling a plan over the access views takes far longer than running it.
   const settings = {
     connectionString: url,
     types,
     // By which a restore sees that a server is running.
     application_name: 'classroom',
-    options: '-c TimeZone=UTC -c jit=off',
+    options: Object.entries(sessionSettings)
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
     connectionTimeoutMillis: 10_000,
   };
   const pool = new pg.Pool({ ...settings, max: 10, idleTimeoutMillis: 600_000 });
@@ -26,12 +26,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Driver> {
   pool.on('connect', (client) => client.on('error', () => {}));
   await checkVersion(pool);
 
-  // Planning costs more than running, so each connection prepares a statement once.
-  const names = new Map<string, string>();
-  const nameOf = (text: string): string | undefined => {
-    if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `s${names.size}`);
-    return names.get(text);
-  };
+  const nameOf = statementNames();
 
   let listener: pg.Client | undefined;
   const listen: NonNullable<Driver['listen']> = async (channel, onPayload, onGap) => {

@@ -1,6 +1,7 @@
 import type { Alert } from '@classroom/contract/links';
 import { type RawBuilder, type Selectable, type SqlBool, sql } from 'kysely';
 import type { App } from '../app';
+import { audiencesOf } from '../audience';
 import type { Change } from '../change';
 import type { Tables } from '../database/tables';
 import { i18nFor } from '../i18n';
@@ -28,7 +29,7 @@ export async function recordNotice(
     with told as (
       insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, urgent, named_ids)
       select user_id, ${kind.name}, ${audience.kind}, ${audience.id}, ${link.type}, ${link.id}, ${JSON.stringify(params)}, ${now}, ${urgent}, ${namedIds}::uuid[]
-      from (select distinct user_id from access.audiences where kind = ${audience.kind} and id = ${audience.id}) members
+      from (select distinct user_id from ${audiencesOf(audience.kind)} where id = ${audience.id}) members
       where user_id is distinct from ${actorId}
       returning id, user_id
     ), queued as (
@@ -52,10 +53,8 @@ export async function recordNotice(
   return rows.map((row) => row.sender);
 }
 
-/** Whether the reader of notification `n` is in its audience now. A scalar subquery, so that it is one look-up a row. */
-export const stillInAudience: RawBuilder<SqlBool> = sql`(
-  select true from access.audiences a where a.kind = n.audience_kind and a.id = n.audience_id and a.user_id = n.user_id limit 1
-) is true`;
+/** Whether the reader of notification `n` is in its audience now. */
+export const stillInAudience: RawBuilder<SqlBool> = sql`access.is_in_audience(n.audience_kind, n.audience_id, n.user_id)`;
 
 /** Someone has seen a thread, a story or the like, so what told them of it is read. */
 export async function markTargetRead({ tx, now, announce }: Change, userId: string, linkId: string): Promise<void> {

@@ -2,8 +2,9 @@ import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { ApiError } from '@classroom/contract/errors';
 import { LIVE_PATH, type LiveEvent } from '@classroom/contract/live';
+import { sql } from 'kysely';
 import type { App } from '../app';
-import type { Audience } from '../audience';
+import { type Audience, audiencesOf } from '../audience';
 import { liveActor } from '../auth/logins';
 import { authenticate, refuseOtherSites } from '../auth/requests';
 import { Relay } from './relay';
@@ -81,8 +82,8 @@ export class Live {
   }
 
   async #membersOf({ kind, id }: Audience): Promise<string[]> {
-    const members = this.#app.db.selectFrom('access.audiences').where('kind', '=', kind).where('id', '=', id);
-    return (await members.select('userId').distinct().execute()).map((member) => member.userId);
+    const members = sql<{ userId: string }>`select distinct user_id from ${audiencesOf(kind)} where id = ${id}`;
+    return (await members.execute(this.#app.db)).rows.map((member) => member.userId);
   }
 
   #closeEnded(userId: string): Promise<void> {

@@ -1,8 +1,7 @@
-import type { Role } from '@classroom/contract/roles';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
 
-/** The kinds in the `access.audiences` view. */
+/** Each has a view, `access.to_<kind>`. */
 export type AudienceKind =
   | 'user'
   | 'parent'
@@ -57,6 +56,4 @@ export interface PlatformTables {
     dueAt: Instant;
     key: string | null;
   };
-
-  'access.audiences': { kind: AudienceKind; id: string; userId: string; role: Role };
 }
