@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/privacy/PrivacyScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { SignOnScreen as default } from '@/features/signOn/SignOnScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('SignOnScreen');

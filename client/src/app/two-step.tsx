@@ -1,1 +1,3 @@
-export { RequiredScreen as default } from '@/features/secondFactor/RequiredScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('RequiredScreen');

@@ -14,3 +14,7 @@ export function sharedScreen(load: () => Promise<ComponentType>): ComponentType 
     );
   };
 }
+
+export function laterScreen(name: keyof typeof import('./laterScreens')): ComponentType {
+  return sharedScreen(async () => (await import('./laterScreens'))[name]);
+}

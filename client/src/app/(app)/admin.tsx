@@ -1,1 +1,3 @@
-export { AdminScreen as default } from '@/features/schools/AdminScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AdminScreen');

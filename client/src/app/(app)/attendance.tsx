@@ -1,1 +1,3 @@
-export { AttendanceScreen as default } from '@/features/attendance/AttendanceScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AttendanceScreen');

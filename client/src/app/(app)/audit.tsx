@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/features/audit/AuditScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AuditScreen');

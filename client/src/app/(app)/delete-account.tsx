@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/features/deletion/DeleteAccountScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/rosters/ImportScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('ImportScreen');

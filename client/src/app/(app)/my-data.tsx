@@ -1,1 +1,3 @@
-export { MyDataScreen as default } from '@/features/myData/MyDataScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('MyDataScreen');

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '@/features/premium/PaywallScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('PaywallScreen');

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/moderation/ReportsScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { ScheduledScreen as default } from '@/features/scheduling/ScheduledScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('ScheduledScreen');

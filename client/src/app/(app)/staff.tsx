@@ -1,1 +1,3 @@
-export { StaffScreen as default } from '@/features/staff/StaffScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('StaffScreen');

@@ -1,1 +1,3 @@
-export { StudentsScreen as default } from '@/features/students/StudentsScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('StudentsScreen');

@@ -1,1 +1,3 @@
-export { YearEndScreen as default } from '@/features/schools/YearEndScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('YearEndScreen');

@@ -1,1 +1,3 @@
-export { ClaimScreen as default } from '@/features/rosterInvitations/ClaimScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('ClaimScreen');

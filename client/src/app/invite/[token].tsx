@@ -1,1 +1,3 @@
-export { InvitationScreen as default } from '@/features/staff/InvitationScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('InvitationScreen');

@@ -1,1 +1,3 @@
-export { ResetScreen as default } from '@/features/accounts/ResetScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('ResetScreen');

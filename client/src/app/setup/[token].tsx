@@ -1,1 +1,3 @@
-export { SetupScreen as default } from '@/features/setup/SetupScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('SetupScreen');

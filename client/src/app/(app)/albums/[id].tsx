@@ -1,1 +1,3 @@
-export { AlbumScreen as default } from '@/features/albums/AlbumScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AlbumScreen');

@@ -1,1 +1,3 @@
-export { AlbumsScreen as default } from '@/features/albums/AlbumsScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AlbumsScreen');

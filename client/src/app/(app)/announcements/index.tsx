@@ -1,1 +1,3 @@
-export { AnnouncementsScreen as default } from '@/features/announcements/AnnouncementsScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AnnouncementsScreen');

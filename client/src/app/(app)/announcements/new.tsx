@@ -1,1 +1,3 @@
-export { NewAnnouncementScreen as default } from '@/features/announcements/NewAnnouncementScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('NewAnnouncementScreen');

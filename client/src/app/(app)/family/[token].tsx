@@ -1,1 +1,3 @@
-export { FamilyInvitationScreen as default } from '@/features/premium/FamilyInvitationScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('FamilyInvitationScreen');

@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/features/notifications/NotificationSettingsScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('NotificationSettingsScreen');

@@ -1,1 +1,3 @@
-export { VolunteerScreen as default } from '@/features/signups/VolunteerScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('VolunteerScreen');

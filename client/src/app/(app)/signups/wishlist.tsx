@@ -1,1 +1,3 @@
-export { WishlistScreen as default } from '@/features/wishlist/WishlistScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('WishlistScreen');

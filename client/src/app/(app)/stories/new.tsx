@@ -1,1 +1,3 @@
-export { NewStoryScreen as default } from '@/features/stories/NewStoryScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('NewStoryScreen');

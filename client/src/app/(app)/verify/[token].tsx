@@ -1,1 +1,3 @@
-export { VerifyScreen as default } from '@/features/email/VerifyScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('VerifyScreen');

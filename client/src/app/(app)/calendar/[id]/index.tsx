@@ -1,1 +1,3 @@
-export { EventScreen as default } from '@/features/calendar/EventScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('EventScreen');

@@ -1,3 +1,3 @@
-import { sharedScreen } from '@/shell/sharedScreen';
+import { laterScreen } from '@/shell/sharedScreen';
 
-export default sharedScreen(async () => (await import('@/features/joining/ClassesScreen')).ClassesScreen);
+export default laterScreen('ClassesScreen');

@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/features/joining/InviteScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('InviteScreen');

@@ -1,1 +1,3 @@
-export { StudentCodesScreen as default } from '@/features/studentCodes/StudentCodesScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('StudentCodesScreen');

@@ -1,1 +1,3 @@
-export { AnswersScreen as default } from '@/features/answers/AnswersScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('AnswersScreen');

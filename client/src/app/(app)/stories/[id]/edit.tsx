@@ -1,1 +1,3 @@
-export { EditStoryScreen as default } from '@/features/stories/EditStoryScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('EditStoryScreen');

@@ -1,1 +1,3 @@
-export { ReachScreen as default } from '@/features/reach/ReachScreen';
+import { laterScreen } from '@/shell/sharedScreen';
+
+export default laterScreen('ReachScreen');
