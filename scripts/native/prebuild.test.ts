@@ -55,10 +55,12 @@ describe('iOS', () => {
       'NSCalendarsFullAccessUsageDescription',
       'NSCalendarsUsageDescription',
       'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
       LOCAL_NETWORK,
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(phaseOf('Strip Local Network Keys').props.shellScript).toContain(LOCAL_NETWORK);
+    expect(read('ios/Podfile')).toMatch(/setup_permissions\(\[\s*'Camera',\s*\]\)/);
     expect(info().UIBackgroundModes).toBeUndefined();
     expect(info().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
@@ -135,9 +137,13 @@ describe('Android', () => {
     for (const entry of entries) if (entry['tools:node'] === 'remove') asked.delete(entry['android:name']);
     expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
+      // The module that hides a locked app from the switcher registers for this as it loads, wanted or not.
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'READ_CALENDAR',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'WRITE_CALENDAR',
     ]);
