@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
@@ -31,11 +31,17 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-/** A throwaway Postgres on loopback. `url` lacks only the database's name. */
-export async function startPostgres(
-  programs: string,
-  settings: string[] = [],
-): Promise<{ url: string; stop(): Promise<void> }> {
+export interface TestPostgres {
+  /** Lacks only the database's name. */
+  url: string;
+  /** Keeps the data for `start`. SIGINT is an orderly stop, and SIGQUIT is as a crash. */
+  halt(signal: 'SIGINT' | 'SIGQUIT'): Promise<void>;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** A throwaway Postgres on loopback. */
+export async function startPostgres(programs: string, settings: string[] = []): Promise<TestPostgres> {
   const folder = mkdtempSync(join(tmpdir(), 'classroom-postgres-'));
   // Postgres refuses to run as root.
   const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
@@ -49,24 +55,27 @@ export async function startPostgres(
 
   const port = await freePort();
   const all = [`port=${port}`, 'listen_addresses=127.0.0.1', 'unix_socket_directories=', ...settings];
-  const child = spawn(
-    join(programs, 'postgres'),
-    ['-D', 'data', ...all.flatMap((setting) => ['-c', setting])],
-    options,
-  );
-  await new Promise<void>((resolve, reject) => {
-    let log = '';
-    child.once('exit', () => reject(new Error(`Postgres did not start:\n${log}`)));
-    child.stderr.on('data', (chunk: Buffer) => {
-      log = (log + chunk).slice(-2_000);
-      if (log.includes('ready to accept connections')) resolve();
+  let child: ChildProcess;
+  const start = (): Promise<void> =>
+    new Promise((resolve, reject) => {
+      child = spawn(join(programs, 'postgres'), ['-D', 'data', ...all.flatMap((setting) => ['-c', setting])], options);
+      let log = '';
+      child.once('exit', () => reject(new Error(`Postgres did not start:\n${log}`)));
+      child.stderr?.on('data', (chunk: Buffer) => {
+        log = (log + chunk).slice(-2_000);
+        if (log.includes('ready to accept connections')) resolve();
+      });
     });
-  });
+  const halt: TestPostgres['halt'] = async (signal) => {
+    if (child.kill(signal)) await once(child, 'exit');
+  };
+  await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/`,
+    start,
+    halt,
     async stop() {
-      child.kill('SIGINT');
-      await once(child, 'exit');
+      await halt('SIGINT');
       rmSync(folder, { recursive: true, force: true });
     },
   };

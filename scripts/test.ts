@@ -64,6 +64,7 @@ const usualSteps: Record<string, Step> = {
 
 const slowSteps: Record<string, Step> = {
   'Server tests on the embedded database': vitest({ TEST_DATABASE: 'embedded' }),
+  'Faults, the short version': vitest({}, '--config=faults/vitest.config.ts'),
   'Phone bundles': exportPhoneBundles,
   'Native projects and Swift': vitest({}, '--config', 'vitest.native.config.ts'),
 };

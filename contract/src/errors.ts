@@ -8,6 +8,9 @@ export const errorStatus = {
   too_large: 413,
   too_many_attempts: 429,
   server_error: 500,
+  /** The database or the store is away, or the server has no room for more work just now. */
+  unavailable: 503,
+  storage_full: 507,
 
   // Accounts
   wrong_credentials: 401,

@@ -4,9 +4,14 @@ import { Role } from './fields';
 
 export const systemEndpoints = defineEndpoints({
   'GET /api/health': {
-    summary: 'Whether the server and its database answer',
+    summary: 'Whether this process is alive, whatever the state of its database',
     public: true,
     reply: type({ status: "'ok'", version: 'string' }),
+  },
+  'GET /api/ready': {
+    summary: 'Whether to send requests here: the database answers, and the process is not stopping',
+    public: true,
+    reply: type({ status: "'ok'" }),
   },
   'GET /api/openapi.json': { summary: 'This document', public: true, download: 'application/json' },
   'GET /api/server': {

@@ -16,9 +16,14 @@ export function isRefusal(error: unknown, code?: ErrorCode): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
+/** The server's own trouble, which says nothing about the request. */
+export function isServerTrouble(error: unknown): boolean {
+  return isRefusal(error) && error.status >= 500;
+}
+
 /** Whether the same request may succeed later. */
 export function isPassing(error: unknown): boolean {
-  return !isRefusal(error) || error.code === 'server_error' || error.code === 'too_many_attempts';
+  return !isRefusal(error) || isServerTrouble(error) || error.code === 'too_many_attempts';
 }
 
 /** For work that nothing waits on and that is done again later, such as a refresh or a write to the cache. */

@@ -22,6 +22,8 @@ const refusals: Record<ErrorCode, Wording> = {
     });
   },
   server_error: () => t`The school's server had a problem. Try again in a moment.`,
+  unavailable: () => t`The school's server is busy or restarting. Try again in a moment.`,
+  storage_full: () => t`The school's server is out of space, so this wasn't saved. Tell the school office.`,
 
   // Accounts
   wrong_credentials: () => t`That email, username or password isn't right.`,

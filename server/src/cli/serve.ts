@@ -14,11 +14,10 @@ export async function serve(config: Config): Promise<void> {
   stopOnSignal(async () => {
     await Promise.all([stopAccepting?.(), stopBackups()]);
     await stop();
-  });
+  }, config.drainMs);
 
   const setupLink = await issueSetupLink(app);
-  console.log(
-    `Classroom is running at ${app.config.publicUrl}, with its ${config.databaseUrl ? 'photos' : 'data'} in ${config.dataDir}`,
-  );
+  const kept = config.databaseUrl ? `photos in ${config.s3?.url ?? config.dataDir}` : `data in ${config.dataDir}`;
+  console.log(`Classroom is running at ${app.config.publicUrl}, with its ${kept}`);
   if (setupLink) console.log(`\nTo set up your school, open this link. It works once:\n${setupLink}`);
 }

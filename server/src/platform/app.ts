@@ -13,10 +13,11 @@ import type { Feature } from './feature';
 import { Live } from './live/live';
 import { createLog } from './log';
 import { type SendMail, smtpSender } from './mail';
+import { openStorage } from './openStorage';
 import { OperatorError } from './operatorError';
 import { storedSecret } from './secrets';
 import { keepingForBackups } from './setAside';
-import { diskStorage, type Storage } from './storage';
+import type { Storage } from './storage';
 import { Translators } from './translation';
 
 interface Parts {
@@ -24,6 +25,7 @@ interface Parts {
   driver: Driver;
   log: Logger;
   secret: string;
+  storage: Storage;
 }
 
 /** What routes, jobs and commands work with. It holds no state that matters: that is all in the database. */
@@ -41,22 +43,25 @@ export class App {
   readonly tokens: Tokens;
   readonly live: Live;
   readonly dispatcher: Dispatcher;
+  /** Set once the server has been told to stop. */
+  draining = false;
 
   static async open(config: Config, clock: Clock, features: Feature[]): Promise<App> {
     await prepareFolder(config.dataDir);
     const log = createLog(config.logLevel);
+    const storage = await openStorage(config);
     const { db, driver } = await openDatabase(config, log);
-    return new App(config, clock, features, { db, driver, log, secret: await storedSecret(db, 'signing') });
+    return new App(config, clock, features, { db, driver, log, storage, secret: await storedSecret(db, 'signing') });
   }
 
-  private constructor(config: Config, clock: Clock, features: Feature[], { db, driver, log, secret }: Parts) {
+  private constructor(config: Config, clock: Clock, features: Feature[], { db, driver, log, secret, storage }: Parts) {
     this.config = config;
     this.clock = clock;
     this.features = features;
     this.db = db;
     this.driver = driver;
     this.log = log;
-    this.storage = keepingForBackups(diskStorage(config.dataDir));
+    this.storage = keepingForBackups(storage);
     this.sendMail = smtpSender(config);
     this.translators = new Translators(config.engine, log);
     this.tokens = new Tokens(secret);

@@ -1,18 +1,18 @@
-import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { limits } from '@classroom/contract/limits';
-import { type FastifyBaseLogger, fastify, LogController } from 'fastify';
+import { type FastifyBaseLogger, type FastifyInstance, fastify, LogController } from 'fastify';
 import { App } from './app';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Feature } from './feature';
 import { serveApi } from './http/api';
 import { serveAppLinks } from './http/appLinks';
+import { drain } from './http/drain';
 import { sendSafetyHeaders } from './http/headers';
 import { listen } from './http/listen';
+import { logRequests, requestIdOf } from './http/requestLog';
 import { serveWebApp } from './http/webApp';
-
-const DRAIN_MS = 5_000;
 
 export interface ServerOptions {
   config: Config;
@@ -27,27 +27,25 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-async function requestHandler(app: App, webDir: string | undefined): Promise<RequestListener> {
-  const { publicUrl, trustedProxies } = app.config;
+function createHttp(app: App): FastifyInstance {
   const http = fastify({
     loggerInstance: app.log as FastifyBaseLogger,
     // Addresses hold one-time tokens and signatures.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBytes,
-    trustProxy: trustedProxies,
+    trustProxy: app.config.trustedProxies,
+    genReqId: requestIdOf,
   });
-  await sendSafetyHeaders(http, publicUrl);
+  logRequests(http, app.log.isLevelEnabled('info'));
+  return http;
+}
+
+async function addRoutes(http: FastifyInstance, app: App, webDir: string | undefined): Promise<void> {
+  await sendSafetyHeaders(http, app.config.publicUrl);
   serveApi(http, app);
   serveAppLinks(http, app.config.phoneApps);
   await serveWebApp(http, webDir);
   await http.ready();
-  return http.routing;
-}
-
-async function drain(server: Server): Promise<void> {
-  const cutOff = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-  await new Promise((resolve) => server.close(resolve));
-  clearTimeout(cutOff);
 }
 
 /** Takes the port first, so that a busy one is reported at once, and holds early requests until it can answer them. */
@@ -59,21 +57,27 @@ export async function startServer({ config, clock, features, webDir }: ServerOpt
   const { port } = server.address() as AddressInfo;
   const publicUrl = config.publicUrl.replace(/:0$/, `:${port}`);
   let opened: App | undefined;
+  let stopMetrics: (() => void) | undefined;
   try {
     const app = await App.open({ ...config, port, publicUrl }, clock, features);
     opened = app;
-    const handler = await requestHandler(app, webDir);
+    const http = createHttp(app);
+    if (config.metrics) stopMetrics = await (await import('./metrics')).serveMetrics(http, app, config.metrics);
+    await addRoutes(http, app, webDir);
     await app.dispatcher.start();
     await app.live.attach(server);
-    server.removeAllListeners('request').on('request', handler);
-    for (const [request, response] of early.splice(0)) handler(request, response);
+    server.removeAllListeners('request').on('request', http.routing);
+    for (const [request, response] of early.splice(0)) http.routing(request, response);
     const stop = async (): Promise<void> => {
-      await Promise.all([drain(server), app.live.stop()]);
+      app.draining = true;
+      await drain(server, config.drainMs, () => app.live.closeSockets());
+      stopMetrics?.();
       await app.close();
     };
     return { app, port, stop };
   } catch (error) {
     server.close().closeAllConnections();
+    stopMetrics?.();
     await opened?.close();
     throw error;
   }

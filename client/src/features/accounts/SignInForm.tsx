@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { isRefusal } from '@/sync/failures';
+import { isRefusal, isServerTrouble } from '@/sync/failures';
 import { signIn } from '@/sync/session';
 import { Button } from '@/ui/Button';
 import { errorMessage } from '@/ui/errorMessage';
@@ -33,7 +33,7 @@ export function SignInForm() {
 export function SignInFailure({ error }: { error: unknown }) {
   const { t } = useLingui();
   if (!error) return null;
-  const refused = isRefusal(error) && error.code !== 'server_error';
+  const refused = isRefusal(error) && !isServerTrouble(error);
   return (
     <Note
       tone="error"

@@ -5,8 +5,8 @@ import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import type { Config } from '../../platform/config';
 import { formatBytes } from '../../platform/disk';
+import { openStorage } from '../../platform/openStorage';
 import { BACKUP_WORK } from '../../platform/setAside';
-import { diskStorage } from '../../platform/storage';
 import { webDir } from '../lifecycle';
 import { type Finding, fail, ok, tried, warn } from './finding';
 
@@ -47,10 +47,12 @@ export async function examineFolders({ dataDir, backups }: Config): Promise<Find
 
 export async function examineStorage(config: Config): Promise<Finding[]> {
   // Trying it would make the folder.
-  if (!existsSync(config.dataDir)) return [];
-  const mend = 'Let this user write to everything in DATA_DIR.';
+  if (!config.s3 && !existsSync(config.dataDir)) return [];
+  const mend = config.s3
+    ? 'Check S3_URL, S3_REGION and the keys, which must be allowed to list, read, write and delete in that bucket.'
+    : 'Let this user write to everything in DATA_DIR.';
   const finding = await tried('Storage', mend, async () => {
-    const storage = diskStorage(config.dataDir);
+    const storage = await openStorage(config);
     const path = `${BACKUP_WORK}doctor-${randomUUID()}`;
     await storage.put(path, Buffer.from(path));
     try {

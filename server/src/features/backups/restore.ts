@@ -4,10 +4,11 @@ import { pino } from 'pino';
 import { prepareFolder } from '../../platform/app';
 import type { Config } from '../../platform/config';
 import type { Connection } from '../../platform/database/driver';
+import { openStorage } from '../../platform/openStorage';
 import { OperatorError, reasonOf } from '../../platform/operatorError';
 import { stage, type Watcher } from '../../platform/progress';
 import { BACKUP_WORK, stopSettingAside } from '../../platform/setAside';
-import { diskStorage, type Storage } from '../../platform/storage';
+import type { Storage } from '../../platform/storage';
 import { describe } from './backup';
 import { checksumOf, DamagedBackup, FILES, type Part, ROWS } from './format';
 import { startLoad } from './load';
@@ -88,7 +89,7 @@ export async function restore(
 ): Promise<string> {
   const backup = await verifyBackup(path, watcher);
   await prepareFolder(config.dataDir);
-  const storage = diskStorage(config.dataDir);
+  const storage = await openStorage(config);
   const target = await openTarget(config, pino({ level: 'silent' }));
   try {
     if ((await target.holdsData()) && !overwrite) refuseOverwriting('The database already holds data');

@@ -3,14 +3,20 @@ import { isHeic } from '@classroom/contract/heic';
 import { limits } from '@classroom/contract/limits';
 import { type PhotoSize, photoSizes } from '@classroom/contract/photoSizes';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { decodeHeic } from './heic';
 
 const MOST_PIXELS = limits.photoMegapixels * 1_000_000;
+const MOST_HELD_BYTES = MOST_PIXELS * 4;
+const HEAVY_BYTES = 100_000_000;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
 
 /** Encoding shares Node's four worker threads with files and password hashing, and must leave them some. */
 const inTurn = pLimit(2);
+const oneAtATime = pLimit(1);
+
+// Each photo is read once, and the cache would keep its decoder's memory.
+sharp.cache(false);
 
 export interface EncodedPhoto {
   width: number;
@@ -23,20 +29,33 @@ function within(image: Sharp, side: number): Sharp {
   return image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
 }
 
-const tooManyPixels = (): ApiError => new ApiError('too_many_pixels', { limit: limits.photoMegapixels });
+const tooManyPixels = (pixels: number): ApiError =>
+  new ApiError('too_many_pixels', { limit: Math.floor(pixels / 1_000_000) });
+
+/** What a decoder holds for each pixel. Nothing, for the usual JPEG or PNG, which is shrunk line by line. */
+function bytesHeldPerPixel({ format, isProgressive, channels, depth, chromaSubsampling }: Metadata): number {
+  if (!isProgressive && (format === 'jpeg' || format === 'png')) return 0;
+  if (format === 'jpeg') return chromaSubsampling === '4:2:0' ? 3 : 2 * channels;
+  return 4 * (depth === 'uchar' ? 1 : depth === 'ushort' ? 2 : 4);
+}
+
+/** Reads the header alone. Refuses what is past the limits, and answers whether the rest takes much memory. */
+async function isHeavy(upload: Buffer): Promise<boolean> {
+  if (isHeic(upload)) return true;
+  const header = await sharp(upload, { limitInputPixels: false }).metadata();
+  if (!PHOTO_FORMATS.includes(header.format)) throw new ApiError('not_a_picture');
+  const [pixels, bytesEach] = [header.width * header.height, bytesHeldPerPixel(header)];
+  const most = Math.min(MOST_PIXELS, MOST_HELD_BYTES / bytesEach);
+  if (pixels > most) throw tooManyPixels(most);
+  return pixels * bytesEach > HEAVY_BYTES;
+}
 
 async function openUpright(upload: Buffer): Promise<Sharp> {
-  if (isHeic(upload)) {
-    const { data, width, height } = await decodeHeic(upload, MOST_PIXELS);
-    if (!data) throw tooManyPixels();
-    return sharp(data, { raw: { width, height, channels: 4 } });
-  }
-  // Reads the header alone, so the pixel limit can wait for the check below, which names it.
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
-  if (!PHOTO_FORMATS.includes(format)) throw new ApiError('not_a_picture');
-  if (width * height > MOST_PIXELS) throw tooManyPixels();
   // Phones write JPEGs that draw warnings.
-  return sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
+  if (!isHeic(upload)) return sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
+  const { data, width, height } = await decodeHeic(upload, MOST_PIXELS);
+  if (!data) throw tooManyPixels(MOST_PIXELS);
+  return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
 async function encode(upload: Buffer): Promise<EncodedPhoto> {
@@ -56,7 +75,10 @@ async function encode(upload: Buffer): Promise<EncodedPhoto> {
 
 /** Upright JPEGs in every stored size, whatever came in. */
 export function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
-  return inTurn(() => encode(upload)).catch((error: unknown) => {
-    throw error instanceof ApiError ? error : new ApiError('not_a_picture');
-  });
+  const encoding = (): Promise<EncodedPhoto> => inTurn(() => encode(upload));
+  return isHeavy(upload)
+    .then((heavy) => (heavy ? oneAtATime(encoding) : encoding()))
+    .catch((error: unknown) => {
+      throw error instanceof ApiError ? error : new ApiError('not_a_picture');
+    });
 }

@@ -50,7 +50,11 @@ export const rosters: Feature = {
       const job = await app.write((change) =>
         createImport(change, { districtId, actorId: actor.userId, classId: classId ?? null, fileName }),
       );
-      await app.storage.put(uploadPath(job.id), body);
+      await app.storage.put(uploadPath(job.id), body).catch(async (error: unknown) => {
+        // It would be listed as being read, with nothing to read.
+        await app.db.deleteFrom('imports').where('id', '=', job.id).execute();
+        throw error;
+      });
       await app.write(({ enqueue }) =>
         enqueue(readImport, { importId: job.id, schoolId, columns: columns?.split(',') as SheetColumn[] | undefined }),
       );

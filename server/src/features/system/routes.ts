@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { ApiError } from '@classroom/contract/errors';
+import { databaseAnswers } from '../../platform/database/answers';
 import type { Feature } from '../../platform/feature';
 import { openApiDocument } from '../../platform/http/openapi';
 import { route } from '../../platform/http/route';
@@ -10,9 +11,11 @@ let document: string | undefined;
 
 export const system: Feature = {
   routes: [
-    route('GET /api/health', async ({ app }) => {
-      await sql`select 1`.execute(app.db);
-      return { status: 'ok' as const, version };
+    route('GET /api/health', async () => ({ status: 'ok' as const, version })),
+
+    route('GET /api/ready', async ({ app }) => {
+      if (app.draining || !(await databaseAnswers(app.db))) throw new ApiError('unavailable');
+      return { status: 'ok' as const };
     }),
 
     route('GET /api/openapi.json', async () => {

@@ -7,6 +7,7 @@ import { isLoopback } from './addresses';
 import { type AppStoreConfig, readAppStore } from './appStore';
 import { type BackupConfig, readBackups } from './backups';
 import { type PhoneApps, readPhoneApps } from './phoneApps';
+import { readS3, type S3Config } from './s3';
 import { type CleverConfig, type OidcConfig, readClever, readOidc } from './signOn';
 import { type EngineConfig, readEngine } from './translation';
 
@@ -18,6 +19,11 @@ export interface Config {
   dataDir: string;
   /** Without it, the database is embedded. */
   databaseUrl?: string;
+  /** Without it, files are kept in the data folder. */
+  s3?: S3Config;
+  metrics?: { host: string; port: number };
+  /** How long the server goes on answering, but not as ready, after it is told to stop. */
+  drainMs: number;
   /** Whose X-Forwarded-For is believed. */
   trustedProxies: string[];
   logLevel: string;
@@ -37,10 +43,13 @@ export interface Config {
 
 export type Env = Record<string, string | undefined>;
 
-export function readPort(env: Env): number {
-  const typed = env.PORT?.trim() || '3000';
-  if (/^\d+$/.test(typed) && Number(typed) <= 65_535) return Number(typed);
-  throw new OperatorError(`PORT must be a number from 0 to 65535, not "${typed}".`);
+function readNumber(name: string, typed: string, most: number): number {
+  if (/^\d+$/.test(typed) && Number(typed) <= most) return Number(typed);
+  throw new OperatorError(`${name} must be a number from 0 to ${most}, not "${typed}".`);
+}
+
+export function readPort(env: Env, name = 'PORT'): number {
+  return readNumber(name, env[name]?.trim() || '3000', 65_535);
 }
 
 function readPublicUrl(typed: string): string {
@@ -100,6 +109,11 @@ export function readConfig(env: Env): Config {
     publicUrl: readPublicUrl(env.PUBLIC_URL || `http://localhost:${port}`),
     dataDir,
     databaseUrl: readDatabaseUrl(env.DATABASE_URL),
+    s3: readS3(env),
+    metrics: env.METRICS_PORT?.trim()
+      ? { host: env.METRICS_HOST || '127.0.0.1', port: readPort(env, 'METRICS_PORT') }
+      : undefined,
+    drainMs: readNumber('DRAIN_SECONDS', env.DRAIN_SECONDS || '0', 300) * 1000,
     trustedProxies: readProxies(env.TRUSTED_PROXIES || 'loopback'),
     logLevel: readLogLevel(env.LOG_LEVEL?.toLowerCase() || 'warn'),
     smtp: readSmtp(env),

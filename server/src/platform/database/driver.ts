@@ -14,8 +14,8 @@ export interface Connection {
 export interface Driver {
   connect(): Promise<Connection>;
   end(): Promise<void>;
-  /** Absent where no other process can share the database. `onGap` follows a lost connection. */
-  listen?(channel: string, onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
+  /** Absent where no other process can share the database. `onGap` follows a lost connection, which is called `name`. */
+  listen?(channel: string, onPayload: (payload: string) => void, onGap: () => void, name: string): Promise<void>;
 }
 
 const INT8 = 20;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { OperatorError } from '../operatorError';
-import { type Connection, type Driver, inTransaction } from './driver';
+import { type Connection, type Driver, inTransaction, withConnection } from './driver';
 
 export const MIGRATION_LOCK = 7_301;
 
@@ -21,6 +21,16 @@ const CREATE_RECORD = 'create table if not exists migrations (name text primary 
 export async function knowsMigrations(names: string[]): Promise<boolean> {
   const migrations = await scriptsIn('migrations');
   return names.every((name) => migrations.some((known) => known.name === name));
+}
+
+/** For changes to the schema that a library makes on connections of its own. */
+export function oneProcessAtATime(driver: Driver, work: () => Promise<void>): Promise<void> {
+  // The embedded database has one process, and no connection to spare for a lock.
+  if (!driver.listen) return work();
+  return withConnection(driver, async (connection) => {
+    await connection.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
+    await work().finally(() => connection.query(`select pg_advisory_unlock(${MIGRATION_LOCK})`));
+  });
 }
 
 /** Refuses a database that has had a migration which this release lacks. */

@@ -29,17 +29,18 @@ export async function openPostgres(url: string, log: Logger): Promise<Driver> {
   const nameOf = statementNames();
 
   let listener: pg.Client | undefined;
-  const listen: NonNullable<Driver['listen']> = async (channel, onPayload, onGap) => {
+  const listen: NonNullable<Driver['listen']> = async (channel, onPayload, onGap, name) => {
     const client = new pg.Client({ ...settings, keepAlive: true });
     listener = client;
     client.on('error', () => {});
     client.on('notification', ({ payload }) => payload && onPayload(payload));
     await client.connect();
+    await client.query(`set application_name = ${client.escapeLiteral(name)}`);
     await client.query(`listen ${client.escapeIdentifier(channel)}`);
     client.once('end', async () => {
       while (!pool.ending) {
         try {
-          await listen(channel, onPayload, onGap);
+          await listen(channel, onPayload, onGap, name);
           return onGap();
         } catch {
           await sleep(RELISTEN_MS);

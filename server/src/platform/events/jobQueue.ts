@@ -1,13 +1,19 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { App } from '../app';
 import type { Db } from '../database/database';
 import { withConnection } from '../database/driver';
+import { oneProcessAtATime } from '../database/migrate';
 import { withoutInput } from '../log';
 import type { Job } from './job';
 import { Loop } from './loop';
 
 const POLL_MS = 5_000;
+/** A job whose process has not vouched for it this long is taken for abandoned, and is run again. */
+const LEASE_SECONDS = 30;
+const RENEW_MS = 7_500;
+/** The waits double from five seconds, so the last try is some two hours after the first. */
+const RETRIES = 10;
 
 /** pg-boss keeps the jobs and their retries. We fetch from it, so that one job's failure is not its batch's. */
 export class JobQueue {
@@ -15,6 +21,8 @@ export class JobQueue {
   readonly #jobs: Job<object>[];
   readonly #boss: PgBoss;
   readonly #workers = new Map<string, Loop>();
+  readonly #running = new Set<string>();
+  readonly #leases: Loop;
 
   constructor(app: App, jobs: Job<object>[]) {
     this.#app = app;
@@ -36,12 +44,20 @@ export class JobQueue {
       deleteAfterDays: 1,
     });
     this.#boss.on('error', (err) => app.log.error({ err }, 'job upkeep failed'));
+    this.#leases = new Loop(
+      () => this.#renewLeases(),
+      (err) => app.log.error({ err }, 'could not renew running jobs'),
+    );
   }
 
   async start(): Promise<void> {
-    await this.#boss.start();
+    // Two processes that make pg-boss's tables at once collide or deadlock.
+    await oneProcessAtATime(this.#app.driver, async () => {
+      await this.#boss.start();
+      for (const { name } of this.#jobs) await this.#boss.createQueue(name);
+    });
+    this.#leases.start(RENEW_MS);
     for (const job of this.#jobs) {
-      await this.#boss.createQueue(job.name);
       const onError = (err: unknown): void => this.#app.log.error({ err, job: job.name }, 'could not fetch jobs');
       const worker = new Loop(() => this.#runBatch(job), onError);
       this.#workers.set(job.name, worker);
@@ -56,7 +72,8 @@ export class JobQueue {
     const rows = entries.map(({ job, data }) => ({
       name: job.name,
       data,
-      retryLimit: job.retries ?? 5,
+      retryLimit: job.retries ?? RETRIES,
+      expireInSeconds: LEASE_SECONDS,
       retryDelay: 5,
       retryBackoff: true,
     }));
@@ -69,18 +86,30 @@ export class JobQueue {
 
   async stop(): Promise<void> {
     await Promise.all([...this.#workers.values()].map((worker) => worker.stop()));
+    await this.#leases.stop();
     await this.#boss.stop({ graceful: false });
+  }
+
+  /** pg-boss knows only a time limit. Moving a job's start turns that into a lease, which a long import can keep. */
+  async #renewLeases(): Promise<boolean> {
+    if (this.#running.size > 0)
+      await sql`update pgboss.job set started_on = now() where id = any (${[...this.#running]})`.execute(this.#app.db);
+    await this.#boss.expire();
+    return false;
   }
 
   async #runBatch(job: Job<object>): Promise<boolean> {
     const batch = await this.#boss.fetch<object>(job.name, { batchSize: job.concurrency ?? 1 });
     await Promise.all(
       batch.map(async ({ id, data }) => {
+        this.#running.add(id);
         try {
           await job.run(this.#app, data);
         } catch (err) {
           this.#app.log.warn({ err, job: job.name }, 'a job failed');
           return this.#boss.fail(job.name, id, { reason: withoutInput(err) });
+        } finally {
+          this.#running.delete(id);
         }
         await this.#boss.deleteJob(job.name, id);
       }),

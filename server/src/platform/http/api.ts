@@ -6,11 +6,16 @@ import type { App } from '../app';
 import { authenticate, refuseOtherSites } from '../auth/requests';
 import type { Actor } from '../auth/tokens';
 import { isWriting } from '../auth/writingStops';
+import { outageOf } from '../outage';
 import { jsonSchemaOf } from './jsonSchema';
+import { routeOf } from './requestLog';
 import type { Route } from './route';
+import { UploadBudget } from './uploadBudget';
 import { checkParams, parserOf } from './validation';
 
-function register(http: FastifyInstance, app: App, { name, handle }: Route): void {
+const RETRY_SECONDS = 5;
+
+function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name, handle }: Route): void {
   const endpoint: Endpoint = endpoints[name];
   const [method = '', url = ''] = name.split(' ');
   const writing = isWriting(name);
@@ -32,6 +37,7 @@ function register(http: FastifyInstance, app: App, { name, handle }: Route): voi
       if (endpoint.public) return;
       const actor = await authenticate(app, request.headers, endpoint.despite, writing);
       if (endpoint.upload?.roles?.includes(actor.role) === false) throw new ApiError('not_found');
+      if (endpoint.upload) uploads.admit(actor.userId, request, reply);
       request.setDecorator('actor', actor);
     },
     async handler(request, reply) {
@@ -47,7 +53,8 @@ function register(http: FastifyInstance, app: App, { name, handle }: Route): voi
         request,
         reply,
       };
-      const answer = await handle(context as never);
+      const handling = handle(context as never);
+      const answer = await (endpoint.upload ? uploads.holdDuring(request, handling) : handling);
       if (endpoint.fromProvider) return reply.redirect(String(answer), 303);
       if (endpoint.download) reply.type(endpoint.download);
       else if (!endpoint.reply) return reply.code(204).send();
@@ -60,9 +67,9 @@ function refusalOf(error: FastifyError | ApiError, request: FastifyRequest): Api
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return new ApiError('too_large', { limit: request.routeOptions.bodyLimit });
   if (error.statusCode && error.statusCode < 500) return new ApiError('invalid');
-  // The route's pattern and not its address, which may hold a signature.
-  request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'a request failed');
-  return new ApiError('server_error');
+  request.log.error({ err: error, route: routeOf(request) }, 'a request failed');
+  const outage = outageOf(error);
+  return new ApiError(outage ?? 'server_error', outage === 'unavailable' ? { retryAfterSeconds: RETRY_SECONDS } : {});
 }
 
 export function serveApi(http: FastifyInstance, app: App): void {
@@ -80,5 +87,6 @@ export function serveApi(http: FastifyInstance, app: App): void {
       .type('application/json')
       .send({ error: code, ...details });
   });
-  for (const route of routes) register(http, app, route);
+  const uploads = new UploadBudget();
+  for (const route of routes) register(http, app, uploads, route);
 }

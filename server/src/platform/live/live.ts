@@ -45,6 +45,15 @@ export class Live {
     await Promise.all(this.#delivering);
   }
 
+  get socketCount(): number {
+    return this.#sockets.count;
+  }
+
+  /** Sends clients to another process. Events of requests still under way go on being relayed until `stop`. */
+  closeSockets(): void {
+    this.#sockets.close();
+  }
+
   async stop(): Promise<void> {
     await this.settle();
     this.#sockets.close();

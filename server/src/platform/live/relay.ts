@@ -4,11 +4,13 @@ import { sql } from 'kysely';
 import type { App } from '../app';
 import type { Audience } from '../audience';
 import { Loop } from '../events/loop';
+import { listenerName, Peers } from './peers';
 
 const CHANNEL = 'live';
 /** A NOTIFY holds 8,000 bytes, and an event with its audience stays under 250. */
 const EVENTS_PER_NOTIFY = 30;
 const RETRY_MS = 2_000;
+const GOODBYE = 'goodbye';
 
 type Entry = [Audience, LiveEvent];
 
@@ -18,6 +20,7 @@ export class Relay {
   readonly #self = randomUUID();
   readonly #waiting: Entry[] = [];
   readonly #loop: Loop;
+  #peers: Peers | undefined;
 
   constructor(app: App) {
     this.#app = app;
@@ -29,11 +32,15 @@ export class Relay {
   }
 
   async listen(onEvent: (...entry: Entry) => void, onGap: () => void): Promise<void> {
+    if (!this.#app.driver.listen) return;
     const onPayload = (payload: string): void => {
-      if (payload.startsWith(this.#self)) return;
-      for (const entry of JSON.parse(payload.slice(this.#self.length)) as Entry[]) onEvent(...entry);
+      const [sender, said] = [payload.slice(0, this.#self.length), payload.slice(this.#self.length)];
+      if (sender === this.#self) return;
+      if (said === GOODBYE) this.#peers?.saidGoodbye(sender);
+      else for (const entry of JSON.parse(said) as Entry[]) onEvent(...entry);
     };
-    await this.#app.driver.listen?.(CHANNEL, onPayload, onGap);
+    await this.#app.driver.listen(CHANNEL, onPayload, onGap, listenerName(this.#self));
+    this.#peers = new Peers(this.#app, onGap);
   }
 
   send(audience: Audience, event: LiveEvent): void {
@@ -45,12 +52,19 @@ export class Relay {
   async stop(): Promise<void> {
     await this.#loop.wake();
     await this.#loop.stop();
+    await this.#peers?.stop();
+    // Without it, the others take this process for lost, which is right if anything is still waiting.
+    if (this.#peers && this.#waiting.length === 0) await this.#notify(GOODBYE).catch(() => {});
+  }
+
+  async #notify(said: string): Promise<void> {
+    await sql`select pg_notify(${CHANNEL}, ${this.#self + said})`.execute(this.#app.db);
   }
 
   async #sendBatch(): Promise<boolean> {
     const batch = this.#waiting.slice(0, EVENTS_PER_NOTIFY);
     if (batch.length === 0) return false;
-    await sql`select pg_notify(${CHANNEL}, ${this.#self + JSON.stringify(batch)})`.execute(this.#app.db);
+    await this.#notify(JSON.stringify(batch));
     this.#waiting.splice(0, batch.length);
     return true;
   }

@@ -9,7 +9,9 @@ import type { Actor } from '../auth/tokens';
 const HEARTBEAT_MS = 30_000;
 /** A reader this far behind is dropped. It catches up when it reconnects. */
 const MOST_BUFFERED_BYTES = 1024 * 1024;
+const CLOSE_GOING_AWAY = 1001;
 const CLOSE_BAD_FRAME = 1008;
+const GOODBYE_MS = 1_000;
 
 const Frame = type('string.json.parse').to(
   type({ type: "'ping'" }).or({ type: "'subscribe'", to: type({ channel: 'string', 'threadId?': 'string' }).array() }),
@@ -30,8 +32,13 @@ function wants({ subscription }: Listener, event: LiveEvent): boolean {
   return subscription.some((to) => to.channel === event.channel && (!to.threadId || to.threadId === threadId));
 }
 
+function dropIfBehind(socket: WebSocket): void {
+  if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
+}
+
 function answer({ socket }: Listener, frame: ServerFrame): void {
   socket.send(JSON.stringify(frame));
+  dropIfBehind(socket);
 }
 
 /** This process's open sockets, by user. */
@@ -46,6 +53,10 @@ export class Sockets {
 
   get isEmpty(): boolean {
     return this.#byUser.size === 0;
+  }
+
+  get count(): number {
+    return this.#all().length;
   }
 
   /** Without an actor the socket opens only to be closed, since a browser cannot read the status of a refused upgrade. */
@@ -81,7 +92,8 @@ export class Sockets {
   close(): void {
     clearInterval(this.#heartbeat);
     this.#server.close();
-    this.dropAll();
+    for (const { socket } of this.#all()) socket.close(CLOSE_GOING_AWAY);
+    setTimeout(() => this.dropAll(), GOODBYE_MS).unref();
   }
 
   #all(): Listener[] {
@@ -96,6 +108,8 @@ export class Sockets {
       listeners.delete(listener);
       if (listeners.size === 0) this.#byUser.delete(actor.userId);
     });
+    // ws answers each ping by itself, read or not.
+    socket.on('ping', () => dropIfBehind(socket));
     socket.on('pong', () => {
       listener.answered = true;
     });

@@ -8,6 +8,9 @@ import { Refused } from './refusal';
 const MOST_ENTRIES = 1_000;
 /** A workbook is parsed whole, at many times its size in memory. */
 const WORKBOOK_UNPACKED_BYTES = 200 * 1024 * 1024;
+/** Rosters pack to a tenth or a thirtieth. What packs far better than that is made to fill memory. */
+const MOST_GROWTH = 100;
+const HARMLESS_BYTES = 32 * 1024 * 1024;
 
 const ZIP = Buffer.from('PK');
 const OLD_EXCEL = Buffer.from('d0cf11e0', 'hex');
@@ -23,7 +26,12 @@ export function isZip(bytes: Buffer): boolean {
 }
 
 function requireWithin(bytes: number, limit: number): void {
-  if (bytes > limit) throw new Refused('too_large', `${limit / 1024 / 1024} MB`);
+  if (bytes > limit) throw new Refused('too_large', `${Math.round(limit / 1024 / 1024)} MB`);
+}
+
+function requireNoBomb(files: RosterFile[], archive: Buffer): RosterFile[] {
+  requireWithin(totalSize(files), Math.max(HARMLESS_BYTES, archive.length * MOST_GROWTH));
+  return files;
 }
 
 /** Leaves out what operating systems and Excel put beside people's files. */
@@ -55,8 +63,11 @@ export function totalSize(files: RosterFile[]): number {
   return files.reduce((sum, file) => sum + file.size, 0);
 }
 
-export async function requireModestWorkbook(name: string, bytes: Buffer): Promise<void> {
-  requireWithin(totalSize(await entriesOf(name, bytes)), WORKBOOK_UNPACKED_BYTES);
+/** Without its pictures and the like. */
+export async function workbookParts(name: string, bytes: Buffer): Promise<RosterFile[]> {
+  const parts = (await entriesOf(name, bytes)).filter((part) => /\.(xml|rels)$/i.test(part.name));
+  requireWithin(totalSize(parts), WORKBOOK_UNPACKED_BYTES);
+  return requireNoBomb(parts, bytes);
 }
 
 function chooseFrom(files: RosterFile[]): RosterFile[] {
@@ -79,7 +90,7 @@ export async function filesInUpload(name: string, bytes: Buffer): Promise<Roster
   const holds = (path: string): boolean => entries.some((entry) => entry.name === path);
   if (holds('content.xml')) throw new Refused('unsupported_format', 'OpenDocument');
   if (holds('Index/Document.iwa')) throw new Refused('unsupported_format', 'Apple Numbers');
-  return holds('xl/workbook.xml') ? itself : chooseFrom(entries);
+  return holds('xl/workbook.xml') ? itself : requireNoBomb(chooseFrom(entries), bytes);
 }
 
 export async function filesAtPath(path: string): Promise<RosterFile[]> {

@@ -4,9 +4,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
-import readWorkbook from 'read-excel-file/node';
-import { isZip, type RosterFile, requireModestWorkbook } from './files';
+import { isZip, type RosterFile } from './files';
 import { Refused } from './refusal';
+import { tabsIn } from './workbook';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How far down a header may be, under titles and empty rows. */
@@ -111,11 +111,7 @@ function csvTable(file: string, raw: Buffer, score: HeaderScore, onRead: (bytes:
 }
 
 async function workbookTables(file: string, bytes: Buffer, score: HeaderScore): Promise<Table[]> {
-  await requireModestWorkbook(file, bytes);
-  const tabs = await readWorkbook(bytes).catch(() => {
-    throw new Refused('damaged_file', file);
-  });
-  const filled = tabs.filter(({ data }) => data.length > 0);
+  const filled = (await tabsIn(file, bytes)).filter(({ data }) => data.length > 0);
   return filled.map(({ sheet, data }) => {
     const rows = data.map((cells) =>
       cells.map((cell) => (cell instanceof Date ? cell.toISOString() : String(cell ?? ''))),
