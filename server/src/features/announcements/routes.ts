@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { accessPostToEdit } from '../stories/access';
+import { keepOnTop } from '../stories/onTop';
 import { announceStory } from '../stories/posts';
 import { accessStory } from '../stories/queries';
 import { createAnnouncement } from './announce';
@@ -27,6 +28,7 @@ export const announcements: Feature = {
         const { id, title } = await accessPostToEdit(change.tx, actor, params.storyId);
         if (!title) throw notFound();
         await change.tx.updateTable('posts').set(body).where('id', '=', id).execute();
+        await keepOnTop(change.tx, id);
         announceStory(change, id);
       }),
     ),

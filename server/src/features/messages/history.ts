@@ -3,11 +3,12 @@ import { pageSizes } from '@classroom/contract/limits';
 import type { Message } from '@classroom/contract/messages';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
-import type { Actor } from '../../platform/auth/tokens';
+import type { Actor, Viewer } from '../../platform/auth/tokens';
 import { pageOf, past } from '../../platform/database/paging';
+import { isoInstant, prepared } from '../../platform/database/prepared';
 import { notFound } from '../../platform/http/route';
 import { presentPhoto, type StoredPhoto, storedPhoto } from '../photos/links';
-import { mayRead, readableThreadIds, sideOf } from './access';
+import { isReader, readableThreadIds, sideOf } from './access';
 
 type Page = 'GET /api/threads/:threadId/messages';
 type Found = 'GET /api/messages';
@@ -16,42 +17,38 @@ export type MessageRow = Omit<Message, 'photo'> & { photo: StoredPhoto | null };
 
 /** A `MessageRow` from the message `m`, in the thread `t`, sent by `sender`. */
 export const messageColumns = sql`
-  m.id, m.thread_id, m.seq, m.sender_id, sender.name as sender_name, m.sender_id = t.parent_id as from_family, m.lang, m.sent_at,
-  m.unsent_at is not null as unsent,
+  m.id, m.thread_id as "threadId", m.seq, m.sender_id as "senderId", sender.name as "senderName",
+  m.sender_id = t.parent_id as "fromFamily", m.lang, m.unsent_at is not null as unsent,
+  ${isoInstant('m.sentAt')} as "sentAt",
   case when m.unsent_at is null then m.body else '' end as body,
-  case when m.unsent_at is null then ${storedPhoto('m.photoId')} end as photo`;
+  case when m.unsent_at is null and m.photo_id is not null then ${storedPhoto('m.photoId')} end as photo`;
 
 export const messagesWithSenders = sql`messages m join threads t on t.id = m.thread_id join users sender on sender.id = m.sender_id`;
 
 export function presentMessage<Row extends MessageRow>(app: App, actor: Actor, row: Row): Omit<Row, 'photo'> & Message {
-  return { ...row, photo: row.photo && presentPhoto(app, actor, row.photo) };
+  return (row.photo ? { ...row, photo: presentPhoto(app, actor, row.photo) } : row) as Omit<Row, 'photo'> & Message;
 }
 
+type PageWanted = Viewer & { threadId: string; before?: number; after?: number };
+
 /** Sequence numbers have no gaps, so a page is a range of them, at the same cost in a thread of any length. */
-export async function messagesPage(
-  app: App,
-  actor: Actor,
-  threadId: string,
-  { before, after }: Query<Page>,
-): Promise<Reply<Page>> {
-  const { lastSeq, unsentSeqs } = await app.db
-    .selectFrom('threads')
-    .where('id', '=', threadId)
-    .where(mayRead(actor, threadId))
-    .select([
-      'lastSeq',
-      sql<number[]>`array(select seq from messages where thread_id = threads.id and unsent_at is not null)`.as(
-        'unsentSeqs',
-      ),
-    ])
-    .executeTakeFirstOrThrow(notFound);
-  const end = Math.min(lastSeq, (before ?? Infinity) - 1, (after ?? Infinity) + pageSizes.messages);
-  const { rows } = await sql<MessageRow>`
-    select ${messageColumns} from ${messagesWithSenders}
-    where m.thread_id = ${threadId} and m.seq > ${after ?? end - pageSizes.messages} and m.seq <= ${end}
-    order by m.seq
-  `.execute(app.db);
-  return { items: rows.map((row) => presentMessage(app, actor, row)), lastSeq, unsentSeqs };
+const readPage = prepared<PageWanted, Omit<Reply<Page>, 'items'> & { items: MessageRow[] }>(
+  ({ threadId, userId, role, before, after }) => sql`
+    select t.last_seq as "lastSeq",
+      array(select seq from messages where thread_id = t.id and unsent_at is not null) as "unsentSeqs",
+      (select coalesce(json_agg(message), '[]') from (
+        select ${messageColumns} from messages m, lateral (select name from users where id = m.sender_id limit 1) sender
+        where m.thread_id = t.id and m.seq > coalesce(${after}::int, page.last - ${sql.lit(pageSizes.messages)}) and m.seq <= page.last
+        order by m.seq limit ${sql.lit(pageSizes.messages)}
+      ) message) as items
+    from threads t, lateral (select least(t.last_seq, ${before}::int - 1, ${after}::int + ${sql.lit(pageSizes.messages)}) as last) page
+    where t.id = ${threadId} and ${isReader(sql`t.id`, sql`${userId}`, sql`${role}`)}`,
+);
+
+export async function messagesPage(app: App, actor: Actor, threadId: string, query: Query<Page>): Promise<Reply<Page>> {
+  const [page] = await readPage(app, { ...query, ...actor, threadId });
+  if (!page) throw notFound();
+  return { ...page, items: page.items.map((row) => presentMessage(app, actor, row)) };
 }
 
 /** Every word must be there, and may be the start of a longer one. */

@@ -1,14 +1,17 @@
 import { ApiError } from '@classroom/contract/errors';
 import type { Message } from '@classroom/contract/messages';
+import { recognizeLanguage } from '@classroom/contract/phrases/recognize';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
 import type { Actor } from '../../platform/auth/tokens';
+import { batched } from '../../platform/batches';
 import { isUniqueViolation } from '../../platform/database/database';
+import { lookUp, prepared } from '../../platform/database/prepared';
 import type { Notice, NoticeKind } from '../../platform/events/notice';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
-import { writtenIn } from '../translation/writtenIn';
-import { mayRead, sideOf } from './access';
+import { likeliestLanguage } from '../translation/writtenIn';
+import { isReader } from './access';
 import { type MessageRow, messageColumns, messagesWithSenders, presentMessage } from './history';
 import { describeThread } from './threads';
 
@@ -34,51 +37,78 @@ export interface Draft {
   photoId?: string;
 }
 
+type Stored = MessageRow & { readerIds: string[] };
+
 /**
- * The hot path, as one statement: check access, take the next number, store the message and its event row.
- * The thread's row lock orders senders, and a statement that fails gives its number back.
+ * The hot path, as one statement for a batch: check access, take each thread's next number, store the message and its
+ * event row. Threads are locked in id order, so that two servers cannot deadlock, and a failure gives the numbers back.
  */
-async function insertMessage(
-  app: App,
-  actor: Actor,
-  draft: Draft,
-): Promise<(MessageRow & { readerIds: string[] }) | undefined> {
-  const { id, threadId, body, photoId = null } = draft;
-  const now = app.clock.now();
-  const readSeq = sql.ref(sideOf(actor).mine);
-  const notice: Omit<Notice, 'params'> = {
-    audience: { kind: actor.role === 'parent' ? 'thread_answerers' : 'thread_family', id: threadId },
-    link: { type: 'thread', id: threadId },
-    actorId: actor.userId,
-  };
-  const { rows } = await sql<MessageRow & { readerIds: string[] }>`
-    with t as (
-      update threads set last_seq = last_seq + 1, last_message_at = ${now}, done = done and ${actor.role !== 'parent'},
+const insertMessages = prepared<{ drafts: string; now: string }, Stored>(
+  ({ drafts, now }) => sql`
+    with draft as materialized (
+      select d.*, d.role = 'parent' as from_family
+      from json_to_recordset(${drafts}::json)
+        d (id uuid, thread_id uuid, user_id uuid, role text, body text, recognized text, photo_id uuid, notice jsonb)
+      where ${isReader(sql`d.thread_id`, sql`d.user_id`, sql`d.role`)}
+        and ${lookUp(sql`access.open_threads o where o.thread_id = d.thread_id`)}
+        and not ${lookUp(sql`messages where id = d.id`)}
+        and (d.photo_id is null or ${lookUp(sql`photos where id = d.photo_id and owner_id = d.user_id`)})
+    ), t as (
+      update threads t set last_seq = last_seq + 1, last_message_at = ${now}, done = done and not d.from_family,
         -- Sending from a queue must not mark as read what has arrived meanwhile.
-        ${readSeq} = case when ${readSeq} = last_seq then last_seq + 1 else ${readSeq} end
-      where id = ${threadId} and ${mayRead(actor, threadId)}
-        and exists (select from access.open_threads where thread_id = ${threadId})
-        and not exists (select from messages where id = ${id})
-        and (${photoId}::uuid is null or exists (select from photos where id = ${photoId} and owner_id = ${actor.userId}))
-      returning id, parent_id, last_seq, last_message_at
-    ), sender as (
-      select id, name from users where id = ${actor.userId}
+        parent_read_seq = parent_read_seq + (d.from_family and parent_read_seq = last_seq)::int,
+        staff_read_seq = staff_read_seq + (not d.from_family and staff_read_seq = last_seq)::int
+      from draft d
+      where t.id = d.thread_id and t.id = any (array(
+        select id from threads where id = any (array(select thread_id from draft)) order by id for no key update
+      ))
+      returning t.id, t.parent_id, t.last_seq, d.id as message_id, d.user_id, d.body, d.recognized, d.photo_id, d.notice
+    ), sender as materialized (
+      select t.message_id, u.name, u.language from t, lateral (select name, language from users where id = t.user_id limit 1) u
     ), m as (
       insert into messages (id, thread_id, seq, sender_id, body, lang, photo_id, sent_at)
-      select ${id}, t.id, t.last_seq, sender.id, ${body}, ${writtenIn(body, actor.userId)}, ${photoId}, t.last_message_at
-      from t, sender
+      select t.message_id, t.id, t.last_seq, t.user_id, t.body, ${likeliestLanguage(sql`t.recognized`, sql`sender.language`)}, t.photo_id, ${now}
+      from t join sender using (message_id)
       returning *
     ), event as (
       insert into events (type, name, due_at, payload)
-      select 'notice', ${messageSent.name}, m.sent_at, ${JSON.stringify(notice)}::jsonb
-        || jsonb_build_object('params', jsonb_build_object('sender', sender.name, 'messageId', m.id))
-      from m, sender
+      select 'notice', ${messageSent.name}, ${now},
+        t.notice || jsonb_build_object('params', jsonb_build_object('sender', sender.name, 'messageId', t.message_id))
+      from t join sender using (message_id)
     )
-    select ${messageColumns}, array(select user_id::text from access.thread_readers where thread_id = ${threadId}) as reader_ids
-    from m, t, sender
-  `.execute(app.db);
-  return rows[0];
+    select ${messageColumns}, to_json(array(select user_id from access.thread_readers where thread_id = t.id)) as "readerIds"
+    from m join t on t.message_id = m.id join sender using (message_id)`,
+);
+
+function rowOf({ userId, role }: Actor, { id, threadId, body, photoId }: Draft): object {
+  const notice: Omit<Notice, 'params'> = {
+    audience: { kind: role === 'parent' ? 'thread_answerers' : 'thread_family', id: threadId },
+    link: { type: 'thread', id: threadId },
+    actorId: userId,
+  };
+  return {
+    id,
+    thread_id: threadId,
+    user_id: userId,
+    role,
+    body,
+    recognized: recognizeLanguage(body),
+    photo_id: photoId,
+    notice,
+  };
 }
+
+/** Each is answered after its commit. A thread has one message in a batch. */
+const insertMessage = batched(
+  async (app: App, sends: { actor: Actor; draft: Draft }[]): Promise<(Stored | undefined)[]> => {
+    const drafts = JSON.stringify(sends.map(({ actor, draft }) => rowOf(actor, draft)));
+    const stored = new Map(
+      (await insertMessages(app, { drafts, now: app.clock.now() })).map((row) => [row.threadId, row]),
+    );
+    return sends.map(({ draft }) => stored.get(draft.threadId));
+  },
+  ({ draft }) => draft.threadId,
+);
 
 /** Nothing was stored: either this is a repeat, which gets the first result, or it is refused. */
 async function firstResult(app: App, actor: Actor, { id, threadId }: Draft): Promise<MessageRow> {
@@ -93,7 +123,7 @@ async function firstResult(app: App, actor: Actor, { id, threadId }: Draft): Pro
 
 export async function sendMessage(app: App, actor: Actor, draft: Draft): Promise<Message> {
   if (!draft.body && !draft.photoId) throw invalidField('body', 'required');
-  const stored = await insertMessage(app, actor, draft).catch((error: unknown) => {
+  const stored = await insertMessage(app, { actor, draft }).catch((error: unknown) => {
     // The same message, sent twice at the same moment.
     if (isUniqueViolation(error)) return undefined;
     throw error;

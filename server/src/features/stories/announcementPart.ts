@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Actor } from '../../platform/auth/tokens';
+import type { Viewer } from '../../platform/auth/tokens';
 
-function askOf({ userId }: Actor, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
+function askOf({ userId }: Viewer, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     select json_build_object(
       'kind', k.kind, 'dueDay', k.due_day,
@@ -10,14 +10,15 @@ function askOf({ userId }: Actor, childIds: RawBuilder<unknown>): RawBuilder<unk
       'children', (select coalesce(json_agg(json_build_object(
           'id', s.id, 'firstName', s.first_name, 'lastInitial', s.last_initial,
           'answered', exists (select from access.standing_answers a where a.post_id = p.id and a.student_id = s.id),
-          'mine', (select to_json(a) from answers a
+          'mine', (select json_build_object('allowed', allowed, 'replies', replies, 'signedName', signed_name, 'signedAt', signed_at)
+            from answers a
             where a.post_id = p.id and a.student_id = s.id and a.user_id = ${userId} and not a.on_paper)
         ) order by s.first_name, s.id), '[]') from students s where s.id in ${childIds})
     ) from asks k where k.post_id = p.id)`;
 }
 
 /** What makes the post `p` an announcement, or null. `childIds` gives the viewer's children whom it concerns. */
-export function announcementPart(actor: Actor, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
+export function announcementPart(actor: Viewer, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`case when p.title <> '' then json_build_object(
     'title', p.title, 'urgent', p.urgent, 'pinned', p.pinned,
     'to', (select case when p.district_wide then d.name else s.name end

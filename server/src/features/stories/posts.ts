@@ -11,6 +11,7 @@ import { discardUnheldPhotos } from '../photos/files';
 import { writtenIn } from '../translation/writtenIn';
 import type { Post } from './access';
 import { storyPosted } from './notices';
+import { keepOnTop } from './onTop';
 
 /** Makes an attachment due for the next sweep. */
 const LONG_AGO = new Date(0).toISOString();
@@ -85,6 +86,7 @@ export async function storePost(
       .insertInto('postSchools')
       .values(schoolIds.map((schoolId) => ({ postId: id, schoolId, postedAt: now })))
       .execute();
+  if (pinned || urgent) await keepOnTop(tx, id);
   await setPhotos(change, actor, id, photos);
   announceStory(change, id);
   return true;

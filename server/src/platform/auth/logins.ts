@@ -3,9 +3,11 @@ import { ApiError } from '@classroom/contract/errors';
 import { type Role, roles } from '@classroom/contract/roles';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { App } from '../app';
+import { batched } from '../batches';
 import type { Change } from '../change';
 import { after, DAY, MINUTE } from '../clock';
 import type { Db } from '../database/database';
+import { lookUp, prepared } from '../database/prepared';
 import type { Actor, Viewer } from './tokens';
 
 export const IDLE_LIMIT = 90 * DAY;
@@ -22,29 +24,42 @@ export async function rolesOf(db: Db, userId: string): Promise<Role[]> {
   return roles.filter((role) => held.some((row) => row.role === role));
 }
 
-/** The login's actor, while both the login and the membership are live, and whatever still holds it back. */
-export async function heldActor(
-  app: App,
-  { loginId, role }: Omit<Actor, 'userId'>,
-): Promise<{ actor: Actor; hold: LoginHold | null; writingStopped: boolean } | undefined> {
-  // Only these roles can be required to have one, so the others' requests do not pay for the check.
-  const lacksFactor =
-    role === 'district_admin' || role === 'principal'
-      ? sql`exists (select from access.second_factor_required q where q.user_id = l.user_id and q.role = ${role})
-          and not exists (select from second_factors f where f.user_id = l.user_id and f.confirmed)`
-      : sql`false`;
-  const { rows } = await sql<{ userId: string; hold: LoginHold | null; writingStopped: boolean }>`
-    select l.user_id, case when l.awaits_code then 'second_factor_needed' when ${lacksFactor} then 'second_factor_required' end as hold,
-      exists (select from writing_stops w where w.user_id = l.user_id and w.role = ${role}) as writing_stopped
-    from logins l
-    where l.id = ${loginId} and l.expires_at > ${app.clock.now()}
-      and exists (select from access.roles r where r.user_id = l.user_id and r.role = ${role})
-  `.execute(app.db);
-  return rows[0] && { ...rows[0], actor: { userId: rows[0].userId, role, loginId } };
+type Claim = Omit<Actor, 'userId'>;
+
+interface Held {
+  actor: Actor;
+  hold: LoginHold | null;
+  writingStopped: boolean;
 }
 
+const readLogins = prepared<{ claims: string; now: string }, Omit<Held, 'actor'> & { userId: string | null }>(
+  ({ claims, now }) => sql`
+    select l.user_id as "userId", case
+        when l.awaits_code then 'second_factor_needed'
+        -- Only these roles can be required to have one, so the others' requests do not pay for the check.
+        when c.role in ('district_admin', 'principal') and ${lookUp(sql`access.second_factor_required q where q.user_id = l.user_id and q.role = c.role`)}
+          and not ${lookUp(sql`second_factors f where f.user_id = l.user_id and f.confirmed`)} then 'second_factor_required'
+      end as hold,
+      ${lookUp(sql`writing_stops w where w.user_id = l.user_id and w.role = c.role`)} as "writingStopped"
+    from rows from (json_to_recordset(${claims}::json) as ("loginId" uuid, role text)) with ordinality c (login_id, role, at)
+    left join lateral (
+      select * from logins l where l.id = c.login_id and l.expires_at > ${now}
+        and ${lookUp(sql`access.roles r where r.user_id = l.user_id and r.role = c.role`)} limit 1
+    ) l on true
+    order by c.at`,
+);
+
+/** The login's actor, while both the login and the membership are live, and whatever still holds it back. */
+export const heldActor = batched(async (app: App, claims: Claim[]): Promise<(Held | undefined)[]> => {
+  const rows = await readLogins(app, { claims: JSON.stringify(claims), now: app.clock.now() });
+  return rows.map(({ userId, hold, writingStopped }, index) => {
+    const { loginId, role } = claims[index] as Claim;
+    return userId ? { actor: { userId, role, loginId }, hold, writingStopped } : undefined;
+  });
+});
+
 /** The actor of a login that has given its code, if it needs one. */
-export async function liveActor(app: App, claimed: Omit<Actor, 'userId'>): Promise<Actor | undefined> {
+export async function liveActor(app: App, claimed: Claim): Promise<Actor | undefined> {
   const held = await heldActor(app, claimed);
   return held?.hold === 'second_factor_needed' ? undefined : held?.actor;
 }

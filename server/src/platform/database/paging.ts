@@ -1,9 +1,13 @@
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 
+export function readCursor(cursor: string): { instant: string; id: string } {
+  const [millis, id = ''] = cursor.split('_');
+  return { instant: new Date(Number(millis)).toISOString(), id };
+}
+
 /** Rows on the far side of a cursor, in a list ordered by an instant and then an id. */
 export function past(cursor: string, side: '<' | '>', instantColumn: string, idColumn: string): RawBuilder<SqlBool> {
-  const [millis, id] = cursor.split('_');
-  const instant = new Date(Number(millis)).toISOString();
+  const { instant, id } = readCursor(cursor);
   return sql`(${sql.ref(instantColumn)}, ${sql.ref(idColumn)}) ${sql.raw(side)} (${instant}::timestamptz, ${id}::uuid)`;
 }
 

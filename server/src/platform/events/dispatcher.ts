@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { App } from '../app';
 import type { Change } from '../change';
 import { after } from '../clock';
@@ -8,10 +8,14 @@ import type { Job } from './job';
 import { JobQueue } from './jobQueue';
 import { Loop } from './loop';
 import type { Notice } from './notice';
-import { noticeKind, recordNotice } from './notifications';
+import { noticeKind, recordNotices } from './notifications';
 
-const BATCH = 100;
+const BATCH = 500;
+/** Events gather for this long, so that a busy server handles them in few transactions. */
+const GATHER_MS = 50;
 const POLL_MS = 2_000;
+
+type DueEvent = Pick<Selectable<Tables['events']>, 'type' | 'name' | 'payload'>;
 
 /** Turns due event rows into notifications and jobs. Taking a row and acting on it commit together, so each acts once. */
 export class Dispatcher {
@@ -45,7 +49,7 @@ export class Dispatcher {
   }
 
   wake(): void {
-    void this.#loop.wake();
+    this.#loop.wakeWithin(GATHER_MS);
   }
 
   /** Resolves when everything due by the clock has run, with all that it caused. */
@@ -66,19 +70,21 @@ export class Dispatcher {
   }
 
   async #drainBatch(): Promise<boolean> {
-    const queued = await this.#app.write((change) => this.#dispatchDue(change));
-    if (!queued) return false;
-    this.#batchesDone += 1;
+    const { taken, queued } = await this.#app.write(async (change) => {
+      const events = await this.#takeDue(change);
+      return { taken: events.length, queued: await this.#dispatch(change, events) };
+    });
+    if (taken > 0) this.#batchesDone += 1;
     void this.#queue.wake(queued);
-    return true;
+    return taken === BATCH;
   }
 
-  async #takeDue({ tx, now }: Change): Promise<Pick<Selectable<Tables['events']>, 'type' | 'name' | 'payload'>[]> {
+  async #takeDue({ tx, now }: Change): Promise<DueEvent[]> {
     const due = tx.selectFrom('events').select('id').where('dueAt', '<=', now).orderBy('dueAt').orderBy('id');
     const events = await tx
       .with(
         (cte) => cte('due').materialized(),
-        () => due.limit(BATCH).forUpdate().skipLocked(),
+        () => due.limit(sql.lit(BATCH)).forUpdate().skipLocked(),
       )
       .deleteFrom('events')
       .using('due')
@@ -88,17 +94,22 @@ export class Dispatcher {
     return events.sort((a, b) => a.id - b.id);
   }
 
-  /** Answers with the jobs that it queued, or with nothing if no event was due. */
-  async #dispatchDue(change: Change): Promise<Set<string> | undefined> {
-    const events = await this.#takeDue(change);
-    if (events.length === 0) return undefined;
-
+  /** Answers with the jobs that it queued. */
+  async #dispatch(change: Change, events: DueEvent[]): Promise<Set<string>> {
     const wanted = events.filter(({ type }) => type === 'job').map(({ name, payload }) => ({ name, data: payload }));
     const senders = new Set<string>();
+    const alike = new Map<string, { name: string; notices: [Notice, ...Notice[]] }>();
     for (const { name, payload } of events.filter(({ type }) => type === 'notice')) {
+      const notice = payload as Notice;
+      const key = `${name} ${notice.audience.kind}`;
+      if (!alike.get(key)?.notices.push(notice)) alike.set(key, { name, notices: [notice] });
+    }
+    for (const { name, notices } of alike.values()) {
       const kind = noticeKind(this.#app, name);
       if (!kind) this.#app.log.error({ notice: name }, 'dropped a notice that no feature lists');
-      else for (const sender of await recordNotice(this.#app, change, kind, payload as Notice)) senders.add(sender);
+      else
+        for (const sender of await recordNotices(this.#app, change, kind, notices[0].audience.kind, notices))
+          senders.add(sender);
     }
 
     const entries = [...wanted, ...[...senders].map((sender) => ({ name: pushJobName(sender), data: {} }))].flatMap(

@@ -3,10 +3,11 @@ export class Loop {
   readonly #step: () => Promise<boolean>;
   readonly #onError: (error: unknown) => void;
   #timer: NodeJS.Timeout | undefined;
+  #soon: NodeJS.Timeout | undefined;
   #running: Promise<void> | undefined;
   #wokenMeanwhile = false;
 
-  /** `step` answers whether it found work. */
+  /** `step` answers whether there is more. */
   constructor(step: () => Promise<boolean>, onError: (error: unknown) => void) {
     this.#step = step;
     this.#onError = onError;
@@ -23,6 +24,14 @@ export class Loop {
     this.#wokenMeanwhile = true;
     this.#running ??= this.#run();
     return this.#running;
+  }
+
+  /** Wakes once for all the calls in that time. */
+  wakeWithin(milliseconds: number): void {
+    this.#soon ??= setTimeout(() => {
+      this.#soon = undefined;
+      void this.wake();
+    }, milliseconds).unref();
   }
 
   async stop(): Promise<void> {

@@ -4,6 +4,7 @@ import type { App } from '../app';
 import { audiencesOf } from '../audience';
 import type { Change } from '../change';
 import type { Tables } from '../database/tables';
+import type { AudienceKind } from '../database/tables/platform';
 import { i18nFor } from '../i18n';
 import type { Notice, NoticeKind } from './notice';
 
@@ -12,45 +13,66 @@ const PREVIEW_LENGTH = 200;
 export type NotificationRow = Selectable<Tables['notifications']>;
 
 /**
- * The one way out for notifications. One statement, however large the audience: a row for each person, once however
- * often they stand in it, and unless they muted the topic, a push for each way to reach them, due after their quiet
- * hours. An urgent one heeds neither. Answers with the senders that have work.
+ * The one way out for notifications. One statement for any number of notices of one kind to one kind of audience: a
+ * row for each person, once however often they stand in it, and unless they muted the topic, a push for each way to
+ * reach them, due after their quiet hours. An urgent one heeds neither. Answers with the senders that have work.
  */
-export async function recordNotice(
+export async function recordNotices(
   app: App,
   { tx, now, announce }: Change,
   kind: NoticeKind,
-  notice: Notice,
+  audienceKind: AudienceKind,
+  notices: Notice[],
 ): Promise<string[]> {
-  const { audience, link, params, actorId = null, namedId } = notice;
-  const namedIds = [actorId, namedId].filter(Boolean);
+  const given = notices.map(({ audience, link, params, actorId, namedId }) => ({
+    audience_id: audience.id,
+    link_type: link.type,
+    link_id: link.id,
+    params,
+    actor_id: actorId,
+    named_ids: [actorId, namedId].filter(Boolean),
+  }));
   const [urgent, mailed] = [kind.urgent === true, Boolean(kind.mail && app.sendMail)];
-  const { rows } = await sql<{ sender: string }>`
+  const { rows } = await sql<{ senders: string[]; readers: string }>`
     with told as (
       insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, urgent, named_ids)
-      select user_id, ${kind.name}, ${audience.kind}, ${audience.id}, ${link.type}, ${link.id}, ${JSON.stringify(params)}, ${now}, ${urgent}, ${namedIds}::uuid[]
-      from (select distinct user_id from ${audiencesOf(audience.kind)} where id = ${audience.id}) members
-      where user_id is distinct from ${actorId}
+      select member.user_id, ${kind.name}, ${audienceKind}, n.audience_id, n.link_type, n.link_id, n.params, ${now}, ${urgent}, n.named_ids
+      from json_to_recordset(${JSON.stringify(given)}::json)
+          n (audience_id uuid, link_type text, link_id uuid, params jsonb, actor_id uuid, named_ids uuid[]),
+        lateral (select distinct user_id from ${audiencesOf(audienceKind)} where id = n.audience_id) member
+      where member.user_id is distinct from n.actor_id
       returning id, user_id
+    ), timed as materialized (
+      select told.*, case
+        when s.muted then null
+        when s.quiet_hours is null then ${now}::timestamptz
+        else after_quiet_hours(s.quiet_hours, ${now}) end as due_at
+      from told left join lateral (
+        select ${kind.topic} = any (muted_topics) as muted, quiet_hours from notification_settings
+        where user_id = told.user_id and not ${urgent} limit 1
+      ) s on true
     ), queued as (
       insert into pushes (notification_id, sender, login_id, due_at)
-      select told.id, way.sender, way.login_id, after_quiet_hours(s.quiet_hours, ${now})
-      from told left join notification_settings s on s.user_id = told.user_id and not ${urgent}, lateral (
-        select 'local' as sender, null::uuid as login_id
+      select timed.id, way.sender, way.login_id, timed.due_at from timed, lateral (
+        -- An open app is told at once, below, unless it has to wait.
+        select 'local' as sender, null::uuid as login_id where timed.due_at > ${now}
         union all
-        select 'mail', null from users u where ${mailed} and u.id = told.user_id and u.email_verified_at is not null
+        select 'mail', null from users u where ${mailed} and u.id = timed.user_id and u.email_verified_at is not null
         union all
         select * from (
-          select d.kind, d.login_id from logins l join push_devices d on d.login_id = l.id where l.user_id = told.user_id for key share of d
+          select d.kind, d.login_id from logins l join push_devices d on d.login_id = l.id where l.user_id = timed.user_id for key share of d
         ) devices
       ) way
-      where not coalesce(${kind.topic} = any (s.muted_topics), false)
+      where timed.due_at is not null
       returning sender
     )
-    select distinct sender from queued
+    select array(select distinct sender from queued) as senders,
+      (select coalesce(json_agg(array[user_id, case when due_at = ${now} then id end]), '[]')::text from timed) as readers
   `.execute(tx);
-  announce(audience, { channel: 'notifications' });
-  return rows.map((row) => row.sender);
+  const [{ senders = [], readers = '[]' } = {}] = rows;
+  for (const [id, alertId] of JSON.parse(readers) as [string, string | null][])
+    announce({ kind: 'user', id }, { channel: 'notifications', alertId: alertId ?? undefined });
+  return senders;
 }
 
 /** Whether the reader of notification `n` is in its audience now. */

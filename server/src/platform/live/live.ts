@@ -74,6 +74,10 @@ export class Live {
 
   #deliver(audience: Audience, event: LiveEvent): void {
     if (this.#sockets.isEmpty) return;
+    if (audience.kind === 'user' && event.channel !== 'access') {
+      this.#sockets.send([audience.id], event);
+      return;
+    }
     const delivery = this.#send(audience, event)
       .catch((err: unknown) => {
         this.#app.log.error({ err }, 'could not deliver a live event');

@@ -9,6 +9,8 @@ import { listenerName, Peers } from './peers';
 const CHANNEL = 'live';
 /** A NOTIFY holds 8,000 bytes, and an event with its audience stays under 250. */
 const EVENTS_PER_NOTIFY = 30;
+const NOTIFIES_AT_ONCE = 100;
+const GATHER_MS = 20;
 const RETRY_MS = 2_000;
 const GOODBYE = 'goodbye';
 
@@ -46,7 +48,7 @@ export class Relay {
   send(audience: Audience, event: LiveEvent): void {
     if (!this.#app.driver.listen) return;
     this.#waiting.push([audience, event.channel === 'messages' ? { ...event, message: undefined } : event]);
-    void this.#loop.wake();
+    this.#loop.wakeWithin(GATHER_MS);
   }
 
   async stop(): Promise<void> {
@@ -57,15 +59,20 @@ export class Relay {
     if (this.#peers && this.#waiting.length === 0) await this.#notify(GOODBYE).catch(() => {});
   }
 
-  async #notify(said: string): Promise<void> {
-    await sql`select pg_notify(${CHANNEL}, ${this.#self + said})`.execute(this.#app.db);
+  async #notify(...payloads: string[]): Promise<void> {
+    // JSON holds no line break of its own.
+    const each = sql`string_to_table(${payloads.join('\n')}, chr(10)) payload`;
+    await sql`select count(pg_notify(${CHANNEL}, ${this.#self} || payload)) from ${each}`.execute(this.#app.db);
   }
 
   async #sendBatch(): Promise<boolean> {
-    const batch = this.#waiting.slice(0, EVENTS_PER_NOTIFY);
+    const batch = this.#waiting.slice(0, EVENTS_PER_NOTIFY * NOTIFIES_AT_ONCE);
     if (batch.length === 0) return false;
-    await this.#notify(JSON.stringify(batch));
+    const payloads = Array.from({ length: Math.ceil(batch.length / EVENTS_PER_NOTIFY) }, (_, index) =>
+      JSON.stringify(batch.slice(index * EVENTS_PER_NOTIFY, (index + 1) * EVENTS_PER_NOTIFY)),
+    );
+    await this.#notify(...payloads);
     this.#waiting.splice(0, batch.length);
-    return true;
+    return payloads.length === NOTIFIES_AT_ONCE;
   }
 }

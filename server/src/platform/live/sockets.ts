@@ -69,9 +69,10 @@ export class Sockets {
   }
 
   send(userIds: Iterable<string>, event: LiveEvent): void {
-    const frame = Buffer.from(JSON.stringify(event));
+    let frame: Buffer | undefined;
     for (const userId of userIds) {
       for (const listener of this.#byUser.get(userId) ?? []) {
+        frame ??= Buffer.from(JSON.stringify(event));
         if (listener.socket.bufferedAmount > MOST_BUFFERED_BYTES) listener.socket.terminate();
         else if (wants(listener, event)) listener.socket.send(frame, { binary: false });
       }

@@ -1,6 +1,6 @@
 import type { PushSender } from './sender';
 
-/** Tells the reader's open apps, which fetch the notification and show it themselves. */
+/** Tells the reader's open apps once their quiet hours end. They fetch the notification and show it themselves. */
 export const localSender: PushSender = {
   name: 'local',
   async send({ live }, pushes) {

@@ -5,16 +5,18 @@ alter table posts
   add urgent boolean not null default false,
   add district_wide boolean not null default false,
   add nudged_at timestamptz;
-create index on posts (posted_at) where pinned or urgent;
-alter table post_audiences add for_adults boolean not null default false;
+alter table post_audiences add for_adults boolean not null default false, add on_top_until timestamptz;
+create index on post_audiences (class_id, on_top_until) where on_top_until is not null;
 
 -- A district's post has a row for each of its schools.
 create table post_schools (
   post_id uuid not null references posts,
   school_id uuid not null references schools,
   posted_at timestamptz not null,
+  on_top_until timestamptz,
   primary key (post_id, school_id)
 );
+create index on post_schools (school_id, on_top_until) where on_top_until is not null;
 create index on post_schools (school_id, posted_at, post_id);
 
 create table attachments (

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { batched } from './batches';
+
+function doubler() {
+  const batches = [];
+  const double = batched(
+    async (_owner, items) => {
+      batches.push(items.map(({ value }) => value));
+      if (items.some(({ value }) => value < 0)) throw new Error('negative');
+      return items.map(({ value }) => value * 2);
+    },
+    ({ lane }) => lane,
+  );
+  return { batches, double: (lane, value) => double(batches, { lane, value }) };
+}
+
+test('what arrives together shares a batch, except within a lane, which keeps its order', async () => {
+  const { batches, double } = doubler();
+  expect(await Promise.all([double('a', 1), double('b', 2), double('a', 3), double('a', 4), double('c', 5)])).toEqual([
+    2, 4, 6, 8, 10,
+  ]);
+  expect(batches).toEqual([[1, 2, 5], [3], [4]]);
+});
+
+test('a bad item fails alone', async () => {
+  const { double } = doubler();
+  const results = await Promise.allSettled([double('a', 1), double('b', -1), double('c', 3)]);
+  expect(results.map(({ value, reason }) => value ?? reason.message)).toEqual([2, 'negative', 6]);
+});
