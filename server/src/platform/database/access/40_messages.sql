@@ -42,9 +42,10 @@ union all
 select t.id, o.user_id, o.role
 from threads t join access.office_staff o on o.school_id = t.school_id and o.user_id <> t.parent_id;
 
+-- Scalar subqueries: given `exists` under `or`, the planner reads every guardian in the district.
 create view access.open_threads as
 select t.id as thread_id from threads t
-where exists (
-  select from access.guardians g join access.teachers teacher on teacher.class_id = g.class_id
-  where g.user_id = t.parent_id and teacher.user_id = t.teacher_id and not teacher.archived
-) or exists (select from access.school_families f where f.user_id = t.parent_id and f.school_id = t.school_id);
+where (
+  select true from access.guardians g join access.teachers teacher on teacher.class_id = g.class_id
+  where g.user_id = t.parent_id and teacher.user_id = t.teacher_id and not teacher.archived limit 1
+) or (select true from access.school_families f where f.user_id = t.parent_id and f.school_id = t.school_id limit 1);
