@@ -28,6 +28,8 @@ test('from an empty district, through import and invitations, to a parent readin
   test.slow();
   const { admin, server } = await School.setUp(await startServer());
   const desk = await open(admin, '/admin', { size: 'tablet' });
+  await expect(shown(desk, 'No recent backup')).toBeVisible();
+  await expect(shown(desk, 'No failed jobs in the past week')).toBeVisible();
   await desk.getByRole('link', { name: /^Import a roster/ }).click();
   await upload(desk, 'Choose a file', SHEET);
   await expect(shown(desk, "Choose below which column holds the students' names.")).toBeVisible();

@@ -65,6 +65,10 @@ const usualSteps: Record<string, Step> = {
 const slowSteps: Record<string, Step> = {
   'Server tests on the embedded database': vitest({ TEST_DATABASE: 'embedded' }),
   'Faults, the short version': vitest({}, '--config=faults/vitest.config.ts'),
+  async 'Packaging and backups'(report) {
+    await run(['tsx', 'scripts/build.ts', '--if-stale']);
+    await vitest({}, '--config=packaging/vitest.config.ts')(report);
+  },
   'Phone bundles': exportPhoneBundles,
   'Native projects and Swift': vitest({}, '--config', 'vitest.native.config.ts'),
 };

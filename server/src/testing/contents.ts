@@ -4,7 +4,7 @@ import { pino } from 'pino';
 import { type Env, readConfig } from '../platform/config';
 import { openDriver } from '../platform/database/database';
 import { withConnection } from '../platform/database/driver';
-import { diskStorage } from '../platform/storage';
+import { openStorage } from '../platform/openStorage';
 
 /** Runs statements where no server is running, and answers with the last one's rows. */
 export async function withDatabase(settings: Env, work) {
@@ -15,7 +15,7 @@ export async function withDatabase(settings: Env, work) {
 }
 
 export async function filesOf(settings: Env): Promise<Record<string, string>> {
-  const storage = diskStorage(readConfig(settings).dataDir);
+  const storage = await openStorage(readConfig(settings));
   const files = {};
   for await (const { path } of storage.list())
     files[path] = createHash('sha256')
