@@ -75,6 +75,7 @@ test('a permission slip goes from the teacher to a parent who reads Spanish, and
   await button(teacher, 'Close').click();
   await expectAccessible(teacher);
   await button(teacher, 'Print the list').click();
+  await expect(printout(teacher)).toContainText('Yes: 1 · No answer: 1');
   await expect(printout(teacher).getByRole('row').nth(1)).toContainText(/Ana R.*Yes.*Rosa María Reyes.*<b>Maní<\/b>/s);
   await expect(printout(teacher).getByRole('row').nth(2)).toContainText(/Bao T.*No answer/s);
 });

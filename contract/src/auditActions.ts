@@ -17,6 +17,7 @@ export const auditActions = {
     'writing_stopped',
     'writing_allowed',
   ],
+  alerts: ['urgent_alert_sent'],
   resets: ['password_reset_issued', 'password_reset', 'student_code_issued'],
   rosters: [
     'roster_imported',
@@ -29,7 +30,7 @@ export const auditActions = {
     'students_merged',
     'year_ended',
   ],
-  exports: ['student_exported', 'staff_exported', 'own_data_exported', 'points_exported'],
+  exports: ['student_exported', 'staff_exported', 'own_data_exported', 'points_exported', 'answers_exported'],
   holds: ['hold_placed', 'hold_lifted', 'retention_changed', 'retention_enforced'],
   accounts: [
     'password_changed',

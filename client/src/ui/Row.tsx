@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -66,6 +67,11 @@ export function Row({
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
+}
+
+/** A filled button for `actions`. It has no blank margin of its own, as an icon has, so it is set in from the edge. */
+export function RowButton(props: ButtonProps) {
+  return <Button compact style={{ marginEnd: space.s }} {...props} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -6,7 +6,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { saving } from '@/device/saving';
-import { formatNumber, formatPlainDay, today } from '@/i18n/format';
+import { formatPlainDay, today } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useQuery } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
@@ -25,7 +25,7 @@ import { nameInClass } from '../joining/matching';
 import { NudgeButton } from '../reach/NudgeButton';
 import { ChildAnswersDialog } from './ChildAnswersDialog';
 import { printAnswers } from './printAnswers';
-import { statusLabel, statusTones } from './words';
+import { countedStatuses, statusLabel, statusTones } from './words';
 
 function Answers({ story, ask }: { story: Story; ask: Ask }) {
   const { t } = useLingui();
@@ -54,16 +54,9 @@ function Answers({ story, ask }: { story: Story; ask: Ask }) {
               <UserText variant="heading">{story.announcement?.title ?? ''}</UserText>
               <Text variant="detail">{t`Due ${day}`}</Text>
               <Inline wrap>
-                {(['yes', 'no', 'disagree', 'missing'] as const).map(
-                  (status) =>
-                    counts[status] > 0 && (
-                      <Tag
-                        key={status}
-                        label={`${statusLabel(status, ask.kind)}: ${formatNumber(counts[status])}`}
-                        tone={statusTones[status]}
-                      />
-                    ),
-                )}
+                {countedStatuses(ask.kind, (status) => counts[status]).map(({ status, label }) => (
+                  <Tag key={status} label={label} tone={statusTones[status]} />
+                ))}
               </Inline>
               {counts.missing > 0 && story.can.edit && (
                 <Note title={plural(counts.missing, { one: '# answer is missing', other: '# answers are missing' })}>

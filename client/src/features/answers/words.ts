@@ -1,6 +1,6 @@
 import type { AnswerStatus, AskKind, ChildAnswers } from '@classroom/contract/answers';
 import { t } from '@lingui/core/macro';
-import { formatDate, formatTime } from '@/i18n/format';
+import { formatDate, formatNumber, formatTime } from '@/i18n/format';
 import type { Tone } from '@/ui/Badge';
 
 export const statusTones: Record<AnswerStatus, Tone> = {
@@ -23,4 +23,14 @@ export function describeSigning({ by, signedName, signedAt, onPaper }: ChildAnsw
     `${formatDate(signedAt, 0)}, ${formatTime(signedAt)}`,
   ];
   return onPaper ? t`On paper, entered by ${by}, ${when}` : t`Signed by ${signer}, ${when}`;
+}
+
+/** Each status that anyone has, with how many. */
+export function countedStatuses(
+  kind: AskKind,
+  countOf: (status: AnswerStatus) => number,
+): { status: AnswerStatus; label: string }[] {
+  return (['yes', 'no', 'disagree', 'missing'] as const)
+    .filter((status) => countOf(status) > 0)
+    .map((status) => ({ status, label: `${statusLabel(status, kind)}: ${formatNumber(countOf(status))}` }));
 }

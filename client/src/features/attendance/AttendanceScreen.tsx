@@ -15,7 +15,7 @@ import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Section, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme/metrics';
+import { space, useIsWide } from '@/ui/theme/metrics';
 import { FirstStep } from '../joining/JoinStatus';
 import { NoteDialog } from './NoteDialog';
 import { NoteRow } from './NoteRow';
@@ -112,8 +112,9 @@ function DayList() {
 
 export function AttendanceScreen() {
   const { t } = useLingui();
+  const hasSidebar = useIsWide();
   return (
-    <Screen title={t`Absence notes`} back="/">
+    <Screen title={t`Absence notes`} back={hasSidebar ? undefined : '/'}>
       {useMe().role === 'parent' ? <FamilyNotes /> : <DayList />}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { AttendanceNote } from '@classroom/contract/attendance';
+import { displayName } from '@classroom/contract/studentNames';
 import { useLingui } from '@lingui/react/macro';
 import { formatDateTime, formatPlainDay, formatTimeOfDay } from '@/i18n/format';
 import { api } from '@/sync/api';
@@ -6,9 +7,9 @@ import { useMe } from '@/sync/session';
 import { optimistic, refresh } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Tag } from '@/ui/Badge';
-import { Button, IconButton } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/Row';
+import { Row, RowButton } from '@/ui/Row';
 import { toastError } from '@/ui/toast';
 import { kindLooks, reasonLabels } from './words';
 
@@ -17,17 +18,13 @@ export function NoteRow({ note }: { note: AttendanceNote }) {
   const me = useMe();
   const { id, child, kind, time, reason, pickupBy, authorName, confirmedBy, withdrawn, can } = note;
   const params = { noteId: id };
-  const name = `${child.firstName} ${child.lastInitial}`.trim();
-  const what = [
-    can.withdraw && formatPlainDay(note.day),
-    t(kindLooks[kind].label),
-    time && formatTimeOfDay(time),
-    reason && t(reasonLabels[reason]),
-    pickupBy && t`Picked up by ${pickupBy}`,
-  ];
+  const name = displayName(child);
+  const what = [can.withdraw && formatPlainDay(note.day), t(kindLooks[kind].label), time && formatTimeOfDay(time)];
+  const why = [reason && t(reasonLabels[reason]), pickupBy && t`Picked up by ${pickupBy}`];
   const from = can.withdraw
     ? [confirmedBy ? t`Confirmed by the office` : t`Waiting for the office`]
-    : [...note.classNames, authorName, formatDateTime(note.createdAt)];
+    : [...note.classNames, authorName];
+  const sent = [!can.withdraw && formatDateTime(note.createdAt)];
 
   function markConfirmed() {
     const confirmed = (each: AttendanceNote) =>
@@ -38,13 +35,20 @@ export function NoteRow({ note }: { note: AttendanceNote }) {
   }
 
   async function withdraw() {
-    if (!(await confirm({ title: t`Withdraw this note?`, action: t`Withdraw`, danger: true }))) return;
+    if (
+      !(await confirm({
+        title: t`Withdraw this note?`,
+        action: t`Withdraw`,
+        danger: true,
+      }))
+    )
+      return;
     await api('DELETE /api/attendance-notes/:noteId', { params });
     await refresh('GET /api/attendance-notes');
   }
 
   const status = withdrawn ? (
-    <Tag label={t`Withdrawn`} tone="error" />
+    <Tag label={t({ message: 'Withdrawn', context: 'a note' })} tone="error" />
   ) : (
     confirmedBy && <Tag label={t`Confirmed`} tone="good" />
   );
@@ -53,11 +57,14 @@ export function NoteRow({ note }: { note: AttendanceNote }) {
       start={<ChildAvatar id={child.id} size={40} />}
       title={name}
       bold
-      detail={[what, from].map((parts) => parts.filter(Boolean).join(' · ')).join('\n')}
+      detail={[what, why, from, sent]
+        .map((parts) => parts.filter(Boolean).join(' · '))
+        .filter(Boolean)
+        .join('\n')}
       end={can.withdraw ? null : status}
       actions={
         can.confirm ? (
-          <Button label={t`Confirm`} compact onPress={markConfirmed} />
+          <RowButton label={t`Confirm`} onPress={markConfirmed} />
         ) : (
           can.withdraw && (
             <IconButton

@@ -1,6 +1,7 @@
 import { pageSizes } from '@classroom/contract/limits';
 import type { MissReason, Reach } from '@classroom/contract/reach';
 import type { Story } from '@classroom/contract/stories';
+import { displayName } from '@classroom/contract/studentNames';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -138,7 +139,7 @@ export function ReachScreen() {
                       <Row
                         key={id}
                         start={<ChildAvatar id={id} size={36} />}
-                        title={children.map((child) => `${child.firstName} ${child.lastInitial}`).join(', ')}
+                        title={children.map(displayName).join(', ')}
                         detail={[...guardians, reach.byClass.length > 1 && className, language && nameOf(language)]
                           .filter(Boolean)
                           .join(' · ')}

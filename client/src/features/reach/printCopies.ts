@@ -1,6 +1,7 @@
 import { nearestLanguage, ownLanguages, sameLanguage } from '@classroom/contract/languages';
 import type { MissedFamily } from '@classroom/contract/reach';
 import type { Story } from '@classroom/contract/stories';
+import { displayName } from '@classroom/contract/studentNames';
 import type { Words } from '@classroom/contract/translation';
 import { msg, t } from '@lingui/core/macro';
 import { print } from '@/device/print';
@@ -47,7 +48,7 @@ async function pageIn(story: Story, language: string): Promise<{ page: Page; asW
     html`<p>${i18n._(msg`Do you give permission for ${name}?`)} &emsp; ☐ ${i18n._(msg`Yes`)} &emsp; ☐ ${i18n._(msg`No`)}</p>`;
 
   const page: Page = ({ children, className }) => {
-    const names = children.map(({ firstName, lastInitial }) => `${firstName} ${lastInitial}`.trim()).join(', ');
+    const names = children.map(displayName).join(', ');
     const slip =
       ask &&
       html`<div style="border-top:1px dashed #555;margin-top:8mm;padding-top:4mm;break-inside:avoid"><p><b>${i18n._(msg`Due ${day}`)}</b></p>

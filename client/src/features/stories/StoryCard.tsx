@@ -79,8 +79,10 @@ function StoryMenu({ story: { id, announcement }, inFeed }: { story: Story; inFe
   async function remove() {
     if (
       !(await confirm({
-        title: t`Delete this story?`,
-        message: t`Its comments go too, and any photo that no album holds.`,
+        title: announcement ? t`Delete this announcement?` : t`Delete this story?`,
+        message: announcement?.ask
+          ? t`Its list of answers goes too. Print or export it first if you need it.`
+          : t`Its comments go too, and any photo that no album holds.`,
         action: t`Delete`,
         danger: true,
       }))

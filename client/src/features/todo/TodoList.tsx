@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { Button } from '@/ui/Button';
-import { Row } from '@/ui/Row';
+import { Row, RowButton } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
 import { space } from '@/ui/theme/metrics';
 import { NotesRow, useNotes } from '../attendance/NotesRow';
@@ -36,7 +36,7 @@ function useTeacherRows(): ReactNode[] {
         icon="account-plus-outline"
         title={plural(waiting, { one: '# family is waiting to join', other: '# families are waiting to join' })}
         actions={
-          <Button label={t`Review`} compact href={classes.length === 1 ? `/classes/${classes[0]?.id}` : '/classes'} />
+          <RowButton label={t`Review`} href={classes.length === 1 ? `/classes/${classes[0]?.id}` : '/classes'} />
         }
       />
     ),

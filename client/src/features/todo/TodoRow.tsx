@@ -7,7 +7,7 @@ import { api } from '@/sync/api';
 import { optimistic } from '@/sync/useQuery';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Row, RowButton } from '@/ui/Row';
 import { space } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
 
@@ -15,7 +15,9 @@ function describe({ kind, day, time, children }: Todo, what?: string): string {
   const isDeadline = kind === 'sign' || kind === 'acknowledge' || kind === 'collect';
   const shown = day && (day === today() ? t`Today` : formatPlainDay(day));
   const when = day && isDeadline ? dueOn(day) : [shown, time && formatTimeOfDay(time)].filter(Boolean).join(', ');
-  return [what, children.map(({ firstName }) => firstName).join(', '), when].filter(Boolean).join(' · ');
+  const who = [what, children.map(({ firstName }) => firstName).join(', ')].filter(Boolean).join(' · ');
+  // On a narrow screen a long line would break in the middle of the date.
+  return [who, when].filter(Boolean).join(what ? '\n' : ' · ');
 }
 
 function dueOn(plainDay: string): string {
@@ -56,7 +58,7 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
           icon="draw-pen"
           title={title}
           detail={describe(todo)}
-          actions={<Button label={t`Sign`} compact onPress={onAnswer} />}
+          actions={<RowButton label={t`Sign`} onPress={onAnswer} />}
         />
       );
     case 'acknowledge':
@@ -65,7 +67,7 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
           icon="clipboard-check-outline"
           title={title}
           detail={describe(todo)}
-          actions={<Button label={t({ message: 'Read', context: 'a button' })} compact onPress={onAnswer} />}
+          actions={<RowButton label={t({ message: 'Read', context: 'a button' })} onPress={onAnswer} />}
         />
       );
     case 'rsvp':
@@ -91,7 +93,7 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
           icon="gift-outline"
           title={`${title} × ${formatNumber(count)}`}
           detail={describe(todo, t`To bring`)}
-          actions={<Button label={t`Done`} variant="tonal" compact onPress={() => bring(todo)} />}
+          actions={<RowButton label={t`Done`} variant="tonal" onPress={() => bring(todo)} />}
         />
       );
     case 'collect':

@@ -3,6 +3,7 @@ import type { NewAsk } from '@classroom/contract/answers';
 import { addDays } from '@classroom/contract/days';
 import { fieldError } from '@classroom/contract/errors';
 import { Temporal } from 'temporal-polyfill';
+import { audit } from '../../platform/audit';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { after, dayIn, HOUR } from '../../platform/clock';
@@ -57,7 +58,7 @@ export async function createAnnouncement(
   announcement: NewAnnouncement & { id: string },
 ): Promise<void> {
   const { tx } = change;
-  const { id, ask, urgent, attachmentIds = [], wholeDistrict } = announcement;
+  const { id, ask, urgent, attachmentIds = [], schoolId, wholeDistrict } = announcement;
   const addressed = await accessAudience(tx, actor, announcement);
   if (!(await storePost(change, actor, { ...announcement, districtWide: wholeDistrict }, addressed))) return;
 
@@ -65,6 +66,8 @@ export async function createAnnouncement(
   if (!(await anyChild.executeTakeFirst())) throw fieldError('classIds', 'empty_audience');
   await attach(tx, actor, id, attachmentIds);
   if (ask) await openAsk(change, actor, id, ask, addressed);
+  if (urgent)
+    await audit(change, { actorId: actor.userId, action: 'urgent_alert_sent', details: { storyId: id, schoolId } });
   await change.notify(urgent ? urgentAlert : ask ? answerWanted : announced, {
     // A school's staff hear of what goes to all of its families.
     audience: { kind: addressed.schoolIds.length > 0 && (urgent || !ask) ? 'post' : 'post_parents', id },

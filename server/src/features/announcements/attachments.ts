@@ -1,4 +1,5 @@
 import { ApiError } from '@classroom/contract/errors';
+import { sql } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import { after, DAY } from '../../platform/clock';
@@ -25,6 +26,13 @@ export async function attach(tx: Db, actor: Actor, postId: string, ids: string[]
     .returning('id')
     .execute();
   if (attached.length < new Set(ids).size) throw notFound();
+}
+
+/** Dates them long ago, which makes them due for the next sweep. */
+export async function releaseAttachments(tx: Db, postIds: string[]): Promise<void> {
+  await sql`update attachments set post_id = null, created_at = 'epoch' where post_id = any (${postIds}::uuid[])`.execute(
+    tx,
+  );
 }
 
 /** Those that were never posted, and those whose post was deleted. */

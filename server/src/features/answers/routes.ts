@@ -1,3 +1,4 @@
+import { audit } from '../../platform/audit';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { i18nFor } from '../../platform/i18n';
@@ -5,9 +6,10 @@ import { loadUser } from '../accounts/users';
 import { accessPostAsStaff } from '../stories/access';
 import { answersCsv, answersPage } from './lists';
 import { answerAsGuardian, enterPaperAnswer } from './signing';
-import { askOf } from './wordings';
+import { askOf, sweepWordings } from './wordings';
 
 export const answers: Feature = {
+  jobs: [sweepWordings],
   routes: [
     route('PUT /api/stories/:storyId/acknowledgement', ({ app, actor, params, body }) =>
       answerAsGuardian(app, actor, params.storyId, 'acknowledgement', body),
@@ -25,8 +27,12 @@ export const answers: Feature = {
       answersPage(db, actor, await askOf(db, await accessPostAsStaff(db, actor, params.storyId)), query.offset ?? 0),
     ),
 
-    route('GET /api/stories/:storyId/answers.csv', async ({ app: { db }, actor, params }) => {
-      const asked = await askOf(db, await accessPostAsStaff(db, actor, params.storyId));
+    route('GET /api/stories/:storyId/answers.csv', async ({ app, actor, params: { storyId } }) => {
+      const { db } = app;
+      const asked = await askOf(db, await accessPostAsStaff(db, actor, storyId));
+      await app.write((change) =>
+        audit(change, { actorId: actor.userId, action: 'answers_exported', details: { storyId } }),
+      );
       return answersCsv(db, actor, asked, i18nFor((await loadUser(db, actor.userId)).language));
     }),
   ],

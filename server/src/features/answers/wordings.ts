@@ -1,6 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { AskKind, Wording } from '@classroom/contract/answers';
+import { sql } from 'kysely';
+import { DAY } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import type { Job } from '../../platform/events/job';
 import { notFound } from '../../platform/http/route';
 import type { Source } from '../translation/sources';
 import { storedTranslation } from '../translation/translations';
@@ -55,3 +58,12 @@ export async function keepWording(tx: Db, asked: Asked, readIn: string | undefin
     .execute();
   return id;
 }
+
+/** Those whose last answer was replaced or has expired. */
+export const sweepWordings: Job = {
+  name: 'sweep-wordings',
+  every: DAY,
+  async run({ db }) {
+    await sql`delete from wordings w where not exists (select from answers where wording_id = w.id)`.execute(db);
+  },
+};

@@ -1,23 +1,14 @@
-import type { AttendanceNote } from '@classroom/contract/attendance';
 import { daysBetween } from '@classroom/contract/days';
 import { fieldError } from '@classroom/contract/errors';
 import { limits } from '@classroom/contract/limits';
 import { sql } from 'kysely';
-import type { Change } from '../../platform/change';
 import { dayIn } from '../../platform/clock';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
 import { noteConfirmed, noteSent, noteWithdrawn } from './notices';
 import { accessChild, accessNote, loadNotes, schoolDayOf } from './queries';
-
-function announceNote({ announce }: Change, id: string): void {
-  announce({ kind: 'note', id }, { channel: 'attendance' });
-}
-
-function about({ id, child }: AttendanceNote): { link: { type: 'note'; id: string }; params: { child: string } } {
-  return { link: { type: 'note', id }, params: { child: child.firstName } };
-}
+import { announceNote, withdrawNote } from './withdrawing';
 
 export const attendance: Feature = {
   notices: [noteSent, noteWithdrawn, noteConfirmed],
@@ -83,7 +74,11 @@ export const attendance: Feature = {
           .executeTakeFirst();
         if (!first) return;
         announceNote(change, id);
-        await change.notify(noteConfirmed, { ...about(note), audience: { kind: 'note_author', id } });
+        await change.notify(noteConfirmed, {
+          audience: { kind: 'note_author', id },
+          link: { type: 'note', id },
+          params: { child: note.child.firstName },
+        });
       }),
     ),
 
@@ -91,13 +86,7 @@ export const attendance: Feature = {
       app.write(async (change) => {
         const note = await accessNote(change.tx, actor, id);
         if (!note.can.withdraw) throw notFound();
-        await change.tx.updateTable('attendanceNotes').set({ withdrawn: true }).where('id', '=', id).execute();
-        announceNote(change, id);
-        await change.notify(noteWithdrawn, {
-          ...about(note),
-          audience: { kind: 'note_staff', id },
-          actorId: actor.userId,
-        });
+        await withdrawNote(change, id, note.child.firstName, actor.userId);
       }),
     ),
   ],

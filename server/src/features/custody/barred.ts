@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Actor } from '../../platform/auth/tokens';
 
 /** The students whom the actor is barred from, as a subquery. Rank gets round no restriction. */
-export function barredStudents({ userId }: Actor): RawBuilder<string> {
+export function barredStudents({ userId }: Pick<Actor, 'userId'>): RawBuilder<string> {
   return sql`(select student_id from restrictions where user_id = ${userId})`;
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { announceAccess, endLogins } from '../../platform/auth/logins';
 import type { Change } from '../../platform/change';
+import { withdrawLapsedNotes } from '../attendance/withdrawing';
 import { announceRoster } from '../joining/roster';
 import { stillOpens } from '../notifications/openers';
 
@@ -51,6 +52,7 @@ export async function endBarredAccess(change: Change, userId: string): Promise<v
   for (const { classId } of ended) announceRoster(change, classId);
   await sql`delete from guardianships where user_id = ${userId} and student_id in ${barred}`.execute(tx);
   await freePlaces(change, userId);
+  await withdrawLapsedNotes(change, userId);
   await sql`
     delete from notifications n where user_id = ${userId} and not ${stillOpens}`.execute(tx);
   announceAccess(change, userId);

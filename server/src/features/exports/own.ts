@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import { identifierOf } from '../accounts/users';
+import { barredStudents } from '../custody/barred';
 import { type Dossier, type Reader, type Sheet, sheetOf, timeOf, worded } from './dossier';
-import { commentsSheet, linksSheet, photosIn, storiesSheet } from './sheets';
+import { commentsSheet, linksSheet, notesSheet, photosIn, slipsSheet, storiesSheet } from './sheets';
 
 async function accountSheets(reader: Reader, userId: string): Promise<Sheet[]> {
   const { words } = reader;
@@ -116,6 +117,11 @@ export async function ownDossier(reader: Reader, userId: string): Promise<Dossie
     await storiesSheet(reader, sql`p.author_id = ${userId}`, mayView),
     await commentsSheet(reader, sql`k.author_id = ${userId}`),
     ...(await responseSheets(reader, userId)),
+    await slipsSheet(
+      reader,
+      sql`a.user_id = ${userId} and not a.on_paper and s.id not in ${barredStudents({ userId })}`,
+    ),
+    await notesSheet(reader, sql`n.author_id = ${userId} and s.id not in ${barredStudents({ userId })}`),
     await sheetOf(
       reader,
       ['photos', words.photos],

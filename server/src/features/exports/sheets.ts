@@ -57,13 +57,16 @@ export function storiesSheet(reader: Reader, which: Which, shown: Which): Promis
     [
       [words.date, timeOf(reader, 'p.postedAt')],
       [
-        words.class,
-        sql`(select string_agg(c.name, ', ') from post_audiences a join classes c on c.id = a.class_id where a.post_id = p.id)`,
+        words.sentTo,
+        sql`(select string_agg(name, ', ') from (
+          select c.name from post_audiences a join classes c on c.id = a.class_id where a.post_id = p.id
+          union all select s.name from post_schools a join schools s on s.id = a.school_id where a.post_id = p.id) places)`,
       ],
+      [words.title, sql`p.title`],
       [words.text, sql`p.text`],
       [words.photos, photosIn(photos)],
     ],
-    sql`from posts p where ${which} and (p.text <> '' or exists (select ${photos})) order by p.posted_at`,
+    sql`from posts p where ${which} and (p.title || p.text <> '' or exists (select ${photos})) order by p.posted_at`,
   );
 }
 
@@ -78,5 +81,57 @@ export function commentsSheet(reader: Reader, which: Which): Promise<Sheet> {
       [words.text, sql`k.text`],
     ],
     sql`from comments k where ${which} order by k.created_at`,
+  );
+}
+
+/** A wording's title, text and questions, a line each. */
+function linesOf(wording: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`concat_ws(chr(10), ${wording} ->> 'title', nullif(${wording} ->> 'text', ''),
+    (select string_agg(question, chr(10)) from jsonb_array_elements_text(${wording} -> 'questions') question))`;
+}
+
+/** Answers `a` to announcements, with the words as they stood at the time. */
+export function slipsSheet(reader: Reader, which: Which): Promise<Sheet> {
+  const { words } = reader;
+  return sheetOf(
+    reader,
+    ['slips', words.slips],
+    [
+      [words.date, timeOf(reader, 'a.signedAt')],
+      [words.student, childName('s')],
+      [words.wording, linesOf(sql`w.words`)],
+      [words.translationShown, linesOf(sql`w.words -> 'translated'`)],
+      [words.answeredBy, reader.nameOf('a.userId')],
+      [
+        words.given,
+        sql`concat_ws(chr(10), ${worded(sql`coalesce(a.allowed::text, 'read')`, { true: words.answer.yes, false: words.answer.no, read: words.acknowledged })},
+          nullif(array_to_string(array_remove(a.replies, ''), chr(10)), ''))`,
+      ],
+      [words.signedAs, sql`case when a.on_paper then ${words.onPaper} else a.signed_name end`],
+    ],
+    sql`from answers a join wordings w on w.id = a.wording_id join students s on s.id = a.student_id
+      where ${which} order by a.signed_at, a.post_id`,
+  );
+}
+
+/** Absence, late and pickup notes `n`. */
+export function notesSheet(reader: Reader, which: Which): Promise<Sheet> {
+  const { words } = reader;
+  const status = sql`(case when n.withdrawn then 'withdrawn' when n.confirmed_by is null then 'waiting' else 'confirmed' end)`;
+  return sheetOf(
+    reader,
+    ['absence-notes', words.notes],
+    [
+      [words.date, sql`concat_ws(' ', n.day, n.time)`],
+      [words.student, childName('s')],
+      [
+        words.note,
+        sql`concat_ws(', ', ${worded(sql`n.kind`, words.noteKind)}, ${worded(sql`n.reason`, words.noteReason)})`,
+      ],
+      [words.pickupBy, sql`n.pickup_by`],
+      [words.sentBy, reader.nameOf('n.authorId')],
+      [words.status, worded(status, words.noteStatus)],
+    ],
+    sql`from attendance_notes n join students s on s.id = n.student_id where ${which} order by n.day, n.created_at`,
   );
 }

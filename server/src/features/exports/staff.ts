@@ -44,7 +44,8 @@ export async function staffDossier(
   const within = (column: string): RawBuilder<unknown> =>
     sql`${sql.ref(column)} >= ${instantAt(from, '00:00', timeZone)} and ${sql.ref(column)} < ${instantAt(addDays(to, 1), '00:00', timeZone)}`;
   const isOurs = (postId: string): RawBuilder<unknown> =>
-    sql`exists (select from post_audiences a join classes c on c.id = a.class_id where a.post_id = ${sql.ref(postId)} and c.school_id in ${schools})`;
+    sql`exists (select from post_audiences a join classes c on c.id = a.class_id where a.post_id = ${sql.ref(postId)} and c.school_id in ${schools}
+      union all select from post_schools a where a.post_id = ${sql.ref(postId)} and a.school_id in ${schools})`;
 
   const { rows: threads } = await sql<{ id: string }>`
     select t.id from threads t left join classes c on c.id = t.class_id

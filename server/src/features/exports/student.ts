@@ -1,5 +1,5 @@
 import type { Body } from '@classroom/contract/api';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
@@ -8,7 +8,7 @@ import { loadUser } from '../accounts/users';
 import { barredRecordThreads } from '../custody/barred';
 import { administeredSchools } from '../schools/access';
 import { childName, type Dossier, type Reader, sheetOf, timeOf } from './dossier';
-import { linksSheet, pointsSheet } from './sheets';
+import { linksSheet, notesSheet, pointsSheet, slipsSheet } from './sheets';
 
 export type StudentRequest = { studentId: string } & Body<'POST /api/students/:studentId/exports'>;
 
@@ -53,6 +53,9 @@ export async function studentDossier(reader: Reader, actor: Actor, request: Stud
   const included = threads.filter(({ shared }) => withSharedThreads || !shared);
   const leftOut = threads.length - included.length;
 
+  const isTheirs = (column: string): RawBuilder<unknown> =>
+    guardianId ? sql`${sql.ref(column)} = ${guardianId}` : sql`true`;
+
   const student = await sheetOf(
     reader,
     ['student', words.student],
@@ -84,12 +87,9 @@ export async function studentDossier(reader: Reader, actor: Actor, request: Stud
     ['guardians', words.guardians],
     [[words.name, reader.nameOf('g.userId')]],
     sql`from (select student_id, user_id from guardian_history union select student_id, user_id from guardianships) g
-      where g.student_id = ${studentId} and ${guardianId ? sql`g.user_id = ${guardianId}` : sql`true`}`,
+      where g.student_id = ${studentId} and ${isTheirs('g.userId')}`,
   );
-  const links = await linksSheet(
-    reader,
-    sql`l.student_id = ${studentId} and ${guardianId ? sql`l.parent_id = ${guardianId}` : sql`true`}`,
-  );
+  const links = await linksSheet(reader, sql`l.student_id = ${studentId} and ${isTheirs('l.parentId')}`);
 
   return {
     title: words.studentTitle(name),
@@ -97,7 +97,15 @@ export async function studentDossier(reader: Reader, actor: Actor, request: Stud
       ...(guardianId ? [words.copyFor((await loadUser(db, guardianId)).name)] : []),
       ...(leftOut > 0 ? [words.leftOut(leftOut)] : []),
     ],
-    sheets: [student, enrollments, guardians, links, await pointsSheet(reader, sql`a.student_id = ${studentId}`)],
+    sheets: [
+      student,
+      enrollments,
+      guardians,
+      links,
+      await pointsSheet(reader, sql`a.student_id = ${studentId}`),
+      await slipsSheet(reader, sql`a.student_id = ${studentId} and (a.on_paper or ${isTheirs('a.userId')})`),
+      await notesSheet(reader, sql`n.student_id = ${studentId} and ${isTheirs('n.authorId')}`),
+    ],
     threadIds: included.map(({ id }) => id),
     messages: sql`true`,
   };

@@ -9,6 +9,7 @@ import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
 import { notFound } from '../../platform/http/route';
 import { grantRole } from '../accounts/users';
+import { withdrawLapsedNotes } from '../attendance/withdrawing';
 import type { ParentLink, SchoolClass } from './access';
 import { requireUnrestricted } from './guardedLinks';
 import { linkApproved, linkRequested } from './notices';
@@ -158,5 +159,6 @@ export async function decideLink(
     subjectId: parentId,
     details: { classId, studentId },
   });
+  if (status === 'revoked') await withdrawLapsedNotes(change, parentId);
   announceAccess(change, parentId);
 }

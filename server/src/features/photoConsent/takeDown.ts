@@ -9,7 +9,7 @@ import { hideMessage } from '../messages/hiding';
 import { discardUnheldPhotos } from '../photos/files';
 import { deletePost } from '../stories/posts';
 
-/** Staff take down their own photos, and a teacher any that their classes show, also in a past year. */
+/** Staff take down their own photos, and a teacher any that their classes show, also in a past year. A school's are its editors'. */
 export async function photoOptions(
   db: Db,
   actor: Actor,
@@ -18,7 +18,10 @@ export async function photoOptions(
   const { rows } = await sql<{ own: boolean; inClass: boolean }>`
     select p.owner_id = ${actor.userId} as own, exists (
       select from post_photos h join access.post_readers r on r.post_id = h.post_id
-      where h.photo_id = p.id and ${isActor('r', actor)} and (p.owner_id = r.user_id or r.role = 'teacher' and p.folder like 'classes/%')
+      where h.photo_id = p.id and ${isActor('r', actor)} and (p.owner_id = r.user_id or r.role = 'teacher' and r.class_id is not null and p.folder like 'classes/%')
+      union all
+      select from post_photos h join post_schools a on a.post_id = h.post_id join access.post_editors e on e.post_id = h.post_id
+      where h.photo_id = p.id and ${isActor('e', actor)}
       union all
       select from access.teachers t where t.user_id = ${actor.userId} and ${actor.role === 'teacher'} and t.class_id in (
         select a.class_id from album_photos h join albums a on a.id = h.album_id where h.photo_id = p.id
@@ -53,7 +56,7 @@ export async function takeDown(change: Change, actor: Actor, photoId: string): P
     const emptied = await tx
       .selectFrom('posts')
       .selectAll()
-      .where((eb) => eb.and({ id: postId, text: '' }))
+      .where((eb) => eb.and({ id: postId, title: '', text: '' }))
       .where(sql<boolean>`not exists (select from post_photos where post_id = ${postId})`)
       .executeTakeFirst();
     if (emptied) await deletePost(change, actor, emptied);

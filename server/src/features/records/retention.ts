@@ -5,6 +5,8 @@ import { DAY } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import { deleteDependents, deleteWithDependents } from '../../platform/database/dependents';
 import type { Job } from '../../platform/events/job';
+import { releaseAttachments, sweepAttachments } from '../announcements/attachments';
+import { sweepWordings } from '../answers/wordings';
 import { deleteAccount } from '../deletion/purge';
 import { eraseMessages } from '../messages/erase';
 import { discardUnheldPhotos } from '../photos/files';
@@ -20,10 +22,14 @@ async function idsOf(tx: Db, query: RawBuilder<unknown>): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
+function endOf(classes: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(select max(archived_at) from classes where id in (${classes}))`;
+}
+
 /** Threads outlast classes, so it is by date: what was written at the school before that year ended. */
 async function expireMessages(change: Change, schoolId: string, classes: RawBuilder<unknown>): Promise<void> {
   const { tx } = change;
-  const yearEnd = sql`(select max(archived_at) from classes where id in (${classes}))`;
+  const yearEnd = endOf(classes);
   const threads = sql`
     select t.id from threads t left join classes c on c.id = t.class_id where coalesce(t.school_id, c.school_id) = ${schoolId}
     except select thread_id from access.held_threads`;
@@ -36,26 +42,55 @@ async function expireMessages(change: Change, schoolId: string, classes: RawBuil
   await deleteWithDependents(tx, 'threads', await idsOf(tx, over));
 }
 
+async function deletePosts(change: Change, postIds: string[]): Promise<void> {
+  const { tx } = change;
+  const photoIds = await idsOf(tx, sql`select photo_id from post_photos where post_id = any (${postIds}::uuid[])`);
+  await releaseAttachments(tx, postIds);
+  await deleteWithDependents(tx, 'posts', postIds);
+  await discardUnheldPhotos(change, photoIds);
+}
+
+/** Notes and announcements that belong to no class. A district's announcement goes once each school has let go of it. */
+async function expireSchoolWide(change: Change, schoolId: string, until: RawBuilder<unknown>): Promise<void> {
+  const { tx } = change;
+  await sql`delete from attendance_notes where school_id = ${schoolId} and created_at <= ${until}
+    and student_id not in (select student_id from record_holds)`.execute(tx);
+  const { rows } = await sql<{ id: string }>`
+    delete from post_schools a where school_id = ${schoolId} and posted_at <= ${until} and post_id not in (
+      select h.post_id from access.held_answers h join enrollments e on e.student_id = h.student_id
+      join classes c on c.id = e.class_id where c.school_id = ${schoolId})
+    returning post_id as id`.execute(tx);
+  const dropped = sql`select unnest(${rows.map(({ id }) => id)}::uuid[])`;
+  await deletePosts(change, await idsOf(tx, sql`${dropped} except select post_id from post_schools`));
+}
+
+/** An answer goes with its child's year, also where its announcement was deleted or is kept for someone else. */
+async function expireAnswers(tx: Db, classes: RawBuilder<unknown>): Promise<void> {
+  await sql`
+    delete from answers a
+    where student_id in (select student_id from enrollments where class_id in (${classes})) and signed_at <= ${endOf(classes)}
+      and not exists (
+        select from enrollments e join classes kept on kept.id = e.class_id
+        where e.student_id = a.student_id and kept.id not in (${classes}) and kept.created_at <= a.signed_at)`.execute(
+    tx,
+  );
+}
+
 /** A story or an event that another class shares stays for that class. */
 async function expireClasses(change: Change, classes: RawBuilder<unknown>): Promise<void> {
   const { tx } = change;
   const photoIds = await idsOf(
     tx,
-    sql`select p.photo_id from post_photos p join post_audiences a on a.post_id = p.post_id where a.class_id in (${classes})
-      union select p.photo_id from album_photos p join albums a on a.id = p.album_id where a.class_id in (${classes})
+    sql`select p.photo_id from album_photos p join albums a on a.id = p.album_id where a.class_id in (${classes})
       union select photo_id from wishlist_items where class_id in (${classes})`,
   );
-  for (const [table, audiences, key] of [
-    ['posts', 'post_audiences', 'post_id'],
-    ['calendar_events', 'event_classes', 'event_id'],
-  ] as const) {
+  const theirsAlone = (audiences: string, key: string): Promise<string[]> => {
     const shown = sql`select ${sql.ref(key)} from ${sql.table(audiences)} where class_id`;
-    await deleteWithDependents(
-      tx,
-      table,
-      await idsOf(tx, sql`${shown} in (${classes}) except ${shown} not in (${classes})`),
-    );
-  }
+    return idsOf(tx, sql`${shown} in (${classes}) except ${shown} not in (${classes})`);
+  };
+  await expireAnswers(tx, classes);
+  await deletePosts(change, await theirsAlone('post_audiences', 'post_id'));
+  await deleteWithDependents(tx, 'calendar_events', await theirsAlone('event_classes', 'event_id'));
   await deleteDependents(tx, 'classes', classes, ['threads']);
   await sql`delete from roster_records where record_id in (${classes})`.execute(tx);
   // A thread that goes on keeps the bare name of the class that it began in.
@@ -107,6 +142,9 @@ async function expireSchool(
     sql`select class_id from enrollments where class_id in (${among(free)}) union select class_id from class_teachers where class_id in (${among(free)})`,
   );
   if (expired.length > 0) await expireMessages(change, schoolId, among(expired));
+  // A school without classes has no year to end.
+  const classless = sql`(select ${cutoff} where not exists (select from classes where school_id = ${schoolId}))`;
+  await expireSchoolWide(change, schoolId, sql`coalesce(${endOf(among(expired))}, ${classless})`);
   if (free.length > 0) await expireClasses(change, among(free));
   const students = await expireStudents(change, schoolId, cutoff);
   if (peopled.length + students > 0)
@@ -130,5 +168,6 @@ export const enforceRetention: Job = {
       .select(['s.id', 's.districtId'])
       .execute();
     for (const school of schools) await app.write((change) => expireSchool(change, school));
+    for (const sweep of [sweepAttachments, sweepWordings]) await sweep.run(app, {});
   },
 };

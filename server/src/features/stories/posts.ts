@@ -5,6 +5,7 @@ import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
 import { loadUser } from '../accounts/users';
 import { addToAlbum, findAlbumToEdit } from '../albums/albums';
+import { releaseAttachments } from '../announcements/attachments';
 import { accessClassAsTeacher } from '../joining/access';
 import { requireOwnPhotos } from '../photos/access';
 import { discardUnheldPhotos } from '../photos/files';
@@ -12,9 +13,6 @@ import { writtenIn } from '../translation/writtenIn';
 import type { Post } from './access';
 import { storyPosted } from './notices';
 import { keepOnTop } from './onTop';
-
-/** Makes an attachment due for the next sweep. */
-const LONG_AGO = new Date(0).toISOString();
 
 function requireContent({ title, text, photos }: StoryContent & { title: string }): void {
   if (!title && !text && photos.length === 0) throw invalidField('text', 'required');
@@ -137,7 +135,7 @@ export async function deletePost(change: Change, actor: Actor, { id }: Post): Pr
   await tx.deleteFrom('comments').where('postId', '=', id).execute();
   await tx.deleteFrom('postViews').where('postId', '=', id).execute();
   await tx.deleteFrom('asks').where('postId', '=', id).execute();
-  await tx.updateTable('attachments').set({ postId: null, createdAt: LONG_AGO }).where('postId', '=', id).execute();
+  await releaseAttachments(tx, [id]);
   const schools = await tx.deleteFrom('postSchools').where('postId', '=', id).returning('schoolId').execute();
   for (const { schoolId } of schools) announce({ kind: 'school', id: schoolId }, { channel: 'stories', storyId: id });
   await tx

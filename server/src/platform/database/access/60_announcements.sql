@@ -24,13 +24,16 @@ where r.role = 'parent' and not exists (
 );
 
 -- Its author while still the child's guardian, the office, and the child's teachers at that school.
+-- A note says where a child will be, so no position opens it to someone who is barred from them.
 create view access.note_readers as
 select n.id as note_id, n.author_id as user_id, 'parent' as role from attendance_notes n
 where exists (select from access.guardians g where g.user_id = n.author_id and g.student_id = n.student_id)
 union all
 select n.id, o.user_id, o.role from attendance_notes n join access.office_staff o on o.school_id = n.school_id
+where not exists (select from restrictions r where r.student_id = n.student_id and r.user_id = o.user_id)
 union all
 select n.id, t.user_id, 'teacher' from attendance_notes n
 join access.enrolled e on e.student_id = n.student_id
 join classes c on c.id = e.class_id and c.school_id = n.school_id
-join access.teachers t on t.class_id = e.class_id and not t.archived;
+join access.teachers t on t.class_id = e.class_id and not t.archived
+where not exists (select from restrictions r where r.student_id = n.student_id and r.user_id = t.user_id);

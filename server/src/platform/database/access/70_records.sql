@@ -14,6 +14,9 @@ select r.thread_id from record_holds h join access.record_threads r on r.student
 create view access.held_classes as
 select e.class_id from record_holds h join enrollments e on e.student_id = h.student_id;
 
+create view access.held_answers as
+select a.post_id, a.student_id, a.user_id from record_holds h join answers a on a.student_id = h.student_id;
+
 -- Those whose words may be in a record that is under a hold.
 create view access.held_people as
 select g.user_id from record_holds h join guardian_history g on g.student_id = h.student_id
@@ -21,6 +24,8 @@ union all
 select t.user_id from access.held_classes c join class_teachers t on t.class_id = c.class_id
 union all
 select p.author_id from access.held_classes c join post_audiences a on a.class_id = c.class_id join posts p on p.id = a.post_id
+union all
+select unnest(array[a.user_id, p.author_id]) from access.held_answers a join posts p on p.id = a.post_id
 union all
 select m.sender_id from access.held_threads t join messages m on m.thread_id = t.thread_id;
 
