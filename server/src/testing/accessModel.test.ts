@@ -252,13 +252,12 @@ test(
   check,
 );
 
-const addressingEveryone = (kind) => (view) =>
-  `${view} union all select '${kind}', p.id, r.user_id, r.role from posts p, access.roles r`;
+const addressingEveryone = (view) => `${view} union all select p.id, r.user_id, r.role from posts p, access.roles r`;
 
 test.each([
   ['barred_threads', 'HTTP', (view) => `select * from (${view}) hidden where false`],
-  ['audiences', 'socket', addressingEveryone('post')],
-  ['audiences', 'notification', addressingEveryone('post_parents')],
+  ['to_post', 'socket', addressingEveryone],
+  ['to_post_parents', 'notification', addressingEveryone],
 ])(
   'with the view %s broken, the model finds a forbidden %s',
   { timeout: 300_000 },
