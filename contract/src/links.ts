@@ -35,6 +35,21 @@ export function openingPathOf({ type, id }: DeepLink): string {
   return `/open/${type}/${id}`;
 }
 
+const channels = {
+  thread: 'messages',
+  story: 'stories',
+  event: 'calendar',
+  wishlist: 'signups',
+  points: 'points',
+} as const satisfies Partial<Record<LinkType, string>>;
+
+export type Channel = (typeof channels)[keyof typeof channels] | 'school';
+
+/** The Android channel in which a notification shows. */
+export function channelOf({ type }: DeepLink): Channel {
+  return (channels as Partial<Record<LinkType, Channel>>)[type] ?? 'school';
+}
+
 /** What a push holds. */
 export interface Alert {
   title: string;

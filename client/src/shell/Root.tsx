@@ -1,5 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppLock } from '@/features/lock/AppLock';
 import { CodePrompt } from '@/features/secondFactor/CodePrompt';
 import { WatchBridge } from '@/features/watch/WatchBridge';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
@@ -9,7 +11,9 @@ import { useSession } from '@/sync/session';
 import { ConfirmHost } from '@/ui/confirm';
 import { KeyboardProvider } from '@/ui/keyboard/keyboard';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+import { useColors } from '@/ui/theme/theme';
 import { ToastHost } from '@/ui/toast';
+import { useSideInset } from '@/ui/useSideInset';
 import { ScreenStack } from './ScreenStack';
 
 export function Root() {
@@ -19,10 +23,14 @@ export function Root() {
       <ThemeProvider>
         <SyncProvider>
           <InReadersLanguage>
-            <ScreenStack />
-            <CodePrompt />
-            <ConfirmHost />
-            <ToastHost />
+            <AppLock>
+              <ClearOfTheSides>
+                <ScreenStack />
+              </ClearOfTheSides>
+              <CodePrompt />
+              <ConfirmHost />
+              <ToastHost />
+            </AppLock>
             <WatchBridge />
           </InReadersLanguage>
         </SyncProvider>
@@ -35,4 +43,9 @@ function InReadersLanguage({ children }: { children: ReactNode }) {
   const { status } = useSession();
   const language = useLanguage();
   return language && status !== 'loading' ? <LanguageProvider language={language}>{children}</LanguageProvider> : null;
+}
+
+function ClearOfTheSides({ children }: { children: ReactNode }) {
+  const style = { flex: 1, paddingHorizontal: useSideInset(), backgroundColor: useColors().board };
+  return <View style={style}>{children}</View>;
 }

@@ -1,21 +1,41 @@
 import { useLingui } from '@lingui/react';
 import { Stack, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { Fragment, type ReactNode, useRef } from 'react';
+import { Fragment, type ReactNode, use, useRef } from 'react';
 import { Platform } from 'react-native';
+import { CoveredContext } from '@/ui/frame';
+import { useReducedMotion } from '@/ui/useReducedMotion';
 import { isTopRoute } from './destinations';
 
 /** Screens over one another. Each draws its own top bar. */
 export function ScreenStack() {
+  const still = useReducedMotion();
   return (
     <Stack
-      screenOptions={({ route }) => ({ headerShown: false, animation: isTopRoute(route.name) ? 'none' : 'default' })}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation: still || isTopRoute(route.name) ? 'none' : 'default',
+      })}
       screenLayout={({ route, children }) => {
-        const screen = route.name === '(app)' ? children : <InCurrentLanguage>{children}</InCurrentLanguage>;
+        const screen =
+          route.name === '(app)' ? (
+            children
+          ) : (
+            <OnceUncovered>
+              <InCurrentLanguage>{children}</InCurrentLanguage>
+            </OnceUncovered>
+          );
         return Platform.OS === 'web' ? <WhileRecent routeKey={route.key}>{screen}</WhileRecent> : screen;
       }}
     />
   );
+}
+
+/** A screen that a link opens behind the lock waits, so that it does nothing until its reader is there. */
+function OnceUncovered({ children }: { children: ReactNode }) {
+  const shown = useRef(false);
+  if (!use(CoveredContext)) shown.current = true;
+  return shown.current ? children : null;
 }
 
 /** Lists keep the rows that they have drawn, so a screen behind the open one starts afresh in a new language. */

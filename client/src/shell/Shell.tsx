@@ -1,6 +1,7 @@
 import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useBackLeadsTo } from '@/device/back';
 import { useMe, useSession } from '@/sync/session';
 import { TabsContext } from '@/ui/frame';
 import { useIsWide } from '@/ui/theme/metrics';
@@ -38,7 +39,9 @@ function Frame({ switcher, unseen }: Props) {
   }, []);
   const tabs = useMemo(() => ({ shown, hide }), [shown, hide]);
   const start = destinations[0]?.href ?? '/';
-  const lacksHome = usePathname() === '/' && start !== '/';
+  const path = usePathname();
+  const lacksHome = path === '/' && start !== '/';
+  useBackLeadsTo(path === start ? undefined : start);
 
   return (
     <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>

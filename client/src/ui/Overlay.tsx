@@ -5,6 +5,7 @@ import { AvoidKeyboard } from './keyboard/keyboard';
 import { floatingShadow, radius, space, useIsWide } from './theme/metrics';
 import { Ground, makeStyles } from './theme/theme';
 import { useOverlayOrder } from './useOverlayOrder';
+import { useSideInset } from './useSideInset';
 
 type Props = {
   label: string;
@@ -44,6 +45,7 @@ function Paper({ onClose, anchor, style, children }: Omit<Props, 'label' | 'open
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const side = useSideInset();
   const pinned = wide && anchor;
   return (
     <AvoidKeyboard>
@@ -54,7 +56,11 @@ function Paper({ onClose, anchor, style, children }: Omit<Props, 'label' | 'open
         {...Platform.select<object>({ web: { onClick: onClose }, default: { onTouchEnd: onClose } })}
       />
       <View
-        style={[wide ? styles.centre : styles.bottom, { paddingTop: insets.top + space.xl }]}
+        style={[
+          wide ? styles.centre : styles.bottom,
+          { paddingTop: insets.top + space.xl },
+          !wide && { paddingHorizontal: side },
+        ]}
         pointerEvents="box-none"
       >
         <View

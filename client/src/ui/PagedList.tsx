@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { List } from './List';
@@ -9,6 +9,7 @@ import { useColumnStyle } from './Screen';
 import { Rule } from './Sheet';
 import { Skeleton } from './Skeleton';
 import { Spinner } from './Spinner';
+import { usePullToRefresh } from './usePullToRefresh';
 
 type Paged<T> = {
   items: T[] | undefined;
@@ -42,21 +43,21 @@ export function PagedList<T extends { id: string }>(props: Props<T>) {
   const { query, row, rowHeight, extraData, header, empty, skeleton = <Skeleton />, separator = Rule } = props;
   const { t } = useLingui();
   const column = useColumnStyle();
-  const [pulled, setPulled] = useState(false);
   const { items, error, hasMore, moreError, loadMore, refresh } = query;
+  const refreshControl = usePullToRefresh(refresh);
 
   if (!items?.length) {
     return (
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, { flexGrow: 1 }]}>
+      <ScrollView
+        tabIndex={0}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, { flexGrow: 1 }]}
+      >
         {header}
         {items ? empty : error ? <Failure error={error} onRetry={refresh} /> : skeleton}
       </ScrollView>
     );
-  }
-
-  function pull() {
-    setPulled(true);
-    void refresh().finally(() => setPulled(false));
   }
 
   const more = moreError ? <Button label={t`Load more`} variant="tonal" onPress={loadMore} /> : <Spinner />;
@@ -76,8 +77,7 @@ export function PagedList<T extends { id: string }>(props: Props<T>) {
       onViewableItemsChanged={
         props.onInView && (({ viewableItems }) => props.onInView?.(viewableItems.map(({ key }) => key)))
       }
-      refreshing={pulled}
-      onRefresh={pull}
+      refreshControl={refreshControl}
     />
   );
 }

@@ -13,6 +13,7 @@ import type { Action } from './Touchable';
 import { floatingShadow, readingWidth, space } from './theme/metrics';
 import { makeStyles } from './theme/theme';
 import { usePageTitle } from './usePageTitle';
+import { usePullToRefresh } from './usePullToRefresh';
 
 type Props = TopBarProps & {
   /** `scroll` stacks the children in a scrolling column. `fill` leaves the scrolling to a `List`. */
@@ -41,6 +42,7 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
   const flush = useIsFlush();
   const focused = useIsFocused();
   const hasFooter = Boolean(footer);
+  const refreshControl = usePullToRefresh();
   usePageTitle(pane === 'list' ? undefined : bar.title);
   useLayoutEffect(() => (focused && hasFooter ? hideTabs() : undefined), [focused, hasFooter, hideTabs]);
 
@@ -62,6 +64,7 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
           <Scroller
             // Lets a keyboard scroll content that holds no control.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            refreshControl={hasFooter ? undefined : refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.stack, flush && styles.inset]}
           >

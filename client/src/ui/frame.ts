@@ -11,3 +11,6 @@ type Tabs = {
 
 /** How a screen and the bottom tabs share the foot of a phone. */
 export const TabsContext = createContext<Tabs>({ shown: false, hide: () => () => {} });
+
+/** True while the lock's cover hides the app. Nothing may count as seen then. */
+export const CoveredContext = createContext(false);

@@ -8,6 +8,7 @@ import { Icon } from './icons/Icon';
 import { Text } from './Text';
 import { floatingShadow, radius, space } from './theme/metrics';
 import { makeStyles } from './theme/theme';
+import { useReducedMotion } from './useReducedMotion';
 
 type Options = { action?: { label: string; onPress: () => unknown }; failed?: boolean };
 
@@ -54,8 +55,9 @@ const config = { success: (params: ToastConfigParams<Options>) => <Slip {...para
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const animation = useReducedMotion() ? ({ type: 'timing', duration: 0 } as const) : undefined;
   // At the top, where it covers neither the keyboard, a bottom sheet nor the main action.
-  return <Toast config={config} topOffset={insets.top + 68} />;
+  return <Toast config={config} animationConfig={animation} topOffset={insets.top + 68} />;
 }
 
 const useStyles = makeStyles((colors) => ({

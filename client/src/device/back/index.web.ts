@@ -14,3 +14,6 @@ export function useBackCloses(onClose: () => void): void {
     };
   }, []);
 }
+
+/** A browser has its own history. */
+export function useBackLeadsTo(_href: `/${string}` | undefined): void {}

@@ -1,6 +1,7 @@
-import { type DeepLink, linkTypes } from '@classroom/contract/links';
+import { channelOf, type DeepLink, linkTypes } from '@classroom/contract/links';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { Notifier, Permission } from './types';
 
 // While the app is in front it shows a toast of its own, and none for what is already on screen.
@@ -32,8 +33,16 @@ export const notifier: Notifier = {
     await Notifications.dismissAllNotificationsAsync();
     await Notifications.unregisterForNotificationsAsync();
   },
+  setBadge: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+  async nameChannels(channels) {
+    if (Platform.OS !== 'android') return;
+    const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+    for (const { id, name } of channels)
+      await Notifications.setNotificationChannelAsync(id, { name, importance: id === 'messages' ? HIGH : DEFAULT });
+  },
   async show({ title, body, data }) {
-    await Notifications.scheduleNotificationAsync({ content: { title, body, data: { ...data } }, trigger: null });
+    const trigger = Platform.OS === 'android' ? { channelId: channelOf(data) } : null;
+    await Notifications.scheduleNotificationAsync({ content: { title, body, data: { ...data } }, trigger });
   },
   onTap(listener) {
     function tapped(response: Notifications.NotificationResponse | null): void {

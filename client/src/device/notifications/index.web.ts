@@ -28,6 +28,8 @@ export const notifier: Notifier = {
     for (const shown of (await registration?.getNotifications()) ?? []) shown.close();
     await (await registration?.pushManager?.getSubscription())?.unsubscribe();
   },
+  setBadge: async (count) => navigator.setAppBadge?.(count).catch(() => undefined),
+  nameChannels: async () => {},
   async show(alert) {
     await (await workers?.getRegistration())?.showNotification(alert.title, webOptionsOf(alert));
   },

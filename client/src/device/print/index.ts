@@ -1,5 +1,8 @@
 import { printAsync } from 'expo-print';
 import { type Print, pageOf } from './page';
 
-// On iOS, closing the print dialog without printing counts as a failure.
-export const print: Print = (title, body) => printAsync({ html: pageOf(title, body) }).catch(() => undefined);
+export const print: Print = (title, body) =>
+  printAsync({ html: pageOf(title, body) }).catch((error: { code?: string }) => {
+    // On iOS, closing the print dialog without printing counts as a failure.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });

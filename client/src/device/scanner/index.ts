@@ -1,6 +1,8 @@
-import BarcodeScanning from '@react-native-ml-kit/barcode-scanning';
+import BarcodeScanning, { BarcodeFormat } from '@react-native-ml-kit/barcode-scanning';
 import type { Scanner } from './types';
 
 export const scanner: Scanner = {
-  readPhoto: async (uri) => (await BarcodeScanning.scan(uri))[0]?.value,
+  // It reads every kind of barcode in the picture, such as that of a book on the same desk.
+  readPhoto: async (uri) =>
+    (await BarcodeScanning.scan(uri)).find(({ format }) => format === BarcodeFormat.QR_CODE)?.value,
 };

@@ -1,7 +1,7 @@
 import { type DeepLink, openingPathOf, pathOf } from '@classroom/contract/links';
 import { t } from '@lingui/core/macro';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { notifier } from '@/device/notifications';
 import { api } from '@/sync/api';
@@ -9,11 +9,14 @@ import { inBackground } from '@/sync/failures';
 import { useLiveEvent } from '@/sync/liveEvents';
 import { useOnline } from '@/sync/network';
 import { onSignOut } from '@/sync/session';
+import { CoveredContext } from '@/ui/frame';
 import { toast } from '@/ui/toast';
 import { registerDevice, usePushChoice } from './devicePush';
 import { useNotifications } from './useNotifications';
+import { useSystemAlerts } from './useSystemAlerts';
 
 onSignOut(notifier.unregister);
+onSignOut(() => notifier.setBadge(0));
 
 const follow = (link: DeepLink): void => router.push(openingPathOf(link));
 const isInFront = (): boolean => AppState.currentState !== 'background';
@@ -23,7 +26,9 @@ export function Alerts() {
   const path = usePathname();
   const online = useOnline();
   const [choice] = usePushChoice();
+  const covered = use(CoveredContext);
   const getsPushes = useRef(false);
+  useSystemAlerts();
 
   useEffect(() => notifier.onTap(follow), []);
 
@@ -40,13 +45,13 @@ export function Alerts() {
 
   const seen = useNotifications().items?.find(({ read, link }) => !read && pathOf(link) === path)?.link;
   useEffect(() => {
-    if (seen && isInFront()) inBackground(api('POST /api/notifications/open', { body: seen }));
-  }, [seen]);
+    if (seen && !covered && isInFront()) inBackground(api('POST /api/notifications/open', { body: seen }));
+  }, [seen, covered]);
 
   async function show(notificationId: string) {
     const alert = await api('GET /api/notifications/:notificationId/alert', { params: { notificationId } });
     if (!isInFront()) return choice === 'on' && !getsPushes.current ? notifier.show(alert) : undefined;
-    if (pathOf(alert.data) !== path)
+    if (!covered && pathOf(alert.data) !== path)
       toast(alert.title, { action: { label: t`Open`, onPress: () => follow(alert.data) } });
   }
   useLiveEvent('notifications', ({ alertId }) => alertId && inBackground(show(alertId)));

@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
+import { useSideInset } from '@/ui/useSideInset';
 
 type Props = { title: string; onClose: () => void; actions?: ReactNode; footer?: ReactNode; children: ReactNode };
 
@@ -14,14 +15,16 @@ type Props = { title: string; onClose: () => void; actions?: ReactNode; footer?:
 export function Darkroom({ title, onClose, actions, footer, children }: Props) {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
+  const side = useSideInset();
   return (
     <Modal
       aria-label={title}
       onRequestClose={onClose}
       statusBarTranslucent
+      navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
     >
-      <Board style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Board style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingHorizontal: side }]}>
         <Inline style={styles.bar}>
           <IconButton icon="close" label={t`Close`} onPress={onClose} />
           <Text variant="strong" role="status" style={styles.fill}>

@@ -1,5 +1,6 @@
 import type { ClassPoints, Skill } from '@classroom/contract/points';
 import { t } from '@lingui/core/macro';
+import { feel } from '@/device/haptics';
 import { newId } from '@/device/ids';
 import { formatSigned } from '@/i18n/format';
 import { api, isNoAnswer } from '@/sync/api';
@@ -36,10 +37,12 @@ export async function giveAward(
     await optimistic({ 'GET /api/classes/:classId/points': raise }, () =>
       api('POST /api/classes/:classId/awards', { params: { classId }, body: { id, skillId: skill.id, studentIds } }),
     );
+    feel('done');
     toast(`${who}: ${formatSigned(skill.value)} ${skillLabel(skill.name, skill.key)}`, {
       action: { label: t`Undo`, onPress: () => undoAward(id) },
     });
   } catch (error) {
+    feel('failed');
     const again = { label: t`Retry`, onPress: () => giveAward(classId, skill, studentIds, who, id) };
     toast(errorMessage(error), { failed: true, action: isNoAnswer(error) ? again : undefined });
   }

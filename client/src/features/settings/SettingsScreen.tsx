@@ -7,6 +7,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Sheet';
 import { EmailRow } from '../email/EmailRow';
 import { useSendsMail } from '../email/useSendsMail';
+import { LockRow } from '../lock/LockRow';
 import { WorkingHoursRow } from '../messages/WorkingHoursRow';
 import { FamilyConsent } from '../photoConsent/FamilyConsent';
 import { PremiumRow } from '../premium/PremiumRow';
@@ -60,6 +61,7 @@ export function SettingsScreen() {
         {sendsMail && <EmailRow />}
         {(email ?? username) !== null && <PasswordRow />}
         {(role !== 'parent' || secondFactor.on) && <SecondFactorRow />}
+        <LockRow />
         <SignOutRow />
       </Section>
       <Section title={t`Privacy`}>

@@ -1,7 +1,9 @@
+import { channelOf } from '@classroom/contract/links';
 import type { App } from '../app';
 import { after, MINUTE } from '../clock';
 import type { Config } from '../config';
 import type { Job } from '../events/job';
+import { stillInAudience } from '../events/notifications';
 import { type Outcome, outcomeOfStatus, PUSH_LIFETIME_SECONDS, PUSH_TIMEOUT_MS, type PushSender } from './sender';
 
 const RECEIPT_WAIT = 15 * MINUTE;
@@ -54,13 +56,32 @@ export const readExpoReceipts: Job<{ tickets: { id: string; address: string }[] 
   },
 };
 
+/** For the app's icon, which the app itself cannot change while it is closed. */
+async function unreadCounts({ db }: App, userIds: string[]): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('notifications as n')
+    .where('n.userId', 'in', userIds)
+    .where('n.readAt', 'is', null)
+    .where(stillInAudience)
+    .groupBy('n.userId')
+    .select((eb) => ['n.userId', eb.fn.countAll<number>().as('unread')])
+    .execute();
+  return new Map(rows.map(({ userId, unread }) => [userId, unread]));
+}
+
 export const expoSender: PushSender = {
   name: 'expo',
   async send(app, pushes) {
     if (!app.config.expoPush) return pushes.map(() => 'refused');
-    const messages = pushes.map(({ address, alert }) => ({
+    const unread = await unreadCounts(
+      app,
+      pushes.map(({ userId }) => userId),
+    );
+    const messages = pushes.map(({ address, alert, userId }) => ({
       to: address,
       ...alert,
+      channelId: channelOf(alert.data),
+      badge: unread.get(userId),
       sound: 'default',
       priority: 'high',
       ttl: PUSH_LIFETIME_SECONDS,

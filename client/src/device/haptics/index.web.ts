@@ -1,0 +1,1 @@
+export function feel(_outcome: 'done' | 'failed'): void {}
