@@ -1,19 +1,7 @@
 import { Platform } from 'react-native';
 import { deviceCalendar } from '@/device/calendar';
 import { storage } from '@/device/storage';
-
-// The library's own JavaScript runs. Only its native module is stood in for, and receives dates as ISO strings.
-jest.unmock('expo-calendar');
-jest.mock('../../../node_modules/expo-calendar/src/ExpoCalendar', () => require('../support/nativeCalendar'));
-
-const { phone } = require('../support/nativeCalendar');
-
-/** The days on which each system shows an all-day entry: Android reads UTC with an exclusive end, iOS the device's own days. */
-function daysShown({ startDate, endDate }) {
-  const timeZone = Platform.OS === 'android' ? 'UTC' : undefined;
-  const last = new Date(Date.parse(endDate) - (Platform.OS === 'android' ? 1 : 0));
-  return [new Date(startDate), last].map((instant) => instant.toLocaleDateString('sv', { timeZone }));
-}
+import { daysShown, phone } from '../support/nativeCalendar';
 
 const common = { revision: 0, location: '', notes: '', timeZone: 'America/Los_Angeles' };
 const trip = {

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@classroom/contract/api';
-import { cleanup, configure, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
+import { cleanupAsync, configure, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { server } from '@/device/server';
+import { createAccount, useCurrent } from '@/sync/account';
 import { signIn, signOut } from '@/sync/session';
 
 export { screen, waitFor, within } from 'expo-router/testing-library';
@@ -20,7 +22,7 @@ afterEach(async () => {
 });
 
 export async function closeApp(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   await signOut();
 }
 
@@ -43,18 +45,44 @@ export async function openApp(path: string, login?: Login): Promise<void> {
   jest.useRealTimers();
 }
 
+/** Ends the app and starts it again, so that it knows only what it has on disk. */
+export async function restartApp(path: string, whileClosed?: () => Promise<void>): Promise<void> {
+  await cleanupAsync();
+  useCurrent.getState().account.close();
+  useCurrent.setState({ session: { status: 'loading', me: null }, account: createAccount(null), login: null });
+  await whileClosed?.();
+  await openApp(path);
+}
+
+export function photosShown() {
+  return screen.UNSAFE_queryAllByType('Image').filter(({ props }) => /^file:.*\/photos\//.test(props.source?.uri));
+}
+
 /** What a finger can reach: the topmost dialog, or else the screen. */
 function front() {
   const dialog = screen.UNSAFE_queryAllByType('Modal').at(-1);
   return dialog ? within(dialog) : screen;
 }
 
-export async function press(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await waitFor(() => front().getByRole(role, { name, disabled: false })));
+function takesTouches(element: ReactTestInstance | null): boolean {
+  return !element || (element.props.pointerEvents !== 'none' && takesTouches(element.parent));
 }
 
-export async function fill(label: string, text: string): Promise<void> {
+/** Acts in the same turn as it finds, since a reply from the server may redraw the screen at any moment. */
+function touch(what: string, find: () => ReactTestInstance[], action: (element: ReactTestInstance) => void) {
+  return waitFor(() => {
+    const found = find().filter(takesTouches);
+    if (found.length !== 1) throw new Error(`Found ${found.length} of ${what}`);
+    action(found[0]);
+  });
+}
+
+export function press(role: string, name: string | RegExp): Promise<void> {
+  return touch(`the ${role} ${name}`, () => front().queryAllByRole(role, { name, disabled: false }), fireEvent.press);
+}
+
+export function fill(label: string, text: string): Promise<void> {
   const isInput = (element: { type: unknown }) => element.type === 'TextInput';
-  const [input] = (await waitFor(() => front().getAllByLabelText(label))).filter(isInput);
-  fireEvent.changeText(input, text);
+  const inputs = () => front().queryAllByLabelText(label).filter(isInput);
+  return touch(`the field ${label}`, inputs, (input) => fireEvent.changeText(input, text));
 }

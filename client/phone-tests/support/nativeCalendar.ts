@@ -1,6 +1,15 @@
-// The native half of expo-calendar, kept in memory.
+// The native half of expo-calendar, kept in memory. It receives dates as ISO strings.
+
+import { Platform } from 'react-native';
 
 export const phone = { calendars: [], events: new Map(), nextId: 0 };
+
+/** The days on which each system shows an all-day entry: Android reads UTC with an exclusive end, iOS the device's own days. */
+export function daysShown({ startDate, endDate }) {
+  const timeZone = Platform.OS === 'android' ? 'UTC' : undefined;
+  const last = new Date(Date.parse(endDate) - (Platform.OS === 'android' ? 1 : 0));
+  return [new Date(startDate), last].map((instant) => instant.toLocaleDateString('sv', { timeZone }));
+}
 
 class ExpoCalendarEvent {
   async update(changes) {
@@ -31,6 +40,7 @@ export default {
   ExpoCalendarAttendee: class {},
   ExpoCalendarReminder: class {},
   getCalendarPermissions: async () => ({ granted: true }),
+  requestCalendarPermissions: async () => ({ granted: true }),
   getCalendars: async () => phone.calendars,
   getEventById: async (id) => phone.events.get(id) ?? Promise.reject(new Error('No such event')),
   async createCalendar(details) {

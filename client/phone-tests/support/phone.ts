@@ -1,9 +1,21 @@
 // Makes Node stand for a phone: a real network, Hermes's smaller Intl, and native modules kept in memory.
 
 import './layout';
-import { phone as mockPhone } from './native';
+import './nativeModules';
+import { phone } from './native';
 
-for (const [name, value] of Object.entries(globalThis.realNetwork)) {
+const real = globalThis.realNetwork;
+const network = {
+  ...real,
+  fetch: (...args) => (phone.connected ? real.fetch(...args) : Promise.reject(new TypeError('Network request failed'))),
+  WebSocket: class extends real.WebSocket {
+    constructor(...args) {
+      super(...args);
+      if (!phone.connected) this.terminate();
+    }
+  },
+};
+for (const [name, value] of Object.entries(network)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
@@ -13,7 +25,6 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
 }
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 require('./nativeWatch').installNativeWatch();
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
@@ -40,48 +51,6 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void values.delete(key),
   };
 });
-
-// A phone whose owner has not yet been asked about notifications or the calendar.
-const mockUnasked = async () => ({ granted: false, canAskAgain: true });
-
-jest.mock('expo-calendar', () => ({ getCalendarPermissions: mockUnasked }));
-
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: () => {},
-  getPermissionsAsync: mockUnasked,
-  getLastNotificationResponse: () => mockPhone.lastTap,
-  clearLastNotificationResponse() {
-    mockPhone.lastTap = null;
-  },
-  addNotificationResponseReceivedListener(listener) {
-    mockPhone.tapListeners.add(listener);
-    return { remove: () => mockPhone.tapListeners.delete(listener) };
-  },
-  dismissAllNotificationsAsync: async () => {},
-  unregisterForNotificationsAsync: async () => {},
-}));
-
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: async () => ({ assets: mockPhone.gallery }) }));
-
-function mockDialog() {
-  return {
-    __esModule: true,
-    default: {
-      open: ({ value }) => new Promise((answer) => mockPhone.dialogs.push({ value, answer })),
-      dismiss: async () => true,
-    },
-  };
-}
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => mockDialog());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => mockDialog());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => mockDialog());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => mockDialog());
-
-// The preset keeps files in memory, but its upload sends nothing.
-require('expo-file-system').File.prototype.upload = async function (url: string, { httpMethod, headers, signal }) {
-  const response = await fetch(url, { method: httpMethod, headers, signal, body: Buffer.from(await this.bytes()) });
-  return { status: response.status, body: await response.text() };
-};
 
 // Replies from a real server arrive when they will, outside any act().
 beforeEach(() => {

@@ -16,8 +16,11 @@ const options: OptionsCommon = {
 };
 
 function discard(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system clears that folder too, and may have done so already.
+  }
 }
 
 /** What the picker cannot decode comes back as it was, with no size. */

@@ -304,7 +304,12 @@ test('Expo gets at most 100 at a time, again after a 429, and loses the tokens t
   expo.status = 200;
   await later(2 * MINUTE);
   expect(expo.batches.map((batch) => batch.length)).toEqual([100, 5]);
-  expect(expo.batches[0][0]).toMatchObject({ data: { type: 'thread', id: threadId }, body: '' });
+  expect(expo.batches[0][0]).toMatchObject({
+    data: { type: 'thread', id: threadId },
+    body: '',
+    channelId: 'messages',
+    badge: 1,
+  });
   const registered = () => Promise.all(logins.slice(0, 4).map(isRegistered));
   expect(await registered()).toEqual([false, true, true, true]);
   await later(15 * MINUTE);
