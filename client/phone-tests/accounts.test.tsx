@@ -51,10 +51,11 @@ test('dark mode is kept on the device, and the system is told', async () => {
   expect(await storage.get('appearance')).toBe('dark');
 });
 
-test('a principal reaches Staff by its tab, invites a teacher and withdraws the invitation', async () => {
+test('a principal reaches Staff under More, invites a teacher and withdraws the invitation', async () => {
   const name = newLogin().identifier;
   const alert = jest.spyOn(Alert, 'alert');
   await openApp('/settings', demoLogin('principal'));
+  await press('link', /^More/);
   await press('link', 'Staff');
   await press('button', 'Invite staff');
   await fill('Their name', name);

@@ -23,12 +23,16 @@ if (Platform.OS === 'ios') {
 
   test('a cancelled purchase changes nothing, and is no error', async () => {
     const reader = await aReader('en');
-    appleAccount.cancels = true;
+    let cancel: () => void;
+    appleAccount.cancels = new Promise((resolve) => {
+      cancel = resolve;
+    });
     await openApp('/premium', reader.login);
     await press('button', 'Subscribe');
     const restore = () => screen.getByRole('button', { name: 'Restore purchases' });
-    expect(restore()).toBeDisabled();
+    await waitFor(() => expect(restore()).toBeDisabled());
 
+    cancel();
     await waitFor(() => expect(restore()).toBeEnabled());
     expect(screen.queryByText(/Can't reach|waiting for approval|Premium is on/)).toBeNull();
     expect(screen).toHavePathname('/premium');

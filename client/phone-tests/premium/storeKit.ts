@@ -6,10 +6,14 @@ const prices = { monthly: '4,99 €', annual: '39,99 €', family_annual: '59,99
 const events = new EventEmitter();
 
 /** The phone's Apple Account, and what its owner does at the payment sheet. */
-export const appleAccount = { cancels: false, purchases: [], unfinished: new Set<string>() };
+export const appleAccount = {
+  cancels: undefined as Promise<void> | undefined,
+  purchases: [],
+  unfinished: new Set<string>(),
+};
 
 beforeEach(() => {
-  Object.assign(appleAccount, { cancels: false, purchases: [], unfinished: new Set() });
+  Object.assign(appleAccount, { cancels: undefined, purchases: [], unfinished: new Set() });
 });
 
 export async function charge(productId: string, accountId: string) {
@@ -49,6 +53,7 @@ globalThis.expo.modules.ExpoIap = {
 
   async requestPurchase({ request: { apple } }) {
     if (appleAccount.cancels) {
+      await appleAccount.cancels;
       events.emit('purchase-error', { code: 'user-cancelled', productId: apple.sku });
       throw Object.assign(new Error('User cancelled the purchase flow'), { code: 'user-cancelled' });
     }

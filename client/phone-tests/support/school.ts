@@ -19,16 +19,27 @@ export async function aParent(name: string, language = 'en') {
   return { login, api: apiWith(await api('POST /api/accounts', { body: { ...login, name, language } })) };
 }
 
-/** A new class in the demo's school, with its own teacher and nobody else. */
+let school: Promise<string> | undefined;
+
+/** An empty school in the demo's district, one for each test file, so that the demo's own news reaches nobody in it. */
+async function newSchool(): Promise<string> {
+  const id = randomUUID();
+  const body = { id, name: `School ${id.slice(0, 8)}`, timeZone: 'America/Chicago' };
+  await (await demoApi('district'))('POST /api/schools', { body });
+  return id;
+}
+
+export async function aStaffMember(role: 'teacher' | 'principal', name: string) {
+  school ??= newSchool();
+  const [district, schoolId, login] = [await demoApi('district'), await school, newLogin()];
+  const { link } = await district('POST /api/staff/invitations', { body: { name, role, schoolId } });
+  const invited = { ...login, name, token: link.split('/').at(-1) };
+  return { schoolId, login, api: apiWith(await api('POST /api/invitations/sign-up', { body: invited })) };
+}
+
+/** A new class with its own teacher, and nobody else. */
 export async function anEmptyClass() {
-  const principal = await demoApi('principal');
-  const { grantable } = await principal('GET /api/staff/invitations');
-  const { schoolId } = grantable.find(({ role }) => role === 'teacher');
-  const teacherLogin = newLogin();
-  const name = 'Priya Shah';
-  const { link } = await principal('POST /api/staff/invitations', { body: { name, role: 'teacher', schoolId } });
-  const invited = { ...teacherLogin, name, token: link.split('/').at(-1) };
-  const teacher = apiWith(await api('POST /api/invitations/sign-up', { body: invited }));
+  const { schoolId, login: teacherLogin, api: teacher } = await aStaffMember('teacher', 'Priya Shah');
   const room = await teacher('POST /api/classes', { body: { name: `Room ${randomUUID().slice(0, 4)}`, schoolId } });
   return { classId: room.id, code: room.code.code, teacher, teacherLogin };
 }

@@ -37,8 +37,9 @@ export const notifier: Notifier = {
   async nameChannels(channels) {
     if (Platform.OS !== 'android') return;
     const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+    const popsUp = ['messages', 'school'];
     for (const { id, name } of channels)
-      await Notifications.setNotificationChannelAsync(id, { name, importance: id === 'messages' ? HIGH : DEFAULT });
+      await Notifications.setNotificationChannelAsync(id, { name, importance: popsUp.includes(id) ? HIGH : DEFAULT });
   },
   async show({ title, body, data }) {
     const trigger = Platform.OS === 'android' ? { channelId: channelOf(data) } : null;

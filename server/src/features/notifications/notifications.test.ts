@@ -308,7 +308,7 @@ test('Expo gets at most 100 at a time, again after a 429, and loses the tokens t
     data: { type: 'thread', id: threadId },
     body: '',
     channelId: 'messages',
-    badge: 1,
+    badge: (await parent.api('GET /api/notifications')).unread,
   });
   const registered = () => Promise.all(logins.slice(0, 4).map(isRegistered));
   expect(await registered()).toEqual([false, true, true, true]);
