@@ -126,7 +126,7 @@ test("the icon's badge follows the bell until sign-out, and Android gets its cha
     expect(items[0].link.type).toBe('thread');
     expect(phone.badge).toBe(unread);
   });
-  const channels = ['Messages', 'Stories', 'Calendar', 'Wishlist', 'Points', 'School'];
+  const channels = ['Messages', 'Stories', 'Calendar', 'Wishlist', 'Points', 'School', 'Urgent'];
   expect([...phone.channels.values()]).toEqual(onAndroid ? channels : []);
   await press('button', 'Sign out');
   await waitFor(() => expect(phone.badge).toBe(0));

@@ -43,10 +43,11 @@ const channels = {
   points: 'points',
 } as const satisfies Partial<Record<LinkType, string>>;
 
-export type Channel = (typeof channels)[keyof typeof channels] | 'school';
+export type Channel = (typeof channels)[keyof typeof channels] | 'school' | 'urgent';
 
-/** The Android channel in which a notification shows. */
-export function channelOf({ type }: DeepLink): Channel {
+/** The Android channel in which a notification shows. Silencing stories must not silence an urgent alert. */
+export function channelOf({ data: { type }, urgent }: Alert): Channel {
+  if (urgent) return 'urgent';
   return (channels as Partial<Record<LinkType, Channel>>)[type] ?? 'school';
 }
 
@@ -56,4 +57,5 @@ export interface Alert {
   /** Empty unless the reader asked for previews. */
   body: string;
   data: DeepLink;
+  urgent?: boolean;
 }

@@ -44,7 +44,7 @@ export const notificationEndpoints = defineEndpoints({
   },
   'GET /api/notifications/:notificationId/alert': {
     summary: 'What a device shows for one notification',
-    reply: type({ title: 'string', body: 'string', data: DeepLink }),
+    reply: type({ title: 'string', body: 'string', data: DeepLink, 'urgent?': 'boolean' }),
   },
   'POST /api/notifications/open': {
     summary: "Mark a link's notifications as read, and learn the role in which it opens: none, if access was lost",

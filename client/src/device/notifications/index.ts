@@ -37,12 +37,13 @@ export const notifier: Notifier = {
   async nameChannels(channels) {
     if (Platform.OS !== 'android') return;
     const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-    const popsUp = ['messages', 'school'];
+    const popsUp = ['messages', 'urgent'];
     for (const { id, name } of channels)
       await Notifications.setNotificationChannelAsync(id, { name, importance: popsUp.includes(id) ? HIGH : DEFAULT });
   },
-  async show({ title, body, data }) {
-    const trigger = Platform.OS === 'android' ? { channelId: channelOf(data) } : null;
+  async show(alert) {
+    const { title, body, data } = alert;
+    const trigger = Platform.OS === 'android' ? { channelId: channelOf(alert) } : null;
     await Notifications.scheduleNotificationAsync({ content: { title, body, data: { ...data } }, trigger });
   },
   onTap(listener) {

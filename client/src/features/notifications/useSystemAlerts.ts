@@ -14,6 +14,7 @@ const channelNames: Record<Channel, MessageDescriptor> = {
   signups: msg`Wishlist`,
   points: msg`Points`,
   school: msg`School`,
+  urgent: msg`Urgent`,
 };
 
 /** Keeps the icon's badge at the bell's count, and Android's channels in the reader's language. */

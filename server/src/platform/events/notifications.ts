@@ -106,5 +106,6 @@ export async function alertOf(
     title: kind.word(i18nFor(row.language), row.params),
     body: row.previews ? [...(detail ?? '')].slice(0, PREVIEW_LENGTH).join('') : '',
     data: { type: row.linkType, id: row.linkId },
+    ...(kind.urgent && { urgent: true }),
   };
 }

@@ -79,8 +79,10 @@ export const expoSender: PushSender = {
     );
     const messages = pushes.map(({ address, alert, userId }) => ({
       to: address,
-      ...alert,
-      channelId: channelOf(alert.data),
+      title: alert.title,
+      body: alert.body,
+      data: alert.data,
+      channelId: channelOf(alert),
       badge: unread.get(userId),
       sound: 'default',
       priority: 'high',
