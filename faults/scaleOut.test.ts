@@ -1,13 +1,16 @@
+import { execFile } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { buffer, json, text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { CLOSE_SIGNED_OUT } from '@classroom/contract/live';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../server/src/platform/config';
 import { openStorage } from '../server/src/platform/openStorage';
+import { buildWorld } from '../server/src/testing/accessTable';
 import { aStory, send, upload } from '../server/src/testing/content';
 import { PASSWORD } from '../server/src/testing/people';
 import { aDistrict, aSheet } from '../server/src/testing/rosters';
@@ -17,6 +20,8 @@ import { ServerProcess, withData } from './support/process';
 import { Reader } from './support/reader';
 import { outcomeOf, report, settingsFor, stopwatch } from './support/run';
 import { hasS3, useS3 } from './support/s3';
+
+const run = promisify(execFile);
 
 describe.runIf(onPostgres && hasS3)('two processes on one Postgres and one S3 store', () => {
   const s3 = useS3();
@@ -131,6 +136,25 @@ describe.runIf(onPostgres && hasS3)('two processes on one Postgres and one S3 st
 
     s3.signal('SIGCONT');
     expect(await a.statusOf((await uploading()).links.small)).toBe(200);
+  });
+
+  test('doctor, backup and restore use the store, which is how photos move into one', async () => {
+    const onDisk = await settingsFor('Postgres');
+    const { parent, story } = await withData(onDisk, buildWorld);
+    const inStore = { ...(await settingsFor('Postgres')), ...(await s3.newBucket()) };
+    const classroom = (env, ...args) =>
+      run(process.execPath, [process.env.TEST_COMMAND, ...args], { env, cwd: onDisk.DATA_DIR });
+    await classroom(onDisk, 'backup', 'first.tar');
+    await classroom(inStore, 'restore', 'first.tar');
+    expect(readdirSync(inStore.DATA_DIR)).not.toContain('files');
+    const server = await (await ServerProcess.with(inStore)).start();
+    const { photos } = await server.as(parent).api('GET /api/stories/:storyId', { params: { storyId: story.id } });
+    expect(await server.statusOf(photos[0].links.full)).toBe(200);
+
+    const backedUp = await classroom(inStore, 'backup', 'second.tar');
+    expect(backedUp.stdout).toContain('3 files');
+    const examined = await classroom({ ...inStore, S3_SECRET_ACCESS_KEY: 'wrong' }, 'doctor').catch((error) => error);
+    expect(examined).toMatchObject({ code: 1, stdout: expect.stringContaining('Check S3_URL') });
   });
 
   test('the store keeps, streams, lists and removes files, and tells a missing file from a wrong setting', async () => {

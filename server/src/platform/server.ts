@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { limits } from '@classroom/contract/limits';
-import { type FastifyBaseLogger, type FastifyInstance, fastify, LogController } from 'fastify';
+import { type FastifyBaseLogger, type FastifyInstance, type FastifyReply, fastify, LogController } from 'fastify';
 import { App } from './app';
 import type { Clock } from './clock';
 import type { Config } from './config';
@@ -35,6 +35,8 @@ function createHttp(app: App): FastifyInstance {
     bodyLimit: limits.jsonBytes,
     trustProxy: app.config.trustedProxies,
     genReqId: requestIdOf,
+    // An address that is too long or cannot be decoded. Fastify's own answer has no code of ours, and repeats it.
+    frameworkErrors: (_error, _request, reply: FastifyReply) => reply.code(404).send({ error: 'not_found' }),
   });
   logRequests(http, app.log.isLevelEnabled('info'));
   return http;

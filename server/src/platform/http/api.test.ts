@@ -30,6 +30,7 @@ test('the OpenAPI document holds every endpoint, with its security', async () =>
 test.each([
   ['broken JSON', '{"name":', 400, { error: 'invalid' }],
   ['an undeclared key', '{"passwordHash":"x"}', 400, { fields: { passwordHash: { problem: 'malformed' } } }],
+  ['endless nesting', `{"name":${'['.repeat(20_000)}${']'.repeat(20_000)}}`, 400, { error: 'invalid' }],
   ['a NUL', '{"name":"a\\u0000"}', 400, { fields: { name: { problem: 'malformed' } } }],
   ['half a surrogate pair', '{"name":"a\\ud800"}', 400, { fields: { name: { problem: 'malformed' } } }],
   [
@@ -45,7 +46,13 @@ test.each([
 
 test('an unknown address and a malformed id are not found', async () => {
   const { token } = await aPerson(server);
-  for (const path of ['/api/nothing', '/api/stories/1%27--', `/api/stories/${randomUUID()}`]) {
+  for (const path of [
+    '/api/nothing',
+    '/api/stories/1%27--',
+    '/api/stories/%E0%',
+    `/api/stories/${'a'.repeat(200)}`,
+    `/api/stories/${randomUUID()}`,
+  ]) {
     expect(await (await request(token, 'GET', path)).json()).toEqual({ error: 'not_found' });
   }
 });

@@ -16,12 +16,21 @@ function refuseUnstorableText(value: unknown, path: string[] = []): void {
   for (const [key, inner] of Object.entries(value)) refuseUnstorableText(inner, [...path, key]);
 }
 
+const DEEPEST = 16;
+
+/** Checking what is nested thousands deep would overflow the stack. */
+function isTooDeep(value: unknown, depth = 0): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth > DEEPEST || Object.values(value).some((inner) => isTooDeep(inner, depth + 1));
+}
+
 /** The schema is made on first use, which keeps the server's start short. */
 export function parserOf(declared: Type<object> | undefined): (input: unknown) => unknown {
   if (!declared) return () => undefined;
   let schema: Type<object> | undefined;
   return (input) => {
     schema ??= declared.onDeepUndeclaredKey('reject');
+    if (!Buffer.isBuffer(input) && isTooDeep(input)) throw new ApiError('invalid');
     const parsed = schema(input ?? {});
     if (parsed instanceof type.errors) throw new ApiError('invalid', { fields: fieldProblems(parsed) });
     refuseUnstorableText(parsed);
