@@ -110,10 +110,6 @@ test('settings change the name, language, dark mode and password, and last', asy
   await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await expect(button(page, /^Sam Ortiz-Lee /)).toBeFocused();
-  await button(page, 'Language English').click();
-  await page.getByRole('radio', { name: 'Español' }).click();
-  await expect(button(page, 'Language Español')).toBeVisible();
-  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await button(page, 'Change password').click();
@@ -127,9 +123,14 @@ test('settings change the name, language, dark mode and password, and last', asy
   await expect(page.getByRole('status')).toContainText('Password changed');
   await expect(parent.api('GET /api/me')).rejects.toThrow('signed_out');
 
+  await button(page, 'Language English').click();
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await expect(button(page, 'Idioma Español')).toBeVisible();
+  await expectAccessible(page);
+
   await page.reload();
   await expect(button(page, /^Sam Ortiz-Lee /)).toBeVisible();
-  await expect(button(page, 'Language Español')).toBeVisible();
+  await expect(button(page, 'Idioma Español')).toBeVisible();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 24, 22)');
   await expectAccessible(page);
 });

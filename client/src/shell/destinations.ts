@@ -47,10 +47,10 @@ const destinations: Destination[] = [
     useBadge: useWaitingFamilies,
   },
   { href: '/students', label: msg`Students`, icon: 'account-school-outline', roles: administration },
-  { href: '/announcements', label: msg`Announcements`, icon: 'bullhorn-outline', roles: ['district_admin'] },
   { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
   { href: '/admin', label: msg`School`, icon: 'domain', roles: ['principal'] },
   { href: '/admin', label: msg`District`, icon: 'domain', roles: ['district_admin'] },
+  { href: '/announcements', label: msg`Announcements`, icon: 'bullhorn-outline', roles: ['district_admin'] },
   { href: '/reports', label: msg`Reports`, icon: 'flag-outline', roles: administration, useBadge: useWaitingReports },
   {
     href: '/attendance',

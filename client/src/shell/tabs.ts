@@ -6,8 +6,8 @@ export function splitTabs<T>(all: readonly T[]): { tabs: T[]; more: T[] } {
   return { tabs: all.slice(0, count), more: all.slice(count) };
 }
 
-/** Whether an address lies in a destination. Stories belong to Home. */
+/** Whether an address lies in a destination. A story belongs to Home, or for those who have none to Announcements. */
 export function isWithin(href: string, pathname: string): boolean {
   const section = `/${pathname.split('/')[1]}`;
-  return section === href || (href === '/' && section === '/stories');
+  return section === href || (['/', '/announcements'].includes(href) && section === '/stories');
 }
