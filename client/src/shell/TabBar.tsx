@@ -20,7 +20,7 @@ export function TabBar({ destinations }: { destinations: Destination[] }) {
   return (
     <Board role="navigation" aria-label={t`Main`} style={{ flexDirection: 'row', paddingBottom: insets.bottom }}>
       {tabs.map((tab) => (
-        <Tab key={tab.href} href={tab.href} label={t(tab.label)} icon={tab.icon} holds={[tab]} />
+        <Tab key={tab.href} href={tab.href} label={t(tab.shortLabel ?? tab.label)} icon={tab.icon} holds={[tab]} />
       ))}
       {more.length > 0 && <Tab href="/more" label={t`More`} icon="dots-horizontal" holds={more} />}
     </Board>

@@ -9,6 +9,8 @@ import type { IconName } from '@/ui/icons/Icon';
 export type Destination = {
   href: `/${string}`;
   label: MessageDescriptor;
+  /** For a tab, where the label would not fit. */
+  shortLabel?: MessageDescriptor;
   icon: IconName;
   roles: readonly Role[];
   /** A hook that counts what waits there. */
@@ -34,7 +36,13 @@ const destinations: Destination[] = [
     roles: ['principal', 'office'],
     useBadge: useUnreadMessages,
   },
-  { href: '/announcements', label: msg`Announcements`, icon: 'bullhorn-outline', roles: ['principal', 'office'] },
+  {
+    href: '/announcements',
+    label: msg`Announcements`,
+    shortLabel: msg`News`,
+    icon: 'bullhorn-outline',
+    roles: ['principal', 'office'],
+  },
   { href: '/calendar', label: msg`Calendar`, icon: 'calendar-outline', roles: ['teacher', 'parent'] },
   { href: '/points', label: msg`Points`, icon: 'star-outline', roles: ['teacher', 'parent', 'student'] },
   { href: '/signups', label: msg`Sign-ups`, icon: 'hand-heart-outline', roles: ['teacher', 'parent'] },
