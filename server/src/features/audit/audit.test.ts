@@ -109,3 +109,19 @@ test('the database itself refuses to change, delete or empty the log', async () 
   ])
     await expect(sql.raw(statement).execute(server.app.db)).rejects.toThrow('append-only');
 });
+
+test("a student's entries follow them through merges, and stay hidden from someone who is barred from them", async () => {
+  const room = await aClass(server, { parents: 3 });
+  const [first, second, kept] = room.parents;
+  const admin = await aPerson(server, { role: 'district_admin', districtId: room.districtId });
+  const principal = await aPerson(server, { role: 'principal', schoolId: room.schoolId });
+  await recordOf(admin, first);
+  const merge = ({ studentId }, { studentId: duplicateId }) =>
+    admin.api('POST /api/students/:studentId/merge', { params: { studentId }, body: { duplicateId } });
+  await merge(second, first);
+  await merge(kept, second);
+
+  expect(await logOf(principal, { search: 'Child2', kind: 'exports' })).toMatchObject([{ about: ['Child2 R.'] }]);
+  await bar(admin, principal, kept);
+  expect(await logOf(principal)).toEqual([]);
+});

@@ -16,10 +16,25 @@ function isInScope(actor: Actor): RawBuilder<boolean> {
   throw notFound();
 }
 
+/** `merged` leads from a student's record that was merged away to each record that took it over. */
+const withMerged = sql`recursive merges as materialized (
+  select (details ->> 'duplicateId')::uuid as id, subject_id as kept_id from audit_entries where action = 'students_merged'
+), merged as (
+  table merges union select merged.id, later.kept_id from merged join merges later on later.id = merged.kept_id
+)`;
+
+function barredRecords(actor: Actor): RawBuilder<string[]> {
+  const barred = barredStudents(actor);
+  return sql`array(${barred} union select id from merged where kept_id in ${barred})`;
+}
+
+const studentName = sql`concat(first_name, ' ', nullif(last_initial, '') || '.')`;
+
 /** Everything that an entry can name, by id. Someone from an import who joined an account goes by that account's name. */
 const names = sql`(
   select id, name from users
-  union all select id, concat(first_name, ' ', nullif(last_initial, '') || '.') from students
+  union all select id, ${studentName} from students
+  union all select m.id, ${studentName} from merged m join students s on s.id = m.kept_id
   union all select id, name from classes
   union all select id, name from schools
   union all select id, name from staff_invitations
@@ -45,7 +60,7 @@ export const auditLog: Feature = {
     // The page is chosen first, so that only its rows look up their names.
     route('GET /api/audit', async ({ app, actor, query: { search, kind, offset = 0 } }) => {
       const { rows } = await sql<AuditLine & { total: number }>`
-        with wanted as materialized (select n.id from ${names} n where ${contains(search, 'n.name')})
+        with ${withMerged}, wanted as materialized (select n.id from ${names} n where ${contains(search, 'n.name')})
         select e.id, e.at, e.action, e.total, (select name from users where id = e.actor_id) as actor_name,
           array(
             select name from (
@@ -55,7 +70,7 @@ export const auditLog: Feature = {
           e.details ->> 'role' as role, e.details ->> 'from' as from, e.details ->> 'to' as to, (e.details ->> 'years')::int as years
         from (
           select e.*, count(*) over () as total from audit_entries e
-          where ${isInScope(actor)} and not ${namedIds} && array${barredStudents(actor)}
+          where ${isInScope(actor)} and not ${namedIds} && ${barredRecords(actor)}
             and (${search ? namesWanted : sql`true`}) and ${kind ? sql`e.action = any (${auditActions[kind]}::text[])` : sql`true`}
           order by e.at desc, e.id desc limit ${sql.lit(pageSizes.table)} offset ${offset}
         ) e order by e.at desc, e.id desc`.execute(app.db);

@@ -240,3 +240,43 @@ test("a barred account gains nothing from someone else's invitation, and approvi
     { knownStudentId: studentId, fromRecords: false },
   ]);
 });
+
+test('an invitation that is printed afterwards leads to the child only through the office', async () => {
+  const { principal, studentId } = await anImportedClass('reprinted');
+  await principal.api('POST /api/students/:studentId/restrictions', {
+    params: { studentId },
+    body: { id: randomUUID(), name: 'Someone with no account' },
+  });
+  const { id: classId } = await rosterOf(principal, 'Owls');
+  const { items } = await principal.api('POST /api/classes/:classId/invitations', { params: { classId }, body: {} });
+  async function claim({ link }, identifier) {
+    const body = { token: tokenIn(link), name: 'Anyone', identifier, password: PASSWORD };
+    return { api: server.as((await server.anonymous('POST /api/roster-invitations/sign-up', { body })).token) };
+  }
+  const [finder, classmates] = [await claim(items[0], 'finder'), await claim(items[1], 'classmates')];
+  expect([await classIdsOf(finder), await classIdsOf(classmates)]).toEqual([[], [classId]]);
+  expect(await noticesOf(server, principal)).toContain('link_requested');
+
+  expect(await principal.api('POST /api/links/approve-from-records')).toEqual({ approved: 0 });
+  await approve(principal, (await rosterOf(principal, 'Owls')).pending[0].linkId, studentId);
+  expect(await classIdsOf(finder)).toEqual([classId]);
+});
+
+test('a barred principal cannot sign in as the child or as their other guardian', async () => {
+  const { room, other, office, studentId, classId, schoolId } = await aFamily();
+  const classmate = await join(await aPerson(server), room, { firstName: 'Bao' });
+  const principal = await aPerson(server, { role: 'principal', schoolId });
+  await bar(office, principal, studentId);
+
+  const slipFor = ({ api }, { id: userId }) => api('POST /api/users/:userId/reset-slips', { params: { userId } });
+  expect(await refusalOf(slipFor(principal, other))).toEqual({ error: 'outside_authority' });
+  expect([await slipFor(principal, classmate), await slipFor(office, other)]).toMatchObject([
+    { name: classmate.name },
+    { name: other.name },
+  ]);
+
+  const codesFor = (...studentIds) =>
+    principal.api('POST /api/classes/:classId/student-codes', { params: { classId }, body: { studentIds } });
+  expect(await refusalOf(codesFor(studentId))).toEqual(NOT_FOUND);
+  expect((await codesFor(studentId, classmate.studentId)).items).toMatchObject([{ id: classmate.studentId }]);
+});

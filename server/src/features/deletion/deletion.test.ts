@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../platform/clock';
 import { aJob, anEvent, anItem, aSkill, award, claim, signUp } from '../../testing/classroom';
 import { aStory, aThread, comment, send, upload } from '../../testing/content';
+import { recordOf } from '../../testing/exports';
 import { aClass, aPerson, aSchool, PASSWORD, signedIn } from '../../testing/people';
 import { grantPremium } from '../../testing/premium';
 import { refusalOf } from '../../testing/refusal';
@@ -122,6 +123,18 @@ test("a parent leaves: the child and the teacher's reply stay, the slot is free,
 
   await leave(office);
   expect(await tablesHolding(server, office.name)).toEqual([]);
+});
+
+test("what a teacher wrote to a parent who left stays in the child's record", async () => {
+  const { teacher, parent, schoolId } = await aClass(server);
+  const threadId = await aThread(teacher, parent);
+  await send(teacher, threadId, 'A fall at recess');
+  await send(parent, threadId, 'Is she hurt');
+  await leave(parent);
+  await server.settle();
+  const { text } = await recordOf(await aPerson(server, { role: 'principal', schoolId }), parent);
+  expect(text).toContain('A fall at recess');
+  for (const words of ['Is she hurt', parent.name]) expect(text).not.toContain(words);
 });
 
 test('it takes the password, or a fresh sign-in where there is none', async () => {

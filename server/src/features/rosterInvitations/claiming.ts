@@ -6,6 +6,7 @@ import { accessLink, hashToken, voidLinks } from '../../platform/auth/oneTimeLin
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
 import { endBarredAccess, inheritRestrictions } from '../custody/enforce';
+import { linkRequested } from '../joining/notices';
 import { announceRoster } from '../joining/roster';
 
 export interface Awaited {
@@ -47,13 +48,34 @@ export async function accessInvitation(change: Change, token: string): Promise<I
   return { ...awaited, email: link.email, printedBy: printed?.printedBy ?? null };
 }
 
+/** A barred adult could have picked the paper up, so the office decides again who reaches a restricted child. */
+async function referToOffice(change: Change, userId: string): Promise<void> {
+  // A past year's class decides no requests.
+  const { rows } = await sql<{ id: string; classId: string; className: string }>`
+    with referred as (
+      update parent_links l set status = case when c.archived_at is null then 'pending' else 'revoked' end from classes c
+      where l.parent_id = ${userId} and l.status = 'approved' and c.id = l.class_id
+        and l.student_id in (select student_id from restrictions)
+      returning l.id, l.status, l.class_id, c.name
+    )
+    select id, class_id, name as class_name from referred where status = 'pending'`.execute(change.tx);
+  for (const { id, classId, className } of rows) {
+    await change.notify(linkRequested, {
+      audience: { kind: 'link_office', id },
+      link: { type: 'roster', id: classId },
+      params: { className },
+    });
+  }
+}
+
 /** From now on the person has an account. Call it before anything lets them sign in. */
 export async function markJoined(change: Change, userId: string, printedBy: string | null = null): Promise<void> {
   const { tx } = change;
   await tx.updateTable('users').set({ awaited: false }).where('id', '=', userId).execute();
   await voidLinks(change, 'claim', userId);
-  // Whoever printed the link could have used it, so it opens no class in a school where they do not work.
   if (printedBy) {
+    await referToOffice(change, userId);
+    // Whoever printed the link could have used it, so it opens no class in a school where they do not work.
     await sql`
       update parent_links l set status = 'pending' from classes c
       where l.parent_id = ${userId} and l.status = 'approved' and c.id = l.class_id

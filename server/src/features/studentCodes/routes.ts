@@ -11,6 +11,7 @@ import type { Change } from '../../platform/change';
 import { after, DAY } from '../../platform/clock';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
+import { barredStudents } from '../custody/barred';
 import { accessRosterToEndAccess, accessRosterToManage } from '../joining/access';
 import { randomCode } from '../joining/classes';
 import { announceRoster, changeRoster } from '../joining/roster';
@@ -46,8 +47,13 @@ export const studentCodes: Feature = {
       app.write(async (change) => {
         const { tx, now } = change;
         const schoolClass = await accessRosterToManage(tx, actor, params.classId);
+        // A code signs its holder in as the child, so no position makes one for someone who is barred from them.
+        const barred = await tx.selectFrom('students').select('id').where('id', 'in', barredStudents(actor)).execute();
+        const studentIds = new Set(body.studentIds);
+        for (const { id } of barred) studentIds.delete(id);
+        if (studentIds.size === 0 && body.studentIds.length > 0) throw notFound();
         const items: StudentCard[] = [];
-        for (const studentId of new Set(body.studentIds)) {
+        for (const studentId of studentIds) {
           const student = await accessEnrolledStudent(tx, schoolClass, studentId);
           const code = randomCode(STUDENT_CODE_LENGTH);
           const stored = { codeHash: hashCode(app, code), expiresAt: after(now, DAY) };

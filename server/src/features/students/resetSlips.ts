@@ -11,6 +11,7 @@ import type { NoticeKind } from '../../platform/events/notice';
 import { notFound } from '../../platform/http/route';
 import { createResetLink } from '../accounts/resets';
 import { loadUser } from '../accounts/users';
+import { barredStudents } from '../custody/barred';
 import { administeredSchools } from '../schools/access';
 
 export const slipForYou: NoticeKind<{ by: string }> = {
@@ -27,7 +28,10 @@ export const slipForFamily: NoticeKind<{ by: string; parent: string }> = {
     i18n._({ id: 'notice.slip_for_family', message: '{by} made a password reset link for {parent}', values }),
 };
 
-/** A reset opens the whole account, so it takes authority over each position that it holds and each school that it is linked to. */
+/**
+ * A reset opens the whole account, so it takes authority over each position that it holds and each school that it is
+ * linked to. Nobody has that over a guardian of a child whom they are barred from.
+ */
 async function requireAuthority(db: Db, actor: Actor, userId: string): Promise<void> {
   const schools = administeredSchools(actor);
   const { rows: ties } = await sql<{ covered: boolean; visible: boolean }>`
@@ -39,7 +43,12 @@ async function requireAuthority(db: Db, actor: Actor, userId: string): Promise<v
     select ours, ours from (
       select c.school_id in ${schools} as ours from parent_links l join classes c on c.id = l.class_id
       where l.parent_id = ${userId} and l.status in ('pending', 'approved')
-    ) links`.execute(db);
+    ) links
+    union all
+    select false, false from (
+      select student_id from parent_links where parent_id = ${userId} and status in ('pending', 'approved')
+      union all select student_id from guardianships where user_id = ${userId}
+    ) children where student_id in ${barredStudents(actor)}`.execute(db);
   if (userId === actor.userId || !ties.some(({ covered, visible }) => covered || visible)) throw notFound();
   if (ties.some(({ covered }) => !covered)) throw new ApiError('outside_authority');
 }
