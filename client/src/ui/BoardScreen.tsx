@@ -11,7 +11,7 @@ import { FormScrollView } from './keyboard/keyboard';
 import { LanguageButton } from './LanguagePicker';
 import { Text } from './Text';
 import { goBack } from './TopBar';
-import { floatingShadow, radius, space, useIsWide } from './theme/metrics';
+import { floatingShadow, radius, space, touchTarget, useIsWide } from './theme/metrics';
 import { Ground, makeStyles } from './theme/theme';
 import { usePageTitle } from './usePageTitle';
 
@@ -76,6 +76,7 @@ const useStyles = makeStyles((colors) => ({
   back: { position: 'absolute', top: space.s, start: space.xs },
   language: { position: 'absolute', top: space.s, end: space.xs },
   paper: { gap: space.l, padding: space.xl, backgroundColor: colors.surface },
-  pinned: { borderRadius: radius, boxShadow: floatingShadow },
+  // The margin keeps a tall sheet from covering the language button.
+  pinned: { marginVertical: touchTarget - space.m, borderRadius: radius, boxShadow: floatingShadow },
   foot: { flexGrow: 1, borderTopStartRadius: radius, borderTopEndRadius: radius },
 }));
