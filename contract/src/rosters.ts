@@ -86,7 +86,7 @@ export const ImportPlan = type({
   /** The first hundred. */
   withdrawals: type({ studentName: 'string', className: 'string' }).array(),
   /** Schools that would lose so much that the files may be cut short. Applying then needs `confirmWithdrawals`. */
-  hardHit: type({ schoolName: 'string', losing: 'number', of: 'number' }).array(),
+  hardHit: type({ schoolName: 'string', what: "'enrollments' | 'guardians'", losing: 'number', of: 'number' }).array(),
 });
 export type ImportPlan = typeof ImportPlan.infer;
 

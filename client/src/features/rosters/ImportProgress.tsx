@@ -47,8 +47,10 @@ function Apply({ job, onChange }: { job: RosterImport; onChange: (job: RosterImp
             icon="alert-circle-outline"
             title={t`Is this file complete?`}
             text={hardHit
-              .map(
-                ({ schoolName, losing, of }) => t`${schoolName} would lose ${losing} of its ${of} places in classes.`,
+              .map(({ schoolName, what, losing, of }) =>
+                what === 'guardians'
+                  ? t`${schoolName} would lose ${losing} of its ${of} guardians.`
+                  : t`${schoolName} would lose ${losing} of its ${of} places in classes.`,
               )
               .join('\n')}
           />

@@ -16,6 +16,12 @@ export async function recordGuardians({ tx }: Change, studentIds: RawBuilder<unk
   `.execute(tx);
 }
 
+export function currentClassesOf(studentIds: RawBuilder<unknown>): RawBuilder<{ id: string }> {
+  return sql`
+    select distinct c.id from access.enrolled e join classes c on c.id = e.class_id and c.archived_at is null
+    where e.student_id in (${studentIds})`;
+}
+
 /** A pending link in these classes for each recorded guardian who has none there. An earlier "no" or a restriction stands. */
 export async function proposeLinks({ tx, now }: Change, classIds: RawBuilder<unknown>): Promise<void> {
   await sql`

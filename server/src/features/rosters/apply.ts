@@ -4,7 +4,7 @@ import { announceAccess } from '../../platform/auth/logins';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
 import { randomCode } from '../joining/classes';
-import { proposeLinks } from '../joining/records';
+import { proposeLinks, recordGuardians } from '../joining/records';
 import { announceRoster } from '../joining/roster';
 import type { Import } from './plan';
 
@@ -114,6 +114,8 @@ async function affectedUsers(tx: Db): Promise<string[]> {
 export async function applyPlan(change: Change, job: Import, newClasses: number): Promise<void> {
   for (const userId of await affectedUsers(change.tx)) announceAccess(change, userId);
   await writeRecords(change, job, newClasses);
+  // A family that joined with a class code is in no file, and must follow its child all the same.
+  await recordGuardians(change, sql`select b from dropped_enrollments`);
   await writePairs(change, job);
   await proposeLinks(change, sql`select id from ids where kind = 'class'`);
   await sql`analyze parent_links, class_teachers, memberships`.execute(change.tx);

@@ -68,6 +68,33 @@ test('a file that is cut short says whom it would withdraw, and needs its own co
   expect(await totalOf(admin)).toBe(20);
 });
 
+test('a file that has lost its guardians needs the same confirmation', async () => {
+  const { admin } = await aDistrict(server);
+  await imported(server, admin, aSheet(6));
+  const preview = await previewed(server, admin, aSheet(6).replace(/Parent \d,.*/g, ''));
+  expect(preview.plan).toMatchObject({
+    withdrawn: { enrollments: 0, guardians: 6 },
+    hardHit: [{ what: 'guardians', losing: 6, of: 6 }],
+  });
+  await expect(applied(server, admin, preview)).rejects.toMatchObject({ code: 'confirmation_needed' });
+  await applied(server, admin, preview, { confirmWithdrawals: true });
+  expect((await rosterOf(admin, 'Owls')).pending).toEqual([]);
+});
+
+test('a family that joined with a class code follows a child whom an import moves', async () => {
+  const { admin, ...school } = await aDistrict(server);
+  const room = await aClass(server, { school, parents: 0 });
+  const { name } = await rosterOf(room.teacher, '');
+  const anaIn = (className) => `Class,ID,Name\n${className},1,Ana R\n${name},2,Bao T`;
+  await imported(server, admin, anaIn(name));
+  const ana = (await rosterOf(room.teacher, '')).students.find(({ firstName }) => firstName === 'Ana');
+  const parent = await join(await aPerson(server), room, { studentId: ana.id });
+
+  await imported(server, admin, anaIn('Herons'));
+  expect((await parent.api('GET /api/me')).classes).toEqual([]);
+  expect((await rosterOf(admin, 'Herons')).pending).toMatchObject([{ parent: { id: parent.id }, fromRecords: true }]);
+});
+
 test('an import withdraws only what it brought in, and a faulty row withdraws nobody', async () => {
   const { admin, ...school } = await aDistrict(server);
   const room = await aClass(server, { school });

@@ -136,6 +136,9 @@ export async function preview(
   });
 }
 
+const lossesOf = (plan: ImportPlan | null): number =>
+  plan ? plan.withdrawn.enrollments + plan.withdrawn.guardians : 0;
+
 /** One transaction. The plan is made again, since the roster may have changed since the preview. */
 export function apply(app: App, importId: string, confirmed: boolean): Promise<ImportPlan | null> {
   return app.write(async (change) => {
@@ -147,9 +150,9 @@ export function apply(app: App, importId: string, confirmed: boolean): Promise<I
     if (job.status === 'applied' || job.status === 'refused') return job.plan;
 
     const plan = await makePlan(tx, job);
-    const asPreviewed = plan.withdrawn.enrollments <= (job.plan?.withdrawn.enrollments ?? 0);
+    const asPreviewed = lossesOf(plan) <= lossesOf(job.plan);
     if (plan.hardHit.length > 0 && !(confirmed && asPreviewed))
-      throw new Refused('confirmation_needed', String(plan.withdrawn.enrollments));
+      throw new Refused('confirmation_needed', String(lossesOf(plan)));
     await applyPlan(change, job, plan.added.classes);
     await unstage(tx, job.id);
     await updateImport(change, job, { status: 'applied', plan: JSON.stringify(plan) });

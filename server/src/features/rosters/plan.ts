@@ -9,7 +9,7 @@ import type { Tables } from '../../platform/database/tables';
 
 export type Import = Selectable<Tables['imports']>;
 
-/** A school that would lose more than this share of its imported enrollments, and this many, needs a confirmation. */
+/** A school that would lose more than this share of its imported enrollments or guardians, and this many, needs a confirmation. */
 const HARD_HIT = { share: 0.1, atLeast: 5 };
 
 function table(name: string, query: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -130,13 +130,10 @@ function differences(source: string | null): RawBuilder<unknown>[] {
       ),
     ),
     table(
-      'dropped_guardianships',
-      dropped(
-        'guardianship',
-        'guardian',
-        sql`select student_id, user_id from guardianships where ${ours} and student_id in (select id from ids where kind = 'student')`,
-      ),
+      'held_guardianships',
+      sql`select student_id, user_id from guardianships where ${ours} and student_id in (select id from ids where kind = 'student')`,
     ),
+    table('dropped_guardianships', dropped('guardianship', 'guardian', sql`table held_guardianships`)),
     // Once someone has joined, their name and language are their own.
     table(
       'changed',
@@ -184,10 +181,16 @@ const summary = sql<ImportPlan>`
       from dropped_enrollments d join students s on s.id = d.b join classes c on c.id = d.a order by 2, 1 limit 100
     ) w) as withdrawals,
     (select coalesce(json_agg(h), '[]') from (
-      select sc.name as school_name, count(d.a) as losing, count(*) as of from held_enrollments e
-      join classes c on c.id = e.class_id join schools sc on sc.id = c.school_id
-      left join dropped_enrollments d on d.a = e.class_id and d.b = e.student_id
-      group by sc.id having count(d.a) >= ${sql.lit(HARD_HIT.atLeast)} and count(d.a) > count(*) * ${sql.lit(HARD_HIT.share)} order by 1
+      select sc.name as school_name, what, losing, of from (
+        select c.school_id, 'enrollments' as what, count(d.a) as losing, count(*) as of from held_enrollments e
+        join classes c on c.id = e.class_id
+        left join dropped_enrollments d on d.a = e.class_id and d.b = e.student_id group by 1
+        union all
+        select s.school_id, 'guardians', count(d.a), count(*) from held_guardianships g
+        join students s on s.id = g.student_id
+        left join dropped_guardianships d on d.a = g.student_id and d.b = g.user_id group by 1
+      ) losses join schools sc on sc.id = losses.school_id
+      where losing >= ${sql.lit(HARD_HIT.atLeast)} and losing > of * ${sql.lit(HARD_HIT.share)} order by 1, 2
     ) h) as hard_hit`;
 
 /** Leaves the temporary tables in `tx` for `applyPlan`. */

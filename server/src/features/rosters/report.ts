@@ -38,7 +38,7 @@ const refusalTexts: Record<ImportRefusal['cause'], (value: string) => string> = 
   sheet_only: () => 'Only a plain sheet can be imported into one class.',
   several_classes: (count) => `The sheet holds ${count} classes.`,
   confirmation_needed: (count) =>
-    `This would end ${count} enrollments, so the files may be cut short; if it is right, add --confirm-withdrawals.`,
+    `This would end ${count} enrollments or links to guardians, so the files may be cut short; if it is right, add --confirm-withdrawals.`,
   clever_paused: () => "Clever has paused this district's data, so it may be last year's.",
   clever_failed: (reason) => `Clever's roster could not be read (${reason}).`,
   failed: () => 'The import failed, and changed nothing.',
@@ -72,7 +72,7 @@ export function textReport(roster: Roster, plan: ImportPlan | null, applied: boo
     `${applied ? 'Changed' : 'To change'}: ${listed(plan.changed)}`,
     `${applied ? 'Withdrawn' : 'To withdraw'}: ${listed(plan.withdrawn)}`,
     ...plan.hardHit.map(
-      ({ schoolName, losing, of }) => `  ${schoolName} loses ${losing} of its ${of} imported enrollments.`,
+      ({ schoolName, what, losing, of }) => `  ${schoolName} loses ${losing} of its ${of} imported ${what}.`,
     ),
     applied ? 'Applied.' : 'This is a preview, and nothing has changed. Add --apply to import it.',
   ].join('\n');

@@ -75,6 +75,29 @@ test("next year's classes, imported early, are left open and their students' gra
   expect([await gradesOf(admin), (await rosterOf(admin, 'Larks')).archived]).toEqual([['3', '3'], false]);
 });
 
+test("a school that has only next year's classes keeps them, and a child who moves up to it is promoted once", async () => {
+  const { admin } = await aDistrict(server);
+  await imported(server, admin, 'School,Class,ID,Name,Grade\nBirch,Owls,1,Ana R,5\nBirch,Owls,2,Bao T,4');
+  server.clock.advance(70 * DAY);
+  await imported(server, admin, 'School,Class,ID,Name,Grade\nCedar,Larks,1,Ana R,6');
+  expect((await endYear(admin)).items).toMatchObject([{ schoolName: 'Birch', classes: 1, promoted: 1 }]);
+  expect(await endYear(admin)).toBe('year_already_ended');
+  expect([await gradesOf(admin), (await rosterOf(admin, 'Larks')).archived]).toEqual([['6', '5'], false]);
+});
+
+test("merging this year's record with last year's brings the family to the new class", async () => {
+  const { admin, ...school } = await aDistrict(server);
+  const { parent } = await aClass(server, { school });
+  await endYear(admin);
+  await imported(server, admin, 'Class,Name\nHerons,Ana R');
+  const [{ id: duplicateId }] = (await rosterOf(admin, 'Herons')).students;
+  await admin.api('POST /api/students/:studentId/merge', {
+    params: { studentId: parent.studentId },
+    body: { duplicateId },
+  });
+  expect((await rosterOf(admin, 'Herons')).pending).toMatchObject([{ parent: { id: parent.id }, fromRecords: true }]);
+});
+
 const rows = Object.assign(
   {},
   ...Object.values(

@@ -7,7 +7,7 @@ import type { Change } from '../../platform/change';
 import { after, DAY } from '../../platform/clock';
 import { alphabetical } from '../../platform/database/paging';
 import { notFound } from '../../platform/http/route';
-import { proposeLinks, recordGuardians } from '../joining/records';
+import { currentClassesOf, proposeLinks, recordGuardians } from '../joining/records';
 import { announceRoster } from '../joining/roster';
 import { administeredSchools } from './access';
 import { nextGrade } from './grades';
@@ -25,29 +25,41 @@ export interface YearEndChoices {
 interface Plan {
   summary: YearEnd;
   classIds: string[];
-  keptClassIds: string[];
   moving: { id: string; grade: string | null }[];
 }
 
+/** The open classes that were made lately, in any school. None where all are that new, since they are then this year's. */
+async function recentClassIds({ tx, now }: Change, districtId: string): Promise<Set<string>> {
+  const classes = await tx
+    .selectFrom('classes as c')
+    .innerJoin('schools as s', 's.id', 'c.schoolId')
+    .where('s.districtId', '=', districtId)
+    .where((eb) => eb('c.archivedAt', 'is', null).or('c.archivedAt', '>', after(now, -SAME_YEAR)))
+    .select(['c.id', 'c.createdAt', 'c.archivedAt'])
+    .execute();
+  const young = classes.filter(({ createdAt }) => createdAt > after(now, -RECENT));
+  return new Set(young.length < classes.length ? young.filter((row) => !row.archivedAt).map(({ id }) => id) : []);
+}
+
 async function planFor(
-  { tx, now }: Change,
-  school: { id: string; name: string; yearEndedAt: string | null },
+  change: Change,
+  school: { id: string; name: string; districtId: string; yearEndedAt: string | null },
   archiveRecent: boolean,
 ): Promise<Plan> {
+  const { tx, now } = change;
   const sameYear = after(now, -SAME_YEAR);
   const endedAt = school.yearEndedAt && school.yearEndedAt > sameYear ? school.yearEndedAt : null;
   const current = endedAt
     ? []
     : await tx
         .selectFrom('classes')
-        .select(['id', 'createdAt'])
+        .select('id')
         .where('schoolId', '=', school.id)
         .where('archivedAt', 'is', null)
         .execute();
-  const young = current.filter(({ createdAt }) => createdAt > after(now, -RECENT)).map(({ id }) => id);
-  const recent = young.length < current.length ? young : [];
-  const keptClassIds = archiveRecent ? [] : recent;
-  const classIds = current.map(({ id }) => id).filter((id) => !keptClassIds.includes(id));
+  const recent = await recentClassIds(change, school.districtId);
+  const classIds = current.map(({ id }) => id).filter((id) => archiveRecent || !recent.has(id));
+  const keptClassIds = archiveRecent ? [] : [...recent];
 
   // A student in next year's classes came with next year's grade, and one in two schools moves up once.
   const { rows: students } = await sql<{ id: string; grade: string | null; settled: boolean }>`
@@ -65,7 +77,7 @@ async function planFor(
   const graduating = moving.filter(({ grade }) => grade === null).length;
   const counts = {
     classes: classIds.length,
-    recentClasses: recent.length,
+    recentClasses: current.filter(({ id }) => recent.has(id)).length,
     students: students.length,
     guardians: guardians.length,
   };
@@ -77,7 +89,7 @@ async function planFor(
     promoted: moving.length - graduating,
     graduating,
   };
-  return { summary, classIds, keptClassIds, moving };
+  return { summary, classIds, moving };
 }
 
 /** Locked until commit, so that of two who end the year together the second finds it ended. */
@@ -89,7 +101,7 @@ async function accessSchools(
   if (actor.role === 'office') throw notFound();
   const schools = await tx
     .selectFrom('schools')
-    .select(['id', 'name', 'yearEndedAt'])
+    .select(['id', 'name', 'districtId', 'yearEndedAt'])
     .where('id', 'in', administeredSchools(actor))
     .$if(schoolId !== undefined, (all) => all.where('id', '=', schoolId as string))
     .orderBy(alphabetical('name'))
@@ -110,20 +122,18 @@ export async function previewYearEnd(
   return summaries;
 }
 
-async function carryOut(
-  change: Change,
-  actor: Actor,
-  { summary, classIds, keptClassIds, moving }: Plan,
-): Promise<void> {
+async function carryOut(change: Change, actor: Actor, { summary, classIds, moving }: Plan): Promise<void> {
   const { tx, now } = change;
   const ending = sql`select unnest(${classIds}::uuid[])`;
-  await recordGuardians(change, sql`select student_id from access.enrolled where class_id in (${ending})`);
+  const students = sql`select student_id from access.enrolled where class_id in (${ending})`;
+  await recordGuardians(change, students);
   await sql`
     update students s set grade = coalesce(m.grade, s.grade), promoted_at = ${now}, left_at = case when m.grade is null then ${now}::timestamptz end
     from json_to_recordset(${JSON.stringify(moving)}::json) m (id uuid, grade text) where m.id = s.id`.execute(tx);
   await sql`update classes set archived_at = ${now}, code_active = false where id in (${ending})`.execute(tx);
   await sql`delete from parent_links where status = 'pending' and class_id in (${ending})`.execute(tx);
-  await proposeLinks(change, sql`select unnest(${keptClassIds}::uuid[])`);
+  const nextClassIds = (await currentClassesOf(students).execute(tx)).rows.map(({ id }) => id);
+  await proposeLinks(change, sql`select unnest(${nextClassIds}::uuid[])`);
   await tx.updateTable('schools').set({ yearEndedAt: now }).where('id', '=', summary.schoolId).execute();
   await audit(change, {
     actorId: actor.userId,
@@ -132,7 +142,7 @@ async function carryOut(
     details: { classes: summary.classes },
   });
   for (const id of classIds) change.announce({ kind: 'class', id }, { channel: 'access' });
-  for (const id of [...classIds, ...keptClassIds]) announceRoster(change, id);
+  for (const id of [...classIds, ...nextClassIds]) announceRoster(change, id);
 }
 
 export async function endYear(

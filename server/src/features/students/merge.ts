@@ -6,6 +6,7 @@ import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
 import { enforceRestrictions } from '../custody/enforce';
+import { currentClassesOf, proposeLinks, recordGuardians } from '../joining/records';
 import { announceRoster } from '../joining/roster';
 import { administeredSchools } from '../schools/access';
 import { accessStudents } from './records';
@@ -74,6 +75,9 @@ export async function mergeStudents(change: Change, actor: Actor, keptId: string
   ];
   for (const statement of statements) await statement.execute(tx);
   await enforceRestrictions(change, keptId);
+  // Last year's family reaches the class that this year's record was made in.
+  await recordGuardians(change, sql`${keptId}::uuid`);
+  await proposeLinks(change, currentClassesOf(sql`${keptId}::uuid`));
 
   for (const { id } of classes) announceRoster(change, id);
   for (const { userId } of await tx
