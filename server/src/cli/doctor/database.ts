@@ -41,7 +41,7 @@ async function examineJobs(db: Db): Promise<Finding> {
   return warn('Jobs', `Failed in the past week: ${failed.join(', ')}`, 'Search the log for "a job failed".');
 }
 
-async function examineSchema(connection: Connection): Promise<{ finding: Finding; usable?: boolean }> {
+async function examineSchema(connection: Connection, config: Config): Promise<{ finding: Finding; usable?: boolean }> {
   const [facts] = await rowsOf<{ version: string; bytes: number; canCreate: boolean; encoding: string }>(
     connection,
     `select split_part(current_setting('server_version'), ' ', 1) as version, current_setting('server_encoding') as encoding,
@@ -53,7 +53,7 @@ async function examineSchema(connection: Connection): Promise<{ finding: Finding
   if (facts.encoding !== 'UTF8')
     return { finding: fail(SUBJECT, `Its encoding is ${facts.encoding}`, "Create it again with ENCODING 'UTF8'.") };
   const tables = await tablesIn(connection);
-  const found = `Postgres ${facts.version}, ${formatBytes(facts.bytes)}`;
+  const found = `Postgres ${facts.version}${config.databaseUrl ? '' : ' (embedded)'}, ${formatBytes(facts.bytes)}`;
   if (!hasTable(tables, 'migrations')) return { finding: ok(SUBJECT, `${found}, empty until the first start`) };
   const pending = await pendingMigrations(await namesIn(connection, 'migrations'));
   if (pending.length === 0) return { finding: ok(SUBJECT, found), usable: hasTable(tables, 'pgboss.job') };
@@ -61,7 +61,7 @@ async function examineSchema(connection: Connection): Promise<{ finding: Finding
 }
 
 export async function examineOpenDatabase(driver: Driver, config: Config): Promise<Finding[]> {
-  const { finding, usable } = await withConnection(driver, examineSchema);
+  const { finding, usable } = await withConnection(driver, (connection) => examineSchema(connection, config));
   if (!usable) return [finding];
   const db = queriesOn(driver);
   if (await needsSetup(db))

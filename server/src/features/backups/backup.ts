@@ -43,7 +43,13 @@ export async function writeBackup(app: App, open: () => Promise<Destination>, wa
     destination = await open();
     await stopSettingAside(app.storage);
     await startSettingAside(app.storage);
+    const aPhoto = await app.db.selectFrom('photos').select('id').limit(1).executeTakeFirst();
     const totals = await new Dump(app, destination, watcher).write();
+    // The rows are worth keeping, but this must not pass for a backup, or push whole ones out.
+    if (aPhoto && totals.files === 0)
+      throw new OperatorError(
+        "The rows were saved, but none of their photos was found; check that DATA_DIR and the S3 settings are the server's.",
+      );
     await record(app, 'made', null);
     return totals;
   } catch (error) {

@@ -298,6 +298,19 @@ describe('while the server runs', { timeout: 240_000 }, () => {
     expect((await upkeep()).backup.failure).toBeNull();
   });
 
+  test('a backup that finds none of the photos keeps the rows, and counts as failed', async () => {
+    const { storage } = server.app;
+    const list = storage.list;
+    onTestFinished(() => void Object.assign(storage, { list }));
+    storage.list = () => list('elsewhere/');
+    const archive = join(scratch, 'bare.tar');
+    server.clock.advance(1_000);
+    await expect(backUpToFile(server.app, archive, unwatched)).rejects.toThrow('none of their photos');
+    expect((await verifyBackup(archive, unwatched)).totals.rows).toBeGreaterThan(0);
+    const { backup } = await school.admin.api('GET /api/district/upkeep');
+    expect(backup.failure.reason).toContain('none of their photos');
+  });
+
   test('a backup that is stopped leaves nothing', async () => {
     const stopping = new AbortController();
     const watcher = { signal: stopping.signal, report: (line) => line === 'Saving files…' && stopping.abort() };
