@@ -13,7 +13,7 @@ export const saving: Saving = {
     await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   },
   async saveBytes(name, bytes, mimeType) {
-    const file = new File(Paths.cache, name);
+    const file = new File(folderIn(Paths.cache), name);
     file.write(new Uint8Array(bytes));
     await shareAsync(file.uri, { mimeType });
   },
