@@ -45,6 +45,7 @@ export const ImportRefusal = type({
     'school_needed',
     'sheet_only',
     'several_classes',
+    'id_reused',
     'confirmation_needed',
     'clever_paused',
     'clever_failed',

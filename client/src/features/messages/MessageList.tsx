@@ -47,6 +47,7 @@ export function MessageList({ thread, log, opening }: Props) {
   const colors = useColors();
   const isParent = useMe().role === 'parent';
   const list = useRef<LegendListRef>(null);
+  const isReady = useRef(false);
   const { messages, unsent, hasOlder, hasNewer, olderError, loadOlder } = log;
   const [startIndex] = useState(() => messages.findIndex(({ seq }) => seq >= (opening?.startSeq ?? Infinity)));
   // Unknown until a list that starts further up has been laid out.
@@ -83,6 +84,8 @@ export function MessageList({ thread, log, opening }: Props) {
     nativeEvent: NativeScrollEvent;
   }) {
     setAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END);
+    // The list tells of reaching its start once, and can miss that it has left since, which would strand the reader.
+    if (isReady.current && !olderError && contentOffset.y < layoutMeasurement.height) loadOlder();
   }
 
   function row({ item, index, data }: { item: Entry; index: number; data: readonly Entry[] }) {
@@ -128,7 +131,10 @@ export function MessageList({ thread, log, opening }: Props) {
         estimatedItemSize={80}
         initialScrollAtEnd={startIndex < 0}
         initialScrollIndex={startIndex < 0 ? undefined : { index: startIndex, viewOffset: ABOVE_START }}
-        onReady={() => setAtEnd((list.current?.getState().distanceFromEnd ?? 0) < NEAR_END)}
+        onReady={() => {
+          isReady.current = true;
+          setAtEnd((list.current?.getState().distanceFromEnd ?? 0) < NEAR_END);
+        }}
         alignItemsAtEnd
         maintainScrollAtEnd={!hasNewer}
         maintainVisibleContentPosition

@@ -63,6 +63,8 @@ const refusals: Record<ImportRefusal['cause'], (value: string) => string> = {
   sheet_only: () => t`Only a plain sheet can be imported into one class.`,
   several_classes: () =>
     t`The sheet holds several classes. Keep this class's rows only, or set its class column to "Not imported".`,
+  id_reused: (value) =>
+    t`A student id now names another child (${value}). Give each child an id of their own, or first rename the student in the app.`,
   confirmation_needed: () => t`The roster changed since the preview. Upload the file again.`,
   clever_paused: () => t`Clever has paused this district's data, so it may be last year's.`,
   clever_failed: (value) => t`Clever's roster could not be read (${value}).`,

@@ -92,6 +92,7 @@ test("a message with the photo is hidden, and a family's own photo is not the te
   await send(teacher, threadId, 'Look', { photoId: shared.id });
   await send(parent, threadId, 'Ours', { photoId: theirs.id });
   await takeDown(teacher, shared.id);
+  expect(await server.app.db.selectFrom('photos').select('id').where('id', '=', shared.id).execute()).toEqual([]);
   expect(await refusalOf(takeDown(teacher, theirs.id))).toEqual(NOT_FOUND);
   const { items } = await parent.api('GET /api/threads/:threadId/messages', { params: { threadId } });
   expect(items).toMatchObject([{ unsent: true, photo: null }, { photo: { id: theirs.id } }]);

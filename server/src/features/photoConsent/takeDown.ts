@@ -35,7 +35,17 @@ export async function photoOptions(
   return { takeDown: photo.inClass && actor.role !== 'parent', report: !photo.own };
 }
 
-/** A message that holds the photo is hidden with it, since the school's record keeps every message whole. */
+/** A class's photo may show any child, so it must not live on in one family's record. A hold keeps it all the same. */
+async function dropFromMessages({ tx }: Change, photoId: string): Promise<void> {
+  await sql`
+    update messages set photo_id = null
+    where photo_id = ${photoId} and thread_id not in (select thread_id from access.held_threads) and exists (
+      select from post_photos where photo_id = ${photoId}
+      union all select from album_photos where photo_id = ${photoId}
+      union all select from wishlist_items where photo_id = ${photoId})`.execute(tx);
+}
+
+/** A message that holds the photo is hidden with it. */
 export async function takeDown(change: Change, actor: Actor, photoId: string): Promise<void> {
   const { tx } = change;
   // Holds back a story that would attach it meanwhile.
@@ -47,10 +57,11 @@ export async function takeDown(change: Change, actor: Actor, photoId: string): P
     .where('photoId', '=', photoId)
     .execute();
 
-  await tx.deleteFrom('albumPhotos').where('photoId', '=', photoId).execute();
-  await tx.updateTable('wishlistItems').set({ photoId: null }).where('photoId', '=', photoId).execute();
   for (const { id } of await tx.selectFrom('messages').select('id').where('photoId', '=', photoId).execute())
     await hideMessage(change, id);
+  await dropFromMessages(change, photoId);
+  await tx.deleteFrom('albumPhotos').where('photoId', '=', photoId).execute();
+  await tx.updateTable('wishlistItems').set({ photoId: null }).where('photoId', '=', photoId).execute();
   const stories = await tx.deleteFrom('postPhotos').where('photoId', '=', photoId).returning('postId').execute();
   for (const { postId } of stories) {
     const emptied = await tx

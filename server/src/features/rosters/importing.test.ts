@@ -176,3 +176,14 @@ test('the template is a sheet whose every column is understood', async () => {
   expect(headings).toHaveLength(14);
   expect(headings.filter(({ holds }) => holds === 'ignored')).toEqual([]);
 });
+
+test('a sheet may correct a name, but an id that now names another child is refused', async () => {
+  const { teacher, classId } = await aClass(server, { parents: 0 });
+  await imported(server, teacher, 'ID,Name\n1,Jose Reyes\n2,Bao Tran', { classId });
+  const corrected = await imported(server, teacher, 'ID,Name\n1,José Reyes\n2,Bao Le', { classId });
+  expect(corrected.plan.changed.students).toBe(2);
+
+  const renumbered = await previewed(server, teacher, 'ID,Name\n1,Ana Ruiz\n2,José Reyes\n3,Bao Le', { classId });
+  expect(renumbered.refusal).toEqual({ cause: 'id_reused', value: '1: José R → Ana R' });
+  expect((await rosterOf(teacher, '')).students.map(({ firstName }) => firstName)).toEqual(['Bao', 'José']);
+});

@@ -2,6 +2,7 @@ import type { ImportPlan } from '@classroom/contract/rosters';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
+import { Refused } from './read/refusal';
 
 // The difference between what is staged and what is stored, as temporary tables. The preview counts them and
 // applying writes them, so the two cannot disagree. Values are literals, because a prepared statement would
@@ -193,11 +194,28 @@ const summary = sql<ImportPlan>`
       where losing >= ${sql.lit(HARD_HIT.atLeast)} and losing > of * ${sql.lit(HARD_HIT.share)} order by 1, 2
     ) h) as hard_hit`;
 
+/**
+ * A sheet's ids may be row numbers, and renaming would hand one child's family and points to another. A first name that
+ * is corrected keeps its first two letters and its initial. A student system's ids are trusted.
+ */
+async function refuseReusedIds(tx: Db, { source }: Import): Promise<void> {
+  if (source === 'oneroster' || source === 'clever') return;
+  const start = (name: string): RawBuilder<string> => sql`left(lower(unaccent(${sql.ref(name)})), 2)`;
+  const { rows } = await sql<{ who: string }>`
+    select concat(r.sis_id, ': ', s.first_name, ' ', s.last_initial, ' → ', r.name, ' ', r.initial) as who
+    from changed r join students s on r.kind = 'student' and s.id = r.id
+    where ${start('s.firstName')} <> ${start('r.name')}
+      or (lower(unaccent(s.first_name)) <> lower(unaccent(r.name)) and s.last_initial <> r.initial)
+    order by r.sis_id limit 1`.execute(tx);
+  if (rows[0]) throw new Refused('id_reused', rows[0].who);
+}
+
 /** Leaves the temporary tables in `tx` for `applyPlan`. */
 export async function makePlan(tx: Db, job: Import): Promise<ImportPlan> {
   // Staged rows are too new for the planner to know their number, and every join here is of whole tables.
   await sql`set local work_mem = '64MB'; analyze import_pairs, import_scopes`.execute(tx);
   for (const statement of [...resolveKeys(job), ...differences(job.source)]) await statement.execute(tx);
+  await refuseReusedIds(tx, job);
   const [plan] = (await summary.execute(tx)).rows;
   if (!plan) throw new Error('The summary has no row');
   return plan;

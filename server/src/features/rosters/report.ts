@@ -37,6 +37,8 @@ const refusalTexts: Record<ImportRefusal['cause'], (value: string) => string> = 
   school_needed: () => 'The district has several schools, so the sheet needs a "School" column.',
   sheet_only: () => 'Only a plain sheet can be imported into one class.',
   several_classes: (count) => `The sheet holds ${count} classes.`,
+  id_reused: (who) =>
+    `A student id now names another child (${who}); give each child an id of their own, or first rename the student in the app.`,
   confirmation_needed: (count) =>
     `This would end ${count} enrollments or links to guardians, so the files may be cut short; if it is right, add --confirm-withdrawals.`,
   clever_paused: () => "Clever has paused this district's data, so it may be last year's.",
