@@ -112,6 +112,8 @@ test.each([
   const threadIds = [];
   for (const parent of parents) {
     await verify(parent, parent.identifier);
+    // Or it would come too, whenever these hours pass the evening.
+    await parent.api('PUT /api/me/digest', { body: { enabled: false, hour: 18, timeZone: 'UTC' } });
     threadIds.push(await aThread(teacher, parent));
     for (const text of ['Ana has lice', 'Call me']) await send(teacher, threadIds.at(-1), text);
   }

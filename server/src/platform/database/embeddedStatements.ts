@@ -27,6 +27,8 @@ export function preparedQueries(
         messages = messages.concat(await database.execProtocolStream(part, { syncToFs: false }));
     } catch (error) {
       if (!isPanic(error)) await sync();
+      // As pg does: the stack then names our caller, and not the protocol's parser.
+      Error.captureStackTrace(error as Error);
       throw error;
     }
     await sync();
