@@ -79,7 +79,7 @@ test('a district requires two-step sign-in, and a recovery code gets its princip
   const desk = await open(school.admin, '/settings');
   await desk.getByRole('switch', { name: 'Two-step sign-in' }).click();
   await turnOn(desk);
-  await desk.getByRole('link', { name: 'District' }).click();
+  await desk.getByRole('link', { name: 'District', exact: true }).click();
   await desk.getByRole('switch', { name: /^Require two-step/ }).click();
   await expect(desk.getByRole('switch', { name: /^Require two-step/ })).toBeChecked();
 
