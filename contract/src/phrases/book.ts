@@ -7,7 +7,7 @@ import { learning } from './topics/learning';
 import { pickup } from './topics/pickup';
 import { supplies } from './topics/supplies';
 
-/** Model-written. docs/languages.md says how to correct or add a phrase. */
+/** Model-written. docs/interface.md says how to correct or add a phrase. */
 export const phraseGroups: PhraseGroup[] = [
   ...courtesy,
   ...attendance,
