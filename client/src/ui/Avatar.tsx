@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
 import { creatureFor, dealerFor } from './art/creature';
+import { Circle, G, Path, Svg } from './art/svg';
 import { typeScale } from './Text';
 import { ink, pastels } from './theme/palettes';
 

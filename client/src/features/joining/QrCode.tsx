@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from '@/ui/art/svg';
 import { qrOf } from './qr';
 
 /** Black on white in either theme, as cameras need. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 import { radius, space } from '../theme/metrics';
 import { makeStyles, useColors } from '../theme/theme';
 import { type DoodleName, doodles } from './doodles';
+import { G, Path, Svg } from './svg';
 
 /** A chalk drawing, for use on the board. */
 export function Doodle({ name, width = 160 }: { name: DoodleName; width?: number }) {

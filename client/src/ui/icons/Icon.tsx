@@ -1,5 +1,5 @@
-import Svg, { Path } from 'react-native-svg';
 import { useDirection } from '@/i18n/direction';
+import { Path, Svg } from '../art/svg';
 import type { ColorName } from '../theme/palettes';
 import { useColors } from '../theme/theme';
 import { iconPaths } from './paths.generated';
