@@ -28,6 +28,8 @@ export const limits = {
   recipients: 1_000,
   studentsPerPaste: 200,
   pendingLinksPerClass: 6,
+  /** How many additions of one kind, changes or withdrawals an import's preview names. */
+  importListed: 100,
   rosterBytes: 200 * MEGABYTE,
   rosterUnpackedBytes: 1024 * MEGABYTE,
   familyMembers: 5,

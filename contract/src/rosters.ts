@@ -78,10 +78,24 @@ export const RosterReading = type({
 });
 export type RosterReading = typeof RosterReading.infer;
 
+const RecordKind = type("'school' | 'class' | 'teacher' | 'student' | 'guardian'");
+
 /** What applying them would do, or did. */
 export const ImportPlan = type({
   added: RosterCounts,
   changed: RecordCounts,
+  /** The first hundred of each kind. `within` names its school, classes or children. An `enrollment` is a known student's. */
+  additions: type({ kind: RecordKind.or("'enrollment'"), name: 'string', within: 'string' }).array(),
+  /** Each field that differs, of the first hundred records. */
+  changes: type({
+    kind: RecordKind,
+    name: 'string',
+    field: "'name' | 'grade' | 'studentId' | 'school' | 'language' | 'email'",
+    was: 'string',
+    now: 'string',
+    /** The person has an account, which stays theirs. */
+    joined: 'boolean',
+  }).array(),
   /** `students` are those left with no class. */
   withdrawn: { students: 'number', enrollments: 'number', teaching: 'number', guardians: 'number' },
   /** The first hundred. */
@@ -99,7 +113,7 @@ export const RosterImport = type({
   fileName: 'string',
   createdAt: Instant,
   status: "'reading' | 'previewed' | 'applying' | 'applied' | 'refused'",
-  /** From 0 to 1, while reading. */
+  /** From 0 to 1, while reading and again while applying. */
   progress: 'number',
   reading: RosterReading.or('null'),
   plan: ImportPlan.or('null'),

@@ -3,24 +3,26 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { api } from '@/sync/api';
 import { Button } from '@/ui/Button';
-import { Column } from '@/ui/layout';
+import { Column, Inline } from '@/ui/layout';
 import { Meter } from '@/ui/Meter';
 import { Note } from '@/ui/Note';
 import { Sheet } from '@/ui/Sheet';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { toastError } from '@/ui/toast';
 import { CheckboxRow } from '@/ui/toggles';
 import { Changes, Findings } from './Preview';
 import { describeRefusal } from './words';
 
-/** Applying is one statement after another with no way to count them, so its bar stands near the end. */
-const WHILE_APPLYING = 0.9;
-
-export function Working({ label, value }: { label: string; value: number }) {
+/** With no `value`, nothing can tell how far it has got. */
+export function Working({ label, value }: { label: string; value?: number }) {
   return (
     <Sheet padded>
-      <Text role="status">{label}</Text>
-      <Meter label={label} value={value} />
+      <Inline gap="m">
+        {value === undefined && <Spinner />}
+        <Text role="status">{label}</Text>
+      </Inline>
+      {value !== undefined && <Meter label={label} value={value} />}
     </Sheet>
   );
 }
@@ -78,7 +80,8 @@ export function ImportProgress({ job, onChange }: { job: RosterImport; onChange:
   const { t } = useLingui();
   const { status, reading, plan, refusal } = job;
   if (status === 'reading') return <Working label={t`Reading the roster…`} value={job.progress} />;
-  if (status === 'applying') return <Working label={t`Importing…`} value={WHILE_APPLYING} />;
+  if (status === 'applying')
+    return <Working label={t`Importing…`} value={job.pausesServer ? undefined : job.progress} />;
   if (refusal || !reading || !plan) {
     return (
       <Column padded>

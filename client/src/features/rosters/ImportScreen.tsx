@@ -64,7 +64,7 @@ export function ImportScreen() {
 
   return (
     <Screen title={t`Import a roster`} subtitle={job?.fileName} back={done}>
-      {sending && <Working label={t`Uploading…`} value={0} />}
+      {sending && <Working label={t`Uploading…`} />}
       {!sending && !importId && (
         <Sources
           forClass={Boolean(classId)}

@@ -1,4 +1,4 @@
-import type { ImportRefusal, RosterCounts, RowProblem } from '@classroom/contract/rosters';
+import type { ImportPlan, ImportRefusal, RosterCounts, RowProblem } from '@classroom/contract/rosters';
 import type { SheetColumn } from '@classroom/contract/sheetColumns';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
@@ -73,3 +73,23 @@ const refusals: Record<ImportRefusal['cause'], (value: string) => string> = {
 
 export const describeProblem = ({ cause, value }: RowProblem): string => problems[cause](value);
 export const describeRefusal = ({ cause, value }: ImportRefusal): string => refusals[cause](value);
+
+export function describeChange(
+  { field, joined, ...change }: ImportPlan['changes'][number],
+  languageName: (tag: string) => string,
+): string {
+  const what = {
+    name: t`Name`,
+    grade: t`Grade`,
+    studentId: t`Student id`,
+    school: t`School`,
+    language: t`Language`,
+    email: t`Email`,
+  }[field];
+  const [was = '', now = ''] = [change.was, change.now].map((value) =>
+    field === 'language' ? languageName(value) : value,
+  );
+  const line = was ? t`${what}: ${now}, in place of ${was}` : t`${what}: ${now}`;
+  if (!joined || !was) return line;
+  return `${line}\n${t`They have joined already. If the former address was someone else's, remove that account from the class.`}`;
+}

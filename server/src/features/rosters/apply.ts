@@ -41,6 +41,8 @@ async function writeRecords({ tx, now }: Change, job: Import, newClasses: number
     insert into users (id, name, language, created_at, awaited)
     select id, name, coalesce(language, 'en'), ${at}, true from records where kind in ('teacher', 'guardian') and is_new;
 
+    delete from roster_records r using (table outlived union all select 'guardian', former_key from corrected) gone
+    where r.district_id = ${district} and r.source = ${source} and r.kind = gone.kind and r.key = gone.key;
     insert into roster_records (district_id, source, kind, key, record_id, email)
     select ${district}, ${source}, kind, key, id, email from records where state = 'present'
     except select district_id, source, kind, key, record_id, email from roster_records where district_id = ${district} and source = ${source}
@@ -49,7 +51,10 @@ async function writeRecords({ tx, now }: Change, job: Import, newClasses: number
     update schools t set name = r.name from changed r where r.kind = 'school' and r.id = t.id;
     update classes t set name = r.name from changed r where r.kind = 'class' and r.id = t.id;
     update users t set name = r.name, language = coalesce(r.language, t.language)
-    from changed r where r.kind in ('teacher', 'guardian') and r.id = t.id;
+    from changed r where r.kind in ('teacher', 'guardian') and r.id = t.id and t.awaited;
+    -- The former address may be a stranger's, and the new one has had no invitation.
+    delete from one_time_links l using changed r where l.user_id = r.id and l.purpose = 'claim' and l.email <> r.email;
+    update users t set invited_at = null from changed r where r.id = t.id and r.email <> r.former_email;
     update students t set first_name = r.name, last_initial = r.initial, grade = coalesce(r.grade, t.grade),
       sis_id = coalesce(r.sis_id, t.sis_id), school_id = coalesce(r.school_id, t.school_id)
     from changed r where r.kind = 'student' and r.id = t.id;
@@ -111,13 +116,21 @@ async function affectedUsers(tx: Db): Promise<string[]> {
 }
 
 /** Writes what `makePlan` left in this transaction. */
-export async function applyPlan(change: Change, job: Import, newClasses: number): Promise<void> {
+export async function applyPlan(
+  change: Change,
+  job: Import,
+  newClasses: number,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   for (const userId of await affectedUsers(change.tx)) announceAccess(change, userId);
   await writeRecords(change, job, newClasses);
+  onProgress(0.35);
   // A family that joined with a class code is in no file, and must follow its child all the same.
   await recordGuardians(change, sql`select b from dropped_enrollments`);
   await writePairs(change, job);
+  onProgress(0.55);
   await proposeLinks(change, sql`select id from ids where kind = 'class'`);
+  onProgress(0.9);
   await sql`analyze parent_links, class_teachers, memberships`.execute(change.tx);
   const { rows: classes } = await sql<{
     id: string;

@@ -1,6 +1,6 @@
 import type { ImportPlan } from '@classroom/contract/rosters';
 import type { SheetColumn } from '@classroom/contract/sheetColumns';
-import type { Updateable } from 'kysely';
+import type { UpdateObject } from 'kysely';
 import type { App } from '../../platform/app';
 import { audit } from '../../platform/audit';
 import type { Change } from '../../platform/change';
@@ -39,7 +39,7 @@ export function createImport(
 export async function updateImport(
   { tx, announce }: Change,
   { id, actorId }: Import,
-  values: Updateable<Tables['imports']>,
+  values: UpdateObject<Tables, 'imports'>,
 ): Promise<void> {
   await tx.updateTable('imports').set(values).where('id', '=', id).execute();
   if (actorId) announce({ kind: 'user', id: actorId }, { channel: 'imports', importId: id });
@@ -123,9 +123,9 @@ export async function preview(
 ): Promise<ImportPlan> {
   // A teacher's ids mean nothing outside the class, and must not reach anyone else's students.
   const source = job.classId ? `class:${job.classId}` : roster.format;
-  await stage(app.db, job.id, roster, onProgress);
+  await stage(app.db, job.id, roster, (fraction) => onProgress(fraction * 0.7));
   return app.write(async (change) => {
-    const plan = await makePlan(change.tx, { ...job, source });
+    const plan = await makePlan(change.tx, { ...job, source }, (fraction) => onProgress(0.7 + fraction * 0.3));
     const found = {
       reading: JSON.stringify(roster.reading),
       headings: JSON.stringify(roster.headings),
@@ -139,8 +139,16 @@ export async function preview(
 const lossesOf = (plan: ImportPlan | null): number =>
   plan ? plan.withdrawn.enrollments + plan.withdrawn.guardians : 0;
 
+/** Roughly the share of applying that goes to making the plan. */
+const PLANNING = 0.2;
+
 /** One transaction. The plan is made again, since the roster may have changed since the preview. */
-export function apply(app: App, importId: string, confirmed: boolean): Promise<ImportPlan | null> {
+export function apply(
+  app: App,
+  importId: string,
+  confirmed: boolean,
+  onProgress: (fraction: number) => void = () => {},
+): Promise<ImportPlan | null> {
   return app.write(async (change) => {
     const { tx } = change;
     const { districtId } = await loadImport(tx, importId);
@@ -149,13 +157,13 @@ export function apply(app: App, importId: string, confirmed: boolean): Promise<I
     const job = await loadImport(tx, importId);
     if (job.status === 'applied' || job.status === 'refused') return job.plan;
 
-    const plan = await makePlan(tx, job);
+    const plan = await makePlan(tx, job, (fraction) => onProgress(fraction * PLANNING));
     const asPreviewed = lossesOf(plan) <= lossesOf(job.plan);
     if (plan.hardHit.length > 0 && !(confirmed && asPreviewed))
       throw new Refused('confirmation_needed', String(lossesOf(plan)));
-    await applyPlan(change, job, plan.added.classes);
+    await applyPlan(change, job, plan.added.classes, (fraction) => onProgress(PLANNING + fraction * (1 - PLANNING)));
     await unstage(tx, job.id);
-    await updateImport(change, job, { status: 'applied', plan: JSON.stringify(plan) });
+    await updateImport(change, job, { status: 'applied', progress: 1, plan: JSON.stringify(plan) });
     const details = {
       ...(job.classId ? { classId: job.classId } : { districtId }),
       source: job.source,

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { after, DAY, HOUR } from '../../platform/clock';
 import type { Job } from '../../platform/events/job';
@@ -32,8 +33,9 @@ export function progressOf(app: App, job: Import, start: number, end: number): (
     const progress = start + fraction * (end - start);
     if (progress - shown < PROGRESS_STEP) return;
     shown = progress;
+    // Not awaited: on the embedded database it gets its turn only after the import's own transaction.
     app
-      .write((change) => updateImport(change, job, { progress }))
+      .write((change) => updateImport(change, job, { progress: sql`greatest(progress, ${progress})` }))
       .catch((err) => app.log.warn({ err }, 'could not record progress'));
   };
 }
@@ -46,7 +48,7 @@ export const readImport: Job<Choices & { importId: string }> = {
       await orRefuse(app, job, async () => {
         const files = await filesInUpload(job.fileName, await buffer(await app.storage.read(uploadPath(importId))));
         const roster = await readFor(app, job, files, choices, progressOf(app, job, 0, 0.5));
-        await preview(app, job, roster, progressOf(app, job, 0.5, 0.85));
+        await preview(app, job, roster, progressOf(app, job, 0.5, 1));
       });
     }
     // The upload holds much that is not ours to keep.
@@ -61,7 +63,7 @@ export const readCleverImport: Job<{ importId: string }> = {
     if (job.status !== 'reading' || !clever) return;
     await orRefuse(app, job, async () => {
       const roster = await readFromClever(clever, await todayIn(app, job.districtId), progressOf(app, job, 0, 0.6));
-      await preview(app, job, roster, progressOf(app, job, 0.6, 0.85));
+      await preview(app, job, roster, progressOf(app, job, 0.6, 1));
     });
   },
 };
@@ -69,7 +71,8 @@ export const readCleverImport: Job<{ importId: string }> = {
 export const applyImport: Job<{ importId: string; confirmed: boolean }> = {
   name: 'apply-import',
   async run(app, { importId, confirmed }) {
-    await orRefuse(app, await loadImport(app.db, importId), () => apply(app, importId, confirmed));
+    const job = await loadImport(app.db, importId);
+    await orRefuse(app, job, () => apply(app, importId, confirmed, progressOf(app, job, 0, 1)));
   },
 };
 

@@ -2,7 +2,9 @@ import type { ImportPlan } from '@classroom/contract/rosters';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
+import { recogniseCorrections } from './corrections';
 import { Refused } from './read/refusal';
+import { summary } from './summary';
 
 // The difference between what is staged and what is stored, as temporary tables. The preview counts them and
 // applying writes them, so the two cannot disagree. Values are literals, because a prepared statement would
@@ -10,18 +12,38 @@ import { Refused } from './read/refusal';
 
 export type Import = Selectable<Tables['imports']>;
 
-/** A school that would lose more than this share of its imported enrollments or guardians, and this many, needs a confirmation. */
-const HARD_HIT = { share: 0.1, atLeast: 5 };
+/** A student system's ids are trusted. A sheet's are not, and it has none for guardians. */
+const isSheet = (source: string | null): boolean => source !== 'oneroster' && source !== 'clever';
+
+const unresolved = (kind: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`s.state = 'present' and ${kind} and not exists (select from ids i where i.kind = s.kind and i.key = s.key)`;
 
 function table(name: string, query: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`create temp table ${sql.table(name)} on commit drop as ${query}; analyze ${sql.table(name)}`;
 }
 
-/** `ids`: our id for each of the source's keys. `records`, `pairs` and `scopes`: what is staged, by our ids. */
-function resolveKeys({ id, districtId, source, classId }: Import): RawBuilder<unknown>[] {
+/**
+ * Keys that stood for someone else. A student with no id is known by name within one class, and next year's class may
+ * have the same name and a namesake. The key of a guardian with no email ends in the child's.
+ */
+function outlivedKeys(importId: string): RawBuilder<unknown> {
+  return sql`
+    with namesakes as (
+      select s.key from staged s join ids i on i.kind = s.kind and i.key = s.key
+      left join import_pairs p on p.import_id = ${sql.lit(importId)} and p.kind = 'enrollment' and p.b = s.key
+      left join ids class on class.kind = 'class' and class.key = p.a
+      left join enrollments e on e.class_id = class.id and e.student_id = i.id
+      where s.kind = 'student' and s.state = 'present' and s.sis_id is null and e.student_id is null and (
+        p.b is not null
+        or exists (select from enrollments past join classes c on c.id = past.class_id where past.student_id = i.id and c.archived_at is not null))
+    )
+    select 'student' as kind, key from namesakes
+    union all select kind, key from ids where kind = 'guardian' and split_part(key, ' ', 2) in (table namesakes)`;
+}
+
+/** `ids`: our id for each of the source's keys that we know. */
+function knownKeys({ id, districtId, source, classId }: Import): RawBuilder<unknown>[] {
   const [district, own] = [sql.lit(districtId), sql`${sql.lit(classId)}::uuid`];
-  const unresolved = (kind: RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`s.state = 'present' and ${kind} and not exists (select from ids i where i.kind = s.kind and i.key = s.key)`;
   return [
     table('staged', sql`select * from import_records where import_id = ${sql.lit(id)}`),
     table(
@@ -50,6 +72,8 @@ function resolveKeys({ id, districtId, source, classId }: Import): RawBuilder<un
           and case when ${own} is not null then c.id = ${own} else ${sql.lit(source === 'sheet')} and lower(c.name) = lower(s.name) end
         where ${unresolved(sql`s.kind = 'class'`)};
         analyze ids`,
+    table('outlived', source === 'sheet' ? outlivedKeys(id) : sql`select kind, key from ids where false`),
+    sql`delete from ids i using outlived o where o.kind = i.kind and o.key = i.key`,
     // A student whom another of the district's imports brought in, or who changed school, has the same id and name.
     sql`insert into ids
         select s.kind, s.key, (array_agg(st.id))[1], false from staged s
@@ -58,11 +82,21 @@ function resolveKeys({ id, districtId, source, classId }: Import): RawBuilder<un
           and st.id in (select record_id from roster_records where kind = 'student' and source not like 'class:%')
           and not exists (select from ids i join staged twin on twin.kind = i.kind and twin.key = i.key where i.id = st.id)
         group by 1, 2 having count(*) = 1`,
+    table('corrected', sql`select key, id, key as former_key from ids where false`),
+  ];
+}
+
+/** `records`, `pairs` and `scopes`: what is staged, by our ids. */
+function stagedByIds({ id, districtId, source }: Import): RawBuilder<unknown>[] {
+  return [
     sql`insert into ids select s.kind, s.key, gen_random_uuid(), true from staged s where ${unresolved(sql`true`)}; analyze ids`,
     table(
       'records',
-      sql`select s.*, i.id, i.is_new, school.id as school_id from staged s
+      sql`select s.*, i.id, i.is_new, school.id as school_id, known.email as former_email from staged s
           join ids i on i.kind = s.kind and i.key = s.key
+          left join corrected on s.kind = 'guardian' and corrected.key = s.key
+          left join roster_records known on known.district_id = ${sql.lit(districtId)} and known.source = ${sql.lit(source)}
+            and known.kind = s.kind and known.key = coalesce(corrected.former_key, s.key)
           left join ids school on school.kind = 'school' and school.key = s.school_key`,
     ),
     table(
@@ -144,7 +178,8 @@ function differences(source: string | null): RawBuilder<unknown>[] {
           left join students s on r.kind = 'student' and s.id = r.id
           left join users u on r.kind in ('teacher', 'guardian') and u.id = r.id and u.awaited
           where r.state = 'present' and (
-            lower(coalesce(sc.name, c.name)) <> lower(r.name) and ${sql.lit(source === 'oneroster' || source === 'clever')}
+            lower(coalesce(sc.name, c.name)) <> lower(r.name) and ${sql.lit(!isSheet(source))}
+            or not r.is_new and r.email <> coalesce(r.former_email, '')
             or (s.first_name, s.last_initial) <> (r.name, r.initial)
             or s.id is not null and (s.grade, s.sis_id, s.school_id)
               is distinct from (coalesce(r.grade, s.grade), coalesce(r.sis_id, s.sis_id), coalesce(r.school_id, s.school_id))
@@ -153,53 +188,11 @@ function differences(source: string | null): RawBuilder<unknown>[] {
   ];
 }
 
-function countsByKind(rows: RawBuilder<unknown>): RawBuilder<unknown> {
-  const plurals = {
-    school: 'schools',
-    class: 'classes',
-    teacher: 'teachers',
-    student: 'students',
-    guardian: 'guardians',
-  };
-  const counts = Object.entries(plurals).map(
-    ([kind, plural]) => sql`${sql.lit(plural)}, count(*) filter (where kind = ${sql.lit(kind)})`,
-  );
-  return sql`(select jsonb_build_object(${sql.join(counts)}) from ${rows})`;
-}
-
-const summary = sql<ImportPlan>`
-  select
-    ${countsByKind(sql`records where is_new`)} || jsonb_build_object('enrollments', (select count(*) from new_enrollments)) as added,
-    ${countsByKind(sql`changed`)} as changed,
-    json_build_object(
-      'enrollments', (select count(*) from dropped_enrollments),
-      'teaching', (select count(*) from dropped_teaching),
-      'guardians', (select count(*) from dropped_guardianships),
-      'students', (select count(*) from left_students)
-    ) as withdrawn,
-    (select coalesce(json_agg(w), '[]') from (
-      select s.first_name || coalesce(' ' || nullif(s.last_initial, '') || '.', '') as student_name, c.name as class_name
-      from dropped_enrollments d join students s on s.id = d.b join classes c on c.id = d.a order by 2, 1 limit 100
-    ) w) as withdrawals,
-    (select coalesce(json_agg(h), '[]') from (
-      select sc.name as school_name, what, losing, of from (
-        select c.school_id, 'enrollments' as what, count(d.a) as losing, count(*) as of from held_enrollments e
-        join classes c on c.id = e.class_id
-        left join dropped_enrollments d on d.a = e.class_id and d.b = e.student_id group by 1
-        union all
-        select s.school_id, 'guardians', count(d.a), count(*) from held_guardianships g
-        join students s on s.id = g.student_id
-        left join dropped_guardianships d on d.a = g.student_id and d.b = g.user_id group by 1
-      ) losses join schools sc on sc.id = losses.school_id
-      where losing >= ${sql.lit(HARD_HIT.atLeast)} and losing > of * ${sql.lit(HARD_HIT.share)} order by 1, 2
-    ) h) as hard_hit`;
-
 /**
  * A sheet's ids may be row numbers, and renaming would hand one child's family and points to another. A first name that
- * is corrected keeps its first two letters and its initial. A student system's ids are trusted.
+ * is corrected keeps its first two letters and its initial.
  */
-async function refuseReusedIds(tx: Db, { source }: Import): Promise<void> {
-  if (source === 'oneroster' || source === 'clever') return;
+async function refuseReusedIds(tx: Db): Promise<void> {
   const start = (name: string): RawBuilder<string> => sql`left(lower(unaccent(${sql.ref(name)})), 2)`;
   const { rows } = await sql<{ who: string }>`
     select concat(r.sis_id, ': ', s.first_name, ' ', s.last_initial, ' → ', r.name, ' ', r.initial) as who
@@ -211,11 +204,17 @@ async function refuseReusedIds(tx: Db, { source }: Import): Promise<void> {
 }
 
 /** Leaves the temporary tables in `tx` for `applyPlan`. */
-export async function makePlan(tx: Db, job: Import): Promise<ImportPlan> {
+export async function makePlan(tx: Db, job: Import, onProgress: (fraction: number) => void): Promise<ImportPlan> {
   // Staged rows are too new for the planner to know their number, and every join here is of whole tables.
   await sql`set local work_mem = '64MB'; analyze import_pairs, import_scopes`.execute(tx);
-  for (const statement of [...resolveKeys(job), ...differences(job.source)]) await statement.execute(tx);
-  await refuseReusedIds(tx, job);
+  for (const statement of knownKeys(job)) await statement.execute(tx);
+  if (isSheet(job.source)) await recogniseCorrections(tx, job);
+  const rest = [...stagedByIds(job), ...differences(job.source)];
+  for (const [done, statement] of rest.entries()) {
+    onProgress((done + 1) / (rest.length + 1));
+    await statement.execute(tx);
+  }
+  if (isSheet(job.source)) await refuseReusedIds(tx);
   const [plan] = (await summary.execute(tx)).rows;
   if (!plan) throw new Error('The summary has no row');
   return plan;

@@ -4,6 +4,7 @@ import type { Roster } from './read/roster';
 // The command's words. The console words the same causes in its reader's language.
 
 const MOST_PRINTED = 50;
+const MOST_NAMED = 20;
 
 const problemTexts: Record<RowProblem['cause'], (value: string) => string> = {
   missing_value: (column) => `${column} is empty, so the row is left out`,
@@ -56,6 +57,11 @@ const listed = (counts: Record<string, number>): string =>
     .map(([what, count]) => `${what} ${count}`)
     .join(', ') || 'nothing';
 
+function someOf(lines: string[]): string[] {
+  const shown = lines.slice(0, MOST_NAMED).map((line) => `  ${line}`);
+  return lines.length > MOST_NAMED ? [...shown, '  … (--json lists more)'] : shown;
+}
+
 export function textReport(roster: Roster, plan: ImportPlan | null, applied: boolean): string {
   const { format, counts, skipped } = roster.reading;
   const problems = roster.problems
@@ -71,8 +77,13 @@ export function textReport(roster: Roster, plan: ImportPlan | null, applied: boo
   return [
     ...lines,
     `${applied ? 'Added' : 'To add'}: ${listed(plan.added)}`,
+    ...someOf(plan.additions.map(({ kind, name, within }) => `${kind} ${name}${within && ` (${within})`}`)),
     `${applied ? 'Changed' : 'To change'}: ${listed(plan.changed)}`,
+    ...someOf(
+      plan.changes.map(({ kind, name, field, was, now }) => `${kind} ${name}: ${field} "${was}" becomes "${now}"`),
+    ),
     `${applied ? 'Withdrawn' : 'To withdraw'}: ${listed(plan.withdrawn)}`,
+    ...someOf(plan.withdrawals.map(({ studentName, className }) => `${studentName} leaves ${className}`)),
     ...plan.hardHit.map(
       ({ schoolName, what, losing, of }) => `  ${schoolName} loses ${losing} of its ${of} imported ${what}.`,
     ),

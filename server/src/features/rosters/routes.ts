@@ -89,7 +89,7 @@ export const rosters: Feature = {
       const brief = (job: Import): Import => ({
         ...job,
         reading: job.reading && { ...job.reading, problems: [] },
-        plan: job.plan && { ...job.plan, withdrawals: [] },
+        plan: job.plan && { ...job.plan, additions: [], changes: [], withdrawals: [] },
       });
       return { items: jobs.map((job) => presentImport(app, brief(job))) };
     }),
@@ -106,7 +106,7 @@ export const rosters: Feature = {
           if (job.status === 'reading' || job.status === 'refused') throw new ApiError('import_not_ready');
           if (job.status === 'previewed') {
             if (job.plan?.hardHit.length && !confirmed) throw new ApiError('confirmation_needed');
-            await updateImport(change, job, { status: 'applying' });
+            await updateImport(change, job, { status: 'applying', progress: 0 });
             await change.enqueue(applyImport, { importId: job.id, confirmed });
           }
           return presentImport(app, await loadImport(change.tx, job.id));
