@@ -16,13 +16,18 @@ import { type Finding, fail, ok, warn } from './finding';
 
 const SUBJECT = 'Database';
 
+function mendFor(reason: string): string {
+  if (/ENOSPC|EDQUOT|EFBIG/.test(reason)) return 'Make room on that disk';
+  return /EACCES|EPERM|EROFS/.test(reason) ? 'Let this user write to that folder' : 'Mend that cause';
+}
+
 async function examineBackups(db: Db, { databaseUrl, backups }: Config): Promise<Finding> {
   const { madeAt, overdue, failure } = await backupStatus(db, systemClock.now());
   if (failure)
     return fail(
       'Backups',
       `The backup at ${failure.at} failed: ${failure.reason}`,
-      `Make room in its folder (nightly: ${backups.folder}) and let this user write there, then run "classroom backup FILE".`,
+      `${mendFor(failure.reason)}, then run "classroom backup FILE". Nightly backups go to ${backups.folder}.`,
     );
   if (!overdue) return ok('Backups', `The last was made at ${madeAt}`);
   const ownMeans = databaseUrl ? ', unless Postgres and the photos are backed up by other means' : '';

@@ -1,4 +1,4 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../../scripts/postgres';
@@ -66,8 +66,15 @@ test('it follows a running server from set-up to its first backup, and to one th
   await backUpToFile(server.app, archive, unwatched);
   rmSync(archive);
   expect((await examined(server.settings)).levels.Backups).toBe('ok');
-  await expect(backUpToFile(server.app, join(archive, 'a.tar'), unwatched)).rejects.toThrow();
-  expect((await examined(server.settings)).levels.Backups).toBe('FAIL');
+  await expect(backUpToFile(server.app, join(archive, 'a.tar'), unwatched)).rejects.toThrow('There is no folder');
+  expect((await examined(server.settings)).levels.Backups).toBe('ok');
+
+  mkdirSync(`${archive}.partial`);
+  server.clock.advance(1_000);
+  await expect(backUpToFile(server.app, archive, unwatched)).rejects.toThrow('backup failed');
+  const { levels, text } = await examined(server.settings);
+  expect(levels.Backups).toBe('FAIL');
+  expect(text).not.toContain('Make room');
 });
 
 test('it names the setting to mend for all that is broken, shows no password, and makes nothing', async () => {

@@ -10,7 +10,7 @@ import { needsSetup } from '../setup/setupLink';
 import { rowsOf } from './catalog';
 import { Dump } from './dump';
 import type { Destination, Totals } from './format';
-import { tarDestination } from './tarFile';
+import { refuseUnfitPath, tarDestination } from './tarFile';
 
 const BACKUP_LOCK = 7_302;
 const RETRY_LOCK_MS = 500;
@@ -72,6 +72,8 @@ export async function backUpToFile(app: App, path: string, watcher: Watcher): Pr
     throw new OperatorError(
       'No school is set up here; run this with the same DATA_DIR and DATABASE_URL as the server.',
     );
+  // A mistyped path is no failed backup, and must not leave an alarm on the console.
+  refuseUnfitPath(path);
   const totals = await alone(app, watcher, () => writeBackup(app, () => tarDestination(path), watcher));
   return `Saved ${describe(totals)} to ${path}`;
 }

@@ -285,13 +285,14 @@ describe('while the server runs', { timeout: 240_000 }, () => {
     const { backup, failedJobs } = await upkeep();
     expect([backup, failedJobs]).toEqual([{ madeAt: expect.any(String), overdue: false, failure: null }, []]);
 
-    await expect(backUpToFile(server.app, join(scratch, 'absent/a.tar'), unwatched)).rejects.toThrow('backup failed');
+    mkdirSync(join(scratch, 'blocked.tar.partial'));
+    await expect(backUpToFile(server.app, join(scratch, 'blocked.tar'), unwatched)).rejects.toThrow('backup failed');
     await sql`insert into pgboss.job (name, data, retry_limit) values ('remove-photo-files', '{}', 0)`.execute(
       server.app.db,
     );
     await server.settle();
     expect(await upkeep()).toEqual({
-      backup: { ...backup, failure: { at: expect.any(String), reason: expect.stringContaining('ENOENT') } },
+      backup: { ...backup, failure: { at: expect.any(String), reason: expect.stringContaining('EISDIR') } },
       failedJobs: [{ name: 'remove-photo-files', count: 1, lastAt: expect.any(String) }],
     });
     await backUpToFile(server.app, join(scratch, 'mended.tar'), unwatched);

@@ -11,8 +11,15 @@ import type { Bytes, Destination, Part } from './format';
 /** tar-stream's streams work as Node's do, under types of their own. */
 const asWritable = (stream: unknown): NodeJS.WritableStream => stream as NodeJS.WritableStream;
 
-export async function tarDestination(path: string): Promise<Destination> {
+export function refuseUnfitPath(path: string): void {
   if (existsSync(path)) throw new OperatorError(`${path} already exists; give the backup a new name.`);
+  if (!existsSync(dirname(path)))
+    throw new OperatorError(`There is no folder ${dirname(path)}; check the path, or make it.`);
+}
+
+export async function tarDestination(path: string): Promise<Destination> {
+  // Again, since another backup may have taken the name while this one waited its turn.
+  refuseUnfitPath(path);
   const partial = `${path}.partial`;
   await rm(partial, { force: true });
   const file = await open(partial, 'wx', 0o600);
