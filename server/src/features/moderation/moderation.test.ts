@@ -3,9 +3,10 @@ import { endpoints } from '@classroom/contract/endpoints';
 import { expect, test } from 'vitest';
 import { isWriting } from '../../platform/auth/writingStops';
 import { after, DAY } from '../../platform/clock';
+import { announce } from '../../testing/announcements';
 import { aJob, anEvent, signUp } from '../../testing/classroom';
 import { aStory, aThread, comment, send, upload } from '../../testing/content';
-import { aClass, aPerson, askToJoin, noticesOf } from '../../testing/people';
+import { aClass, aPerson, aSchool, askToJoin, noticesOf } from '../../testing/people';
 import { NOT_FOUND, refusalOf } from '../../testing/refusal';
 import { consent, report } from '../../testing/safety';
 import { useServer } from '../../testing/server';
@@ -85,6 +86,19 @@ test('a report of the principal goes to the district and the rest of the office,
   const reportId = await report(parent, 'message', id);
   expect([await queueOf(admin), await queueOf(office), await queueOf(principal)]).toMatchObject([[{}], [{}], []]);
   expect(await refusalOf(decide(principal, reportId, 'kept'))).toEqual(NOT_FOUND);
+});
+
+test("a photo sent to the whole district is reported to the reporter's own school", async () => {
+  const first = await aStaffedClass();
+  const { districtId } = first;
+  const school = await aSchool(server, { districtId });
+  const { parent } = await aClass(server, { school });
+  const office = await aPerson(server, { role: 'office', schoolId: school.schoolId });
+  const admin = await aPerson(server, { role: 'district_admin', districtId });
+  const { id } = await upload(admin, { schoolId: first.schoolId });
+  await announce(admin, { wholeDistrict: true, photos: [{ id, description: '' }] });
+  await report(parent, 'photo', id);
+  expect([await queueOf(office), await queueOf(first.office)]).toMatchObject([[{ kind: 'photo' }], []]);
 });
 
 test('a stopped account reads and signs up, but writes nothing until the school relents', async () => {

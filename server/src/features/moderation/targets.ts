@@ -40,8 +40,11 @@ const kinds: Record<ReportKind, Kind> = {
     },
   },
   photo: {
+    // A district-wide post's photo is filed under one school, but belongs to none.
     find: (actor, id) => sql`
-      select p.owner_id as author_id, '' as text, p.id as photo_id, split_part(p.folder, '/', 2)::uuid as place_id
+      select p.owner_id as author_id, '' as text, p.id as photo_id, case when not exists (
+        select from post_photos held join posts on posts.id = held.post_id where held.photo_id = p.id and posts.district_wide
+      ) then split_part(p.folder, '/', 2)::uuid end as place_id
       from photos p join access.photo_viewers v on v.photo_id = ${id} and ${isActor('v', actor)} where p.id = ${id}`,
     remove: (change, id, actor) => takeDown(change, actor, id),
   },
