@@ -44,7 +44,7 @@ async function openAsk(
       {
         audience: { kind: 'post_owing', id: postId },
         link: { type: 'story', id: postId },
-        params: { from },
+        params: { postId, from },
         actorId: actor.userId,
       },
       { at },

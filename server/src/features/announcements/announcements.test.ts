@@ -73,7 +73,7 @@ test('an urgent alert passes mutes and quiet hours, goes by mail too, and is tra
   const reader = await join(await aPerson(server, { role: 'parent' }, 'es'), room);
   const address = await withEmail(server, reader);
   const principal = await principalOf(room);
-  const settings = { mutedTopics: ['announcements'], previews: false, unreadMail: false };
+  const settings = { mutedTopics: ['announcements'], previews: true, unreadMail: false };
   const hour = (offset) => new Date(Date.parse(server.clock.now()) + offset * 3_600_000).toISOString().slice(11, 16);
   await reader.api('PUT /api/me/notification-settings', {
     body: { ...settings, quietHours: { starts: hour(-1), ends: hour(2), timeZone: 'UTC' } },
@@ -93,6 +93,8 @@ test('an urgent alert passes mutes and quiet hours, goes by mail too, and is tra
   expect(await alerts()).toHaveLength(1);
   const spanish = await translated(reader, 'story', urgent.id);
   expect(spanish).toMatch(/escuela/);
+  const params = { notificationId: (await alerts())[0].alertId };
+  expect((await reader.api('GET /api/notifications/:notificationId/alert', { params })).body).toBe(spanish);
   expect(mailbox.of(address)).toHaveLength(1);
   const [{ subject, text }] = mailbox.of(address);
   expect(subject).toMatch(/^Alerta urgente/);

@@ -41,6 +41,7 @@ test('one digest covers every child and school, in the evening, in their languag
   const [{ subject, text }] = reader.digests();
   expect(subject).toBe('Su día en la escuela');
   expect(text).toContain(`${rooms[0].teacher.name} compartió una nueva publicación`);
+  expect(text).toContain('Zoo trip');
   for (const { id } of [story, slip]) expect(text).toContain(`/open/story/${id}`);
   for (const left of [lost.id, 'Private words']) expect(text).not.toContain(left);
 });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { after, DAY, MINUTE } from '../../platform/clock';
 import type { Job } from '../../platform/events/job';
-import { alertOf, stillInAudience } from '../../platform/events/notifications';
+import { alertOf, noticeKind, stillInAudience } from '../../platform/events/notifications';
 import { i18nFor } from '../../platform/i18n';
 import { loadUser } from '../accounts/users';
 import { todoOf } from '../todo/lists';
@@ -39,7 +39,7 @@ async function newsOf(app: App, { userId, since, until }: Digest, language: stri
     .execute();
   const lines = new Map<string, string>();
   for (const row of rows) {
-    const alert = await alertOf(app, { ...row, language });
+    const alert = await alertOf(app, { ...row, language, previews: noticeKind(app, row.kind)?.titled ?? row.previews });
     if (alert)
       lines.set(
         row.linkId,

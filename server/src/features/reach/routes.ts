@@ -44,7 +44,7 @@ export const reach: Feature = {
         await notify(who === 'owing' ? answerDue : nudged, {
           audience: { kind: who === 'owing' ? 'post_owing' : 'post_unseen', id },
           link: { type: 'story', id },
-          params: { from: (await loadUser(tx, actor.userId)).name },
+          params: { postId: id, from: (await loadUser(tx, actor.userId)).name },
           actorId: actor.userId,
         });
       }),

@@ -12,6 +12,10 @@ export interface NoticeKind<Params extends object = object> {
   word(i18n: I18n, params: Params): string;
   /** That text, read when a push leaves, for those who asked for previews. Null if it is gone, which cancels the push. */
   detail?(db: Db, params: Params): Promise<string | null>;
+  /** Stands in for `detail` in a preview, in the reader's language. */
+  translatedDetail?(app: App, params: Params, language: string): Promise<string | undefined>;
+  /** Its `detail` is a title that was written for many, which a digest shows whatever the reader's lock screen does. */
+  titled?: true;
   /** Passes mutes and quiet hours. */
   urgent?: true;
   /** Sends it by mail too, with these paragraphs between its title and its link. */

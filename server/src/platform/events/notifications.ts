@@ -102,9 +102,10 @@ export async function alertOf(
   const kind = noticeKind(app, row.kind);
   const detail = await kind?.detail?.(app.db, row.params);
   if (!kind || detail === null) return undefined;
+  const preview = row.previews && ((await kind.translatedDetail?.(app, row.params, row.language)) ?? detail);
   return {
     title: kind.word(i18nFor(row.language), row.params),
-    body: row.previews ? [...(detail ?? '')].slice(0, PREVIEW_LENGTH).join('') : '',
+    body: [...(preview || '')].slice(0, PREVIEW_LENGTH).join(''),
     data: { type: row.linkType, id: row.linkId },
     ...(kind.urgent && { urgent: true }),
   };
