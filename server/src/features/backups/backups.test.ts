@@ -118,6 +118,7 @@ describe('a backup file', { timeout: 240_000 }, () => {
     const target = await emptyPlace();
     const server = await new TestServer().start(target);
     await aSchoolWithAPhoto(server);
+    await server.app.storage.put(school.photoPath, Buffer.from('The backup holds another file of this name.'));
     await server.stop();
     const before = await contentsOf(target);
 

@@ -8,7 +8,7 @@ import { openStorage } from '../../platform/openStorage';
 import { OperatorError, reasonOf } from '../../platform/operatorError';
 import { stage, type Watcher } from '../../platform/progress';
 import { BACKUP_WORK, stopSettingAside } from '../../platform/setAside';
-import type { Storage } from '../../platform/storage';
+import type { Storage, StoredFile } from '../../platform/storage';
 import { describe } from './backup';
 import { checksumOf, DamagedBackup, FILES, type Part, ROWS } from './format';
 import { startLoad } from './load';
@@ -35,19 +35,25 @@ function refuseOverwriting(what: string): never {
   throw new OperatorError(`${what}; to replace everything here with the backup, add --overwrite.`);
 }
 
-/** Files go in before the rows commit, and leave only afterwards, so that no row is ever without its file. */
+/** Where a file waits while the one that it will replace is still in use. */
+const WAITING = `${BACKUP_WORK}restored/`;
+
+/** New files go in before the rows commit. Others are replaced or removed only afterwards, so a failure changes nothing. */
 async function replaceData(
   { target, storage, present }: { target: Target; storage: Storage; present: Present },
   backup: VerifiedBackup,
   watcher: Watcher,
 ): Promise<void> {
   const added: string[] = [];
+  const replacements: Pick<StoredFile, 'path' | 'size'>[] = [];
   let filled = false;
   const restoreFile = async (part: Part): Promise<void> => {
     const path = part.name.slice(FILES.length);
     if (present.get(path) === 'same') return void (await checksumOf(part.bytes));
-    if (!present.has(path)) added.push(path);
-    await storage.putStream(path, Readable.from(stillIntact(backup, part), { objectMode: false }), part.size);
+    const place = present.has(path) ? WAITING + path : path;
+    if (place !== path) replacements.push({ path, size: part.size });
+    added.push(place);
+    await storage.putStream(place, Readable.from(stillIntact(backup, part), { objectMode: false }), part.size);
   };
   const fill = async (connection: Connection): Promise<void> => {
     const step = stage(watcher, 'Restoring');
@@ -68,6 +74,7 @@ async function replaceData(
 
   try {
     await target.replace(fill);
+    for (const { path, size } of replacements) await storage.putStream(path, await storage.read(WAITING + path), size);
   } catch (error) {
     // The commit may have gone through, and then its rows need their files.
     if (filled)
