@@ -11,6 +11,7 @@ import { notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
 import { identifierOf } from '../accounts/users';
 import { administeredSchools } from '../schools/access';
+import { shieldedGuardians } from './barred';
 
 function knownTo(actor: Actor): RawBuilder<string> {
   const schools = administeredSchools(actor);
@@ -18,6 +19,7 @@ function knownTo(actor: Actor): RawBuilder<string> {
     select user_id from access.known_parents where school_id in ${schools}
     union all select user_id from access.roles where school_id in ${schools}
     union all select user_id from writing_stops where school_id in ${schools}
+    except ${shieldedGuardians(actor)}
   )`;
 }
 
@@ -59,7 +61,8 @@ export async function stoppableRoles(
 ): Promise<{ role: Role; schoolId: string }[]> {
   if (userId === actor.userId) return [];
   const { rows } = await sql<{ role: Role; schoolId: string }>`
-    select 'parent' as role, school_id from access.known_parents where user_id = ${userId} and school_id in ${administeredSchools(actor)}
+    select 'parent' as role, school_id from access.known_parents
+    where user_id = ${userId} and school_id in ${administeredSchools(actor)} and user_id not in ${shieldedGuardians(actor)}
     union
     select r.role, r.school_id from access.roles r
     join access.grantable g on g.granted_role = r.role and g.school_id = r.school_id and ${isActor('g', actor)}

@@ -7,7 +7,7 @@ import { stillOpens } from '../notifications/openers';
 
 // The access views refuse a barred adult whatever these tables say. This clears away what the views cannot reach.
 
-/** Student codes and invitations travel home on paper, where anyone may have picked them up. */
+/** Student codes, invitations and reset slips travel home on paper, where anyone may have picked them up. */
 async function voidPapers(change: Change, studentId: string): Promise<void> {
   const { tx } = change;
   await tx.deleteFrom('studentCodes').where('studentId', '=', studentId).execute();
@@ -19,6 +19,12 @@ async function voidPapers(change: Change, studentId: string): Promise<void> {
       where awaited and id in (select parent_id from parent_links where student_id = ${studentId}) returning id
     )
     delete from one_time_links where purpose = 'claim' and user_id in (select id from invited)`.execute(tx);
+  // A reset link that someone mailed to themselves has passed through nobody's hands.
+  await sql`
+    delete from one_time_links where purpose = 'reset' and email is null and user_id in (
+      select parent_id from parent_links where student_id = ${studentId}
+      union all select user_id from guardianships where student_id = ${studentId}
+    )`.execute(tx);
   const classes = await tx.selectFrom('access.enrolled').select('classId').where('studentId', '=', studentId).execute();
   for (const { classId } of classes) announceRoster(change, classId);
 }

@@ -77,6 +77,7 @@ test('a teacher deletes her account: her words and photos go, and her stories, r
     'awards',
     'messages',
     'posts',
+    'teacher_history',
     'threads',
     'users',
   ]);

@@ -65,6 +65,7 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   'threads.parent_id': { stays: 'The other side keeps its own messages' },
   'threads.teacher_id': { stays: 'The other side keeps its own messages' },
   'guardian_history.user_id': { stays: "What the school wrote to them is still part of the child's record" },
+  'teacher_history.user_id': { stays: "What families wrote to them is still part of a child's record" },
   'comments.private_to': { stays: "A teacher's private reply must stay private" },
   'restrictions.user_id': { stays: 'With the name that it was placed under, or a new account would get round it' },
   'photo_consents.user_id': { stays: 'A no protects the child until the office clears it' },

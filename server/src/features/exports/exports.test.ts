@@ -79,6 +79,20 @@ test("a sibling's threads stay out, and one that both share is counted, and adde
   expect(wider.text).not.toMatch(/sibling/i);
 });
 
+test("a thread with the child's former teacher stays in the record, though it began in a sibling's class", async () => {
+  const { room, mother, principal } = await aFamily();
+  const { teacher, ...otherRoom } = await aClass(server, { school: room, parents: 0 });
+  await join(mother, { teacher, ...otherRoom }, { firstName: 'Sibling' });
+  const threadId = await aThread(teacher, mother);
+  const params = { classId: room.classId, userId: teacher.id };
+  await principal.api('PUT /api/classes/:classId/teachers/:userId', { params });
+  await send(mother, threadId, 'about both');
+  await principal.api('DELETE /api/classes/:classId/teachers/:userId', { params });
+
+  expect((await recordOf(principal, mother)).text).toContain('also concern another child: 1');
+  expect((await recordOf(principal, mother, { withSharedThreads: true })).text).toContain('about both');
+});
+
 test("a record keeps its threads after the student leaves, and a principal gets only their own school's", async () => {
   const { room, mother, principal } = await aFamily();
   const admin = await aPerson(server, { role: 'district_admin', districtId: room.districtId });

@@ -8,7 +8,7 @@ import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/http/route';
-import { decidesForOffice } from './guardedLinks';
+import { decidesForOffice, isKeptFrom } from './guardedLinks';
 
 export interface SchoolClass extends Selectable<Tables['classes']> {
   schoolName: string;
@@ -86,7 +86,11 @@ export async function accessLinkToDecide(
   linkId: string,
   status: ParentLink['status'],
 ): Promise<{ link: ParentLink; schoolClass: SchoolClass }> {
-  const find = tx.selectFrom('parentLinks').selectAll().where('id', '=', linkId);
+  const find = tx
+    .selectFrom('parentLinks as l')
+    .selectAll()
+    .where('id', '=', linkId)
+    .where(isKeptFrom(actor), '=', false);
   const { classId } = await find.executeTakeFirstOrThrow(notFound);
   const forOffice = await tx
     .selectFrom('parentLinks as l')

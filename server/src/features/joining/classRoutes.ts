@@ -108,7 +108,7 @@ export const classRoutes: Route[] = [
   route('PATCH /api/classes/:classId/students/:studentId', ({ app, actor, params, body }) =>
     changeRoster(app, actor, async ({ tx }) => {
       const schoolClass = await accessRosterToManage(tx, actor, params.classId);
-      const student = await accessEnrolledStudent(tx, schoolClass, params.studentId);
+      const student = await accessEnrolledStudent(tx, actor, schoolClass, params.studentId);
       await tx.updateTable('students').set(body).where('id', '=', student.id).execute();
       return schoolClass.id;
     }),
@@ -117,7 +117,7 @@ export const classRoutes: Route[] = [
   route('DELETE /api/classes/:classId/students/:studentId', ({ app, actor, params }) =>
     changeRoster(app, actor, async (change) => {
       const schoolClass = await accessRosterToManage(change.tx, actor, params.classId);
-      const student = await accessEnrolledStudent(change.tx, schoolClass, params.studentId);
+      const student = await accessEnrolledStudent(change.tx, actor, schoolClass, params.studentId);
       await withdrawStudent(change, schoolClass.id, student.id);
       await audit(change, {
         actorId: actor.userId,

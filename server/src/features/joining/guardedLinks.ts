@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
+import { barredStudents, shieldedGuardians } from '../custody/barred';
 
 // A barred adult could come back under a new account, so requests that may lead to a restricted child go to the office.
 
@@ -18,6 +19,11 @@ export const isOfficeOnly: RawBuilder<boolean> = sql`exists (
 
 /** Whether approving the link `l` for a new student could make a second record of a restricted child. */
 export const isGuarded: RawBuilder<boolean> = sql`exists (select from access.guarded_links guard where guard.link_id = l.id)`;
+
+/** Whether the link `l` is to a child whom the actor is barred from, or from one of that child's other guardians who asks anew. */
+export function isKeptFrom(actor: Actor): RawBuilder<boolean> {
+  return sql`coalesce(l.student_id in ${barredStudents(actor)} or l.student_id is null and l.parent_id in ${shieldedGuardians(actor)}, false)`;
+}
 
 /** Refuses an approval, for `studentId` or else for a new student, that a restriction forbids or keeps for the office. */
 export async function requireUnrestricted(

@@ -89,6 +89,7 @@ export async function requestLink(
 /** The student whom the teacher chose: a new one, the parent's known child, or one on the roster. Never a match by name. */
 async function studentFor(
   tx: Db,
+  actor: Actor,
   link: ParentLink,
   schoolClass: SchoolClass,
   chosenId: string | undefined,
@@ -104,7 +105,7 @@ async function studentFor(
     .select(knownStudentId.as('id'))
     .executeTakeFirst();
   if (known?.id === chosenId) await enroll(tx, schoolClass.id, [chosenId]);
-  return (await accessEnrolledStudent(tx, schoolClass, chosenId)).id;
+  return (await accessEnrolledStudent(tx, actor, schoolClass, chosenId)).id;
 }
 
 export async function approveLink(
@@ -116,7 +117,7 @@ export async function approveLink(
   const { tx } = change;
   if (link.parentId === actor.userId) throw new ApiError('own_link');
   await requireUnrestricted(tx, actor, link.id, chosenId);
-  const studentId = await studentFor(tx, link, schoolClass, chosenId);
+  const studentId = await studentFor(tx, actor, link, schoolClass, chosenId);
 
   // One approved link per parent, child and class: this one replaces any other.
   await tx

@@ -9,8 +9,9 @@ import { isLoopback } from '../../platform/config/addresses';
 import type { Db } from '../../platform/database/database';
 import { alphabetical } from '../../platform/database/paging';
 import { identifierOf } from '../accounts/users';
+import { barredStudents } from '../custody/barred';
 import { accessRoster } from './access';
-import { decidesForOffice, isGuarded, isOfficeOnly } from './guardedLinks';
+import { decidesForOffice, isGuarded, isKeptFrom, isOfficeOnly } from './guardedLinks';
 
 const parentColumns = [
   sql<Person>`json_build_object('id', u.id, 'name', u.name)`.as('parent'),
@@ -40,7 +41,7 @@ export function teachersOf(db: Db, classId: string): Promise<Person[]> {
     .execute();
 }
 
-function studentsOf(db: Db, classId: string): Promise<RosterStudent[]> {
+function studentsOf(db: Db, actor: Actor, classId: string): Promise<RosterStudent[]> {
   return db
     .selectFrom('access.enrolled as e')
     .innerJoin('students as s', 's.id', 'e.studentId')
@@ -56,6 +57,7 @@ function studentsOf(db: Db, classId: string): Promise<RosterStudent[]> {
           .innerJoin('users as u', 'u.id', 'g.userId')
           .whereRef('g.classId', '=', 'e.classId')
           .whereRef('g.studentId', '=', 's.id')
+          .where('g.studentId', 'not in', barredStudents(actor))
           .select(['g.linkId', ...parentColumns])
           .orderBy(alphabetical('u.name')),
       ).as('guardians'),
@@ -80,6 +82,7 @@ async function pendingOf(db: Db, actor: Actor, classId: string, manages: boolean
     .innerJoin('users as u', 'u.id', 'l.parentId')
     .where('l.classId', '=', classId)
     .where('l.status', '=', 'pending')
+    .where(isKeptFrom(actor), '=', false)
     .select([
       'l.id as linkId',
       ...parentColumns,
@@ -115,7 +118,7 @@ export async function describeRoster({ db, config }: App, actor: Actor, classId:
   const manages = endAccess && !archivedAt;
   const [teachers, students, pending] = await Promise.all([
     teachersOf(db, id),
-    studentsOf(db, id),
+    studentsOf(db, actor, id),
     pendingOf(db, actor, id, manages),
   ]);
   const code = {

@@ -1,16 +1,25 @@
 import type { Child } from '@classroom/contract/fields';
 import { announceAccess, endLogins } from '../../platform/auth/logins';
+import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
 import { notFound } from '../../platform/http/route';
+import { barredStudents } from '../custody/barred';
 import type { SchoolClass } from './access';
 
-export function accessEnrolledStudent(db: Db, { id: classId }: SchoolClass, studentId: string): Promise<Child> {
+/** Never one whom the actor is barred from. */
+export function accessEnrolledStudent(
+  db: Db,
+  actor: Actor,
+  { id: classId }: SchoolClass,
+  studentId: string,
+): Promise<Child> {
   return db
     .selectFrom('access.enrolled as e')
     .innerJoin('students as s', 's.id', 'e.studentId')
     .where('e.classId', '=', classId)
     .where('e.studentId', '=', studentId)
+    .where('e.studentId', 'not in', barredStudents(actor))
     .select(['s.id', 's.firstName', 's.lastInitial'])
     .executeTakeFirstOrThrow(notFound);
 }

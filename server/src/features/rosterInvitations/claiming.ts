@@ -48,7 +48,7 @@ export async function accessInvitation(change: Change, token: string): Promise<I
   return { ...awaited, email: link.email, printedBy: printed?.printedBy ?? null };
 }
 
-/** A barred adult could have picked the paper up, so the office decides again who reaches a restricted child. */
+/** A barred adult could have picked the paper up, or be the very person on the roster, so the office decides again who reaches a restricted child. */
 async function referToOffice(change: Change, userId: string): Promise<void> {
   // A past year's class decides no requests.
   const { rows } = await sql<{ id: string; classId: string; className: string }>`
@@ -73,8 +73,8 @@ export async function markJoined(change: Change, userId: string, printedBy: stri
   const { tx } = change;
   await tx.updateTable('users').set({ awaited: false }).where('id', '=', userId).execute();
   await voidLinks(change, 'claim', userId);
+  await referToOffice(change, userId);
   if (printedBy) {
-    await referToOffice(change, userId);
     // Whoever printed the link could have used it, so it opens no class in a school where they do not work.
     await sql`
       update parent_links l set status = 'pending' from classes c

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { aStory } from '../../testing/content';
 import { useMailbox } from '../../testing/outside';
-import { aClass, aPerson, aSchool, join, PASSWORD, revoke } from '../../testing/people';
+import { aClass, aPerson, aSchool, join, noticesOf, PASSWORD, revoke } from '../../testing/people';
 import { aDistrict, aSheet, imported, rosterOf, tokenIn } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
 
@@ -51,6 +51,24 @@ test('a guardian reads the class once the teacher has approved and the printed l
   expect((await rosterOf(teacher, '')).students.map(({ guardians }) => guardians[0].joined)).toEqual([true, false]);
   expect((await teacher.api('GET /api/contacts')).total).toBe(1);
   expect(await teacher.api('GET /api/roster-invitations', { query: { classId } })).toMatchObject({ guardians: 1 });
+});
+
+test('a mailed invitation leads to a restricted child only through the office', async () => {
+  const { teacher, classId, schoolId, tag } = await anImportedClass();
+  const office = await aPerson(server, { role: 'office', schoolId });
+  await teacher.api('POST /api/links/approve-from-records');
+  const [{ id: studentId }] = (await rosterOf(teacher, '')).students;
+  await office.api('POST /api/students/:studentId/restrictions', {
+    params: { studentId },
+    body: { id: randomUUID(), name: 'Parent 0' },
+  });
+  await teacher.api('POST /api/roster-invitations/mail', { body: { classId } });
+  await server.settle();
+
+  const [guarded, classmates] = await Promise.all([0, 1].map((n) => signUp(mailedToken(`p${n}.${tag}@home.example`))));
+  expect(await classesOf(guarded)).toEqual([]);
+  expect(await classesOf(classmates)).toHaveLength(1);
+  expect(await noticesOf(server, office)).toEqual(['link_requested']);
 });
 
 test('mail goes once, in the language of the reader and in English, and names no child', async () => {

@@ -12,6 +12,7 @@ import { notFound, route } from '../../platform/http/route';
 import { adultId } from '../accounts/access';
 import { setVerifiedEmail, takeFromUnverified } from '../accounts/addresses';
 import { giveCredentials, loadUser, withHash } from '../accounts/users';
+import { barredStudents } from '../custody/barred';
 import { accessRoster } from '../joining/access';
 import { administeredSchools } from '../schools/access';
 import { accessPosition, mayFill } from '../staff/positions';
@@ -26,7 +27,7 @@ async function accessAwaited(db: Db, actor: Actor, classId: string | undefined):
   const within = classId
     ? sql`a.class_id = ${(await accessRoster(db, actor, classId)).id}`
     : sql`a.school_id in ${administeredSchools(actor)}`;
-  return sql`access.awaited a where ${within}`;
+  return sql`access.awaited a where ${within} and (a.student_id in ${barredStudents(actor)}) is not true`;
 }
 
 /** Those of them with an address, who were not mailed lately. */

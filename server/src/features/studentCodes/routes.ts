@@ -54,7 +54,7 @@ export const studentCodes: Feature = {
         if (studentIds.size === 0 && body.studentIds.length > 0) throw notFound();
         const items: StudentCard[] = [];
         for (const studentId of studentIds) {
-          const student = await accessEnrolledStudent(tx, schoolClass, studentId);
+          const student = await accessEnrolledStudent(tx, actor, schoolClass, studentId);
           const code = randomCode(STUDENT_CODE_LENGTH);
           const stored = { codeHash: hashCode(app, code), expiresAt: after(now, DAY) };
           await tx

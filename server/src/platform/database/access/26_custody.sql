@@ -8,6 +8,11 @@ select s.school_id, r.user_id from restrictions r join students s on s.id = r.st
 union all
 select coalesce(t.school_id, c.school_id), t.parent_id from threads t left join classes c on c.id = t.class_id;
 
+-- The other guardians of a child whom someone is barred from. What they tell the school may be about that very person.
+create view access.shielded_guardians as
+select r.user_id as barred_id, g.user_id as guardian_id
+from restrictions r join guardian_history g on g.student_id = r.student_id and g.user_id <> r.user_id;
+
 -- Each restriction that bears on a request: its child is in the class, or is the one asked for.
 create view access.guarded_links as
 select l.id as link_id, l.class_id, r.user_id as barred_id, true as office_only

@@ -13,13 +13,19 @@ join users u on u.id = t.user_id and not u.awaited
 where not t.archived
 union all
 select o.user_id, o.role, f.user_id, f.class_id, f.student_id
-from access.office_staff o join access.school_families f on f.school_id = o.school_id and f.user_id <> o.user_id;
+from access.office_staff o join access.school_families f on f.school_id = o.school_id and f.user_id <> o.user_id
+where (select true from access.shielded_guardians s where s.barred_id = o.user_id and s.guardian_id = f.user_id limit 1) is null;
+
+create view access.office_readers as
+select t.id as thread_id, o.user_id, o.role
+from threads t join access.office_staff o on o.school_id = t.school_id and o.user_id <> t.parent_id
+where (select true from access.shielded_guardians s where s.barred_id = o.user_id and s.guardian_id = t.parent_id limit 1) is null;
 
 -- A barred adult's threads with the child's teachers and schools, past or present, unless a sibling still connects the two.
 create view access.barred_threads as
 select t.id as thread_id from threads t join restrictions r on r.user_id = t.parent_id
 where exists (
-  select from enrollments e join classes c on c.id = e.class_id left join class_teachers ct on ct.class_id = c.id
+  select from enrollments e join classes c on c.id = e.class_id left join teacher_history ct on ct.class_id = c.id
   where e.student_id = r.student_id and (c.id = t.class_id or c.school_id = t.school_id or ct.user_id = t.teacher_id)
 ) and not exists (
   select from access.guardians g join classes c on c.id = g.class_id left join class_teachers ct on ct.class_id = c.id
@@ -39,8 +45,7 @@ where (select access.is_barred_thread(t.id) from restrictions r where r.user_id 
 union all
 select id, teacher_id, 'teacher' from threads where teacher_id is not null
 union all
-select t.id, o.user_id, o.role
-from threads t join access.office_staff o on o.school_id = t.school_id and o.user_id <> t.parent_id;
+select thread_id, user_id, role from access.office_readers;
 
 -- Scalar subqueries: given `exists` under `or`, the planner reads every guardian in the district.
 create view access.open_threads as

@@ -1,4 +1,4 @@
--- A guardian's threads with the student's teachers and school offices. One thread may stand for two siblings.
+-- A guardian's threads with the student's teachers and school offices, past or present. One thread may stand for two siblings.
 create view access.record_threads as
 select g.student_id, t.id as thread_id, c.school_id
 from guardian_history g
@@ -6,7 +6,7 @@ join threads t on t.parent_id = g.user_id
 join enrollments e on e.student_id = g.student_id
 join classes c on c.id = e.class_id
 where t.school_id = c.school_id or t.class_id = c.id
-  or exists (select from class_teachers ct where ct.class_id = c.id and ct.user_id = t.teacher_id);
+  or exists (select from teacher_history ct where ct.class_id = c.id and ct.user_id = t.teacher_id);
 
 create view access.held_threads as
 select r.thread_id from record_holds h join access.record_threads r on r.student_id = h.student_id;
@@ -21,7 +21,7 @@ select a.post_id, a.student_id, a.user_id from record_holds h join answers a on 
 create view access.held_people as
 select g.user_id from record_holds h join guardian_history g on g.student_id = h.student_id
 union all
-select t.user_id from access.held_classes c join class_teachers t on t.class_id = c.class_id
+select t.user_id from access.held_classes c join teacher_history t on t.class_id = c.class_id
 union all
 select p.author_id from access.held_classes c join post_audiences a on a.class_id = c.class_id join posts p on p.id = a.post_id
 union all

@@ -70,7 +70,7 @@ create view access.to_thread_answerers (id, user_id, role) as
 select r.thread_id, r.user_id, r.role
 from access.thread_readers r join threads t on t.id = r.thread_id
 where r.role <> 'parent' and (r.user_id = t.assignee_id or not exists (
-  select from access.office_staff o where o.school_id = t.school_id and o.user_id = t.assignee_id
+  select from access.office_readers o where o.thread_id = t.id and o.user_id = t.assignee_id
 ));
 
 -- For rows that each name their own kind. One union of the views would be planned and started whole, every time.
