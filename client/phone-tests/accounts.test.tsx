@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { Directory, Paths } from 'expo-file-system';
 import { act } from 'expo-router/testing-library';
 import { getItemAsync } from 'expo-secure-store';
 import { Alert, Appearance } from 'react-native';
+import { pickDocument } from '@/device/documents';
 import { storage } from '@/device/storage';
 import { enqueue } from '@/sync/outbox';
 import { api, demoLogin, fill, newLogin, openApp, press, screen, waitFor } from './support/app';
+import { phone } from './support/native';
 
 test('a link waits behind sign-in, and the token is kept in secure storage until sign-out', async () => {
   const { identifier, password } = demoLogin('teacher');
@@ -85,4 +88,16 @@ test('signing out with something unsent asks first', async () => {
   await press('button', 'Sign out');
   await answer('Sign out anyway');
   await screen.findByText('Welcome to class');
+});
+
+test('a file that was picked for upload does not outlast a sign-out', async () => {
+  const textsIn = (folder: Directory): string[] =>
+    folder.list().flatMap((entry) => (entry instanceof Directory ? textsIn(entry) : entry.textSync()));
+  await openApp('/settings', demoLogin('teacher'));
+  phone.document = 'First name,Last name\nAna,Reyes';
+  expect(await (await pickDocument()).file.text()).toBe(phone.document);
+  expect(textsIn(Paths.cache)).toContain(phone.document);
+
+  await press('button', 'Sign out');
+  await waitFor(() => expect(textsIn(Paths.cache)).not.toContain(phone.document));
 });

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { act } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { useNetwork } from '@/sync/network';
-import { signOut } from '@/sync/session';
-import { openApp, press, screen, waitFor } from './support/app';
+import { signIn, signOut } from '@/sync/session';
+import { api, openApp, press, restartApp, screen, waitFor } from './support/app';
 import { pairedWatch } from './support/nativeWatch';
 import { aClass } from './support/school';
 
@@ -142,6 +142,25 @@ if (Platform.OS === 'ios') {
 
     await act(signOut);
     await expectOnWatch('state.signedOut');
+  });
+
+  test('when the server ends the login, the watch loses the class and keeps its awards for the same teacher', async () => {
+    const { login, teacher, room, anAward, expectOnWatch, historyOf } = await aTeacher();
+    await openApp('/points', login);
+    await expectOnWatch('state.class');
+    const award = anAward();
+
+    await teacher('PUT /api/me/password', { body: { currentPassword: login.password, newPassword: login.password } });
+    await waitFor(() => expect(pairedWatch.state().room).toBeNull());
+    expect(pairedWatch.state().userId).toBe(award.userId);
+    pairedWatch.context = undefined;
+    await restartApp('/points');
+    await waitFor(() => expect(pairedWatch.state()).toMatchObject({ userId: award.userId, room: null }));
+
+    await restartApp('/points', async () => void (await signIn(await api('POST /api/sessions', { body: login }))));
+    await transfer(award);
+    await screen.findByLabelText('Ana R., 2 points');
+    expect(await historyOf(room.ana)).toMatchObject([{ id: award.id }]);
   });
 } else {
   test('Android has no watch, and never speaks to the module', async () => {

@@ -18,6 +18,8 @@ const atRest = () => ({
   /** What the owner will choose in the gallery, and photograph next. */
   gallery: [] as Picture[],
   shots: [] as Picture[],
+  /** The text of the file that the owner will choose. */
+  document: '',
   camera: 'granted' as 'granted' | 'blocked' | 'missing',
   enrolled: true,
   /** Each biometric prompt that was shown, with a way to answer it. */

@@ -47,6 +47,17 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: async (type: string) => void mockPhone.haptics.push(type),
 }));
 
+jest.mock('expo-document-picker', () => ({
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+    const { File, Paths } = require('expo-file-system');
+    const isIos = require('react-native').Platform.OS === 'ios';
+    const copies = [isIos && 'inbox', copyToCacheDirectory && 'picker'].filter(Boolean);
+    const files = copies.map((name) => new File(Paths.cache, `${name}.csv`));
+    for (const file of files) file.write(mockPhone.document);
+    return { canceled: false, assets: [{ name: 'roster.csv', uri: files.at(-1).uri }] };
+  },
+}));
+
 jest.mock('expo-print', () => ({ printAsync: async ({ html }) => void mockPhone.printed.push(html) }));
 jest.mock('expo-sharing', () => ({ shareAsync: async (uri: string) => void mockPhone.shared.push(uri) }));
 

@@ -26,7 +26,10 @@ export interface Login {
 }
 
 export type Session =
-  { status: 'loading'; me: null } | { status: 'signedOut'; me: null } | { status: 'signedIn'; me: Me };
+  | { status: 'loading'; me: null }
+  /** `returningId` is the account whose unsent work waits for it, or null. It is unknown if the disk could not be read. */
+  | { status: 'signedOut'; me: null; returningId?: string | null }
+  | { status: 'signedIn'; me: Me };
 
 export const ACCOUNTS_PREFIX = 'account/';
 

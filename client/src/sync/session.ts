@@ -25,8 +25,10 @@ export { useUnsentCount } from './outbox';
 
 const KEY = 'session';
 
+type EndedSession = { loginId: null; endedBy: 'user' | 'server'; returningId?: string };
+
 /** The one truth that all tabs share. Each change is written here first, and then shown by `showSavedSession`. */
-type SavedSession = { loginId: string; me: Me } | { loginId: null; endedBy: 'user' | 'server' };
+type SavedSession = { loginId: string; me: Me } | EndedSession;
 
 const signOuts = createEmitter();
 
@@ -53,8 +55,9 @@ async function showSignedIn(loginId: string, me: Me): Promise<void> {
   const token = await tokens.read('current');
   if (!token && !tokens.inCookie) {
     // A backup restored to another phone brings the data, and not the token.
-    await storage.set(KEY, { loginId: null, endedBy: 'server' } satisfies SavedSession);
-    return showSignedOut('server');
+    const ended: EndedSession = { loginId: null, endedBy: 'server', returningId: me.id };
+    await storage.set(KEY, ended);
+    return showSignedOut(ended);
   }
   const shown = {
     login: login?.id === loginId ? login : { id: loginId, userId: me.id, token },
@@ -71,11 +74,16 @@ async function showSignedIn(loginId: string, me: Me): Promise<void> {
   useCurrent.setState({ ...shown, account: next });
 }
 
-async function showSignedOut(endedBy: 'user' | 'server'): Promise<void> {
+async function showSignedOut({ endedBy, returningId: id }: EndedSession): Promise<void> {
   const { account, session } = useCurrent.getState();
-  if (session.status === 'signedOut') return;
+  const returningId = id ?? null;
+  if (session.status === 'signedOut' && session.returningId === returningId) return;
   account.close();
-  useCurrent.setState({ session: { status: 'signedOut', me: null }, account: createAccount(null), login: null });
+  useCurrent.setState({
+    session: { status: 'signedOut', me: null, returningId },
+    account: createAccount(null),
+    login: null,
+  });
   if (session.status === 'signedIn') signOuts.emit();
   await tokens.write('current', null);
   // After an expired login or a changed password, unsent work waits in case the same person signs in again.
@@ -84,8 +92,8 @@ async function showSignedOut(endedBy: 'user' | 'server'): Promise<void> {
 
 export const showSavedSession = coalesce(async () => {
   await server.restore();
-  const saved = await storage.get<SavedSession>(KEY);
-  await (saved?.loginId == null ? showSignedOut(saved?.endedBy ?? 'server') : showSignedIn(saved.loginId, saved.me));
+  const saved = (await storage.get<SavedSession>(KEY)) ?? { loginId: null, endedBy: 'server' };
+  await (saved.loginId === null ? showSignedOut(saved) : showSignedIn(saved.loginId, saved.me));
 });
 
 async function saveSession(change: (saved: SavedSession | undefined) => SavedSession): Promise<void> {
@@ -135,7 +143,7 @@ export async function forgetDeletedAccount(): Promise<void> {
 }
 
 export function acceptEndOfLogin(login: Login): Promise<void> {
-  return saveIfStill(login, { loginId: null, endedBy: 'server' });
+  return saveIfStill(login, { loginId: null, endedBy: 'server', returningId: login.userId });
 }
 
 /** Takes a reply that is the account itself, such as that of 'PATCH /api/me'. */

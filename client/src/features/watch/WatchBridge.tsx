@@ -22,10 +22,12 @@ const MOST_REFUSALS = 10;
 
 /** Keeps the watch in step with the phone, signed in or not. It draws nothing. */
 export function WatchBridge() {
-  const { me } = useSession();
+  const session = useSession();
   const { key } = useAccount();
   if (!watch) return null;
-  return me?.role === 'teacher' ? <TeachersWatch key={key} /> : <EmptyWatch userId={me?.id ?? null} />;
+  if (session.me?.role === 'teacher') return <TeachersWatch key={key} />;
+  const userId = session.status === 'signedOut' ? session.returningId : session.me?.id;
+  return userId === undefined ? null : <EmptyWatch userId={userId} />;
 }
 
 function useShownOnWatch(empty: string, content: Omit<WatchState, 'words' | 'rightToLeft'>): void {
@@ -39,7 +41,7 @@ function useShownOnWatch(empty: string, content: Omit<WatchState, 'words' | 'rig
   useEffect(() => watch?.show(JSON.parse(json)), [json]);
 }
 
-/** A teacher who acts as a parent for a while keeps her id here, so her awards wait on the watch. */
+/** A teacher who acts as a parent, or whose login has expired, keeps her id here, so her awards wait on the watch. */
 function EmptyWatch({ userId }: { userId: string | null }) {
   const { t } = useLingui();
   useShownOnWatch(t`Sign in as a teacher on your iPhone.`, { userId, room: null, received: [], refused: [] });
