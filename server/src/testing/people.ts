@@ -127,6 +127,7 @@ export async function noticesOf(server: TestServer, { id }: Person): Promise<str
     .select('kind')
     .where('userId', '=', id)
     .orderBy('createdAt')
+    .orderBy('id')
     .execute();
   return rows.map((row) => row.kind);
 }

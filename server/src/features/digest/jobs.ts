@@ -36,6 +36,7 @@ async function newsOf(app: App, { userId, since, until }: Digest, language: stri
     .selectAll('n')
     .select('s.previews')
     .orderBy('n.createdAt')
+    .orderBy('n.id')
     .execute();
   const lines = new Map<string, string>();
   for (const row of rows) {

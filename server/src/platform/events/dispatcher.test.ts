@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { storyPosted } from '../../features/stories/notices';
+import { commentAdded, storyPosted } from '../../features/stories/notices';
 import { aPerson, noticesOf } from '../../testing/people';
 import { useServer } from '../../testing/server';
 import { after, HOUR } from '../clock';
@@ -21,6 +21,20 @@ test('nothing leaves a transaction that rolls back', async () => {
   });
   await expect(failing).rejects.toThrow('Changed my mind');
   expect(await noticesOf(server, person)).toEqual([]);
+});
+
+test('notices that are dispatched together are listed in the order in which they happened', async () => {
+  const person = await aPerson(server);
+  const kinds = [storyPosted, commentAdded, commentAdded, storyPosted, commentAdded, storyPosted, storyPosted];
+  await server.app.write(async (change) => {
+    for (const kind of kinds)
+      await change.notify(kind, {
+        audience: { kind: 'user', id: person.id },
+        link: { type: 'story', id: person.id },
+        params: { author: 'Pat' },
+      });
+  });
+  expect(await noticesOf(server, person)).toEqual(kinds.map(({ name }) => name));
 });
 
 test('a keyed event can be moved or cancelled, outlives a restart, and fires once', async () => {

@@ -8,14 +8,14 @@ import type { Job } from './job';
 import { JobQueue } from './jobQueue';
 import { Loop } from './loop';
 import type { Notice } from './notice';
-import { noticeKind, recordNotices } from './notifications';
+import { type DueNotice, noticeKind, recordNotices } from './notifications';
 
 const BATCH = 500;
 /** Events gather for this long, so that a busy server handles them in few transactions. */
 const GATHER_MS = 50;
 const POLL_MS = 2_000;
 
-type DueEvent = Pick<Selectable<Tables['events']>, 'type' | 'name' | 'payload'>;
+type DueEvent = Pick<Selectable<Tables['events']>, 'id' | 'type' | 'name' | 'payload'>;
 
 /** Turns due event rows into notifications and jobs. Taking a row and acting on it commit together, so each acts once. */
 export class Dispatcher {
@@ -98,9 +98,9 @@ export class Dispatcher {
   async #dispatch(change: Change, events: DueEvent[]): Promise<Set<string>> {
     const wanted = events.filter(({ type }) => type === 'job').map(({ name, payload }) => ({ name, data: payload }));
     const senders = new Set<string>();
-    const alike = new Map<string, { name: string; notices: [Notice, ...Notice[]] }>();
-    for (const { name, payload } of events.filter(({ type }) => type === 'notice')) {
-      const notice = payload as Notice;
+    const alike = new Map<string, { name: string; notices: [DueNotice, ...DueNotice[]] }>();
+    for (const { id, name, payload } of events.filter(({ type }) => type === 'notice')) {
+      const notice = { ...(payload as Notice), eventId: id };
       const key = `${name} ${notice.audience.kind}`;
       if (!alike.get(key)?.notices.push(notice)) alike.set(key, { name, notices: [notice] });
     }

@@ -10,6 +10,8 @@ import type { Notice, NoticeKind } from './notice';
 
 const PREVIEW_LENGTH = 200;
 
+export type DueNotice = Notice & { eventId: number };
+
 export type NotificationRow = Selectable<Tables['notifications']>;
 
 /**
@@ -22,9 +24,11 @@ export async function recordNotices(
   { tx, now, announce }: Change,
   kind: NoticeKind,
   audienceKind: AudienceKind,
-  notices: Notice[],
+  notices: DueNotice[],
 ): Promise<string[]> {
-  const given = notices.map(({ audience, link, params, actorId, namedId }) => ({
+  const given = notices.map(({ audience, link, params, actorId, namedId, eventId }) => ({
+    // Those of one batch share an instant, and are listed by id. So an id starts with its event's number.
+    id_start: (eventId % 2 ** 32).toString(16).padStart(8, '0'),
     audience_id: audience.id,
     link_type: link.type,
     link_id: link.id,
@@ -35,10 +39,11 @@ export async function recordNotices(
   const [urgent, mailed] = [kind.urgent === true, Boolean(kind.mail && app.sendMail)];
   const { rows } = await sql<{ senders: string[]; readers: string }>`
     with told as (
-      insert into notifications (user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, urgent, named_ids)
-      select member.user_id, ${kind.name}, ${audienceKind}, n.audience_id, n.link_type, n.link_id, n.params, ${now}, ${urgent}, n.named_ids
+      insert into notifications (id, user_id, kind, audience_kind, audience_id, link_type, link_id, params, created_at, urgent, named_ids)
+      select overlay(gen_random_uuid()::text placing n.id_start from 1)::uuid,
+        member.user_id, ${kind.name}, ${audienceKind}, n.audience_id, n.link_type, n.link_id, n.params, ${now}, ${urgent}, n.named_ids
       from json_to_recordset(${JSON.stringify(given)}::json)
-          n (audience_id uuid, link_type text, link_id uuid, params jsonb, actor_id uuid, named_ids uuid[]),
+          n (id_start text, audience_id uuid, link_type text, link_id uuid, params jsonb, actor_id uuid, named_ids uuid[]),
         lateral (select distinct user_id from ${audiencesOf(audienceKind)} where id = n.audience_id) member
       where member.user_id is distinct from n.actor_id
       returning id, user_id
