@@ -1,31 +1,15 @@
 /** `npm test`, and with `--slow`, `npm run test:slow`. Every step runs, whatever failed before it. */
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkCatalogs } from './catalogs';
 import { installChromiumIfMissing } from './chromium';
 import { filesUnder } from './files';
 import { type Env, expoEnv, root, run } from './run';
-
-interface Counts {
-  passed: number;
-  failed: number;
-}
+import { outcomeIn } from './testReports';
 
 /** A step that runs tests has its runner write a JSON report to the path that it is given. */
 type Step = (report: string) => Promise<void>;
-
-/** Vitest writes Jest's format. */
-type Report =
-  | { numPassedTests: number; numFailedTests: number }
-  | { stats: { expected: number; unexpected: number; flaky: number } };
-
-function countsIn(path: string): Counts {
-  if (!existsSync(path)) return { passed: 0, failed: 0 };
-  const report = JSON.parse(readFileSync(path, 'utf8')) as Report;
-  if ('stats' in report) return { passed: report.stats.expected, failed: report.stats.unexpected + report.stats.flaky };
-  return { passed: report.numPassedTests, failed: report.numFailedTests };
-}
 
 function vitest(env?: Env, ...flags: string[]): Step {
   return (report) =>
@@ -77,7 +61,8 @@ const slowSteps: Record<string, Step> = {
 delete process.env.NODE_ENV;
 
 const reports = mkdtempSync(join(tmpdir(), 'classroom-reports-'));
-const total: Counts = { passed: 0, failed: 0 };
+const total = { passed: 0, failed: 0 };
+const failures: string[] = [];
 const summary: string[] = [];
 
 for (const [name, step] of Object.entries(process.argv.includes('--slow') ? slowSteps : usualSteps)) {
@@ -89,7 +74,8 @@ for (const [name, step] of Object.entries(process.argv.includes('--slow') ? slow
     succeeded = false;
     console.error(error.message);
   });
-  const { passed, failed } = countsIn(report);
+  const { passed, failed, reasons } = outcomeIn(report);
+  failures.push(...reasons);
   total.passed += passed;
   // A step that fails outside any test, as lint or a crash does, counts as one failure.
   total.failed += succeeded ? failed : Math.max(1, failed);
@@ -97,5 +83,6 @@ for (const [name, step] of Object.entries(process.argv.includes('--slow') ? slow
 }
 
 rmSync(reports, { recursive: true });
-console.log(`\n${summary.join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
+// The end of a long log is often all that is read.
+console.log(`\n${[...failures.slice(0, 5), ...summary].join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 ? 1 : 0;

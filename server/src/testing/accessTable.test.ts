@@ -3,13 +3,11 @@ import { endpoints } from '@classroom/contract/endpoints';
 import { ApiError } from '@classroom/contract/errors';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { callerFor, accessRows as rows } from './accessRows';
 import { allParents, buildWorld, CLASS_ONLY, classMembers, everyone } from './accessTable';
 import { useServerWithEveryService } from './everyService';
-import { signedIn } from './people';
 
 const server = useServerWithEveryService();
-const files = Object.values(import.meta.glob('../features/**/*.access.ts', { eager: true, import: 'default' }));
-const rows = files.flatMap((file) => Object.entries(file));
 
 /** A digest of every table, apart from counted guesses and the schedule of recurring jobs. */
 async function everythingStored() {
@@ -24,11 +22,6 @@ async function everythingStored() {
       sql`select ${tablename}::text as name, sum(hashtext(t::text)) as digest from ${sql.table(tablename)} t`,
   );
   return (await sql`${sql.join(digests, sql` union all `)} order by name`.execute(db)).rows;
-}
-
-/** Each call has a login of its own, so that signing out or changing a password leaves the others working. */
-async function callerFor(world, who) {
-  return who === 'anonymous' ? { api: server.anonymous } : signedIn(server, world.people[who]);
 }
 
 test('every endpoint has exactly one row', () => {

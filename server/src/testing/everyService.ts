@@ -1,11 +1,12 @@
 import { beforeAll } from 'vitest';
+import type { Env } from '../platform/config';
 import { useMailbox, useService } from './outside';
 import { type TestServer, useServer } from './server';
 import { useProviders } from './signOn';
 import { useAppStore } from './useAppStore';
 
 /** A server with each outside service on loopback, for tests that call every endpoint. */
-export function useServerWithEveryService(): TestServer {
+export function useServerWithEveryService(more: Env = {}): TestServer {
   const [mailbox, expo, store, providers] = [
     useMailbox(),
     useService(() => ({ status: 400 })),
@@ -19,6 +20,7 @@ export function useServerWithEveryService(): TestServer {
     ...providers.oidc.settings(),
     OIDC_SCHOOL_NAME: 'School login',
     EXPO_PUSH_URL: expo.url,
+    ...more,
   }));
   beforeAll(() => providers.oidc.allow(server.app.config.publicUrl));
   return server;

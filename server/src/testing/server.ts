@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { type Api, createApi } from '@classroom/contract/api';
+import { type Api, createApi, type Name } from '@classroom/contract/api';
+import type { Endpoint } from '@classroom/contract/endpoint';
+import { endpoints } from '@classroom/contract/endpoints';
+import type { Type } from 'arktype';
 import pg from 'pg';
 import { beforeAll } from 'vitest';
 import { features } from '../features';
@@ -13,6 +16,11 @@ import { type RunningServer, startServer } from '../platform/server';
 
 /** False on the embedded database, whose transactions never overlap and which only one process can open. */
 export const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
+
+/** Every run starts on the same Wednesday morning, so no test passes or fails by the hour at which it is run. */
+const CLOCK_SHIFT = Date.parse('2026-10-07T14:07:00Z') - Date.now();
+
+const exactReplies = new Map<Name, Type>();
 
 /** Settings for an empty database and data folder. */
 export async function freshSettings(): Promise<Env & { DATA_DIR: string }> {
@@ -25,12 +33,30 @@ export async function freshSettings(): Promise<Env & { DATA_DIR: string }> {
   return { DATA_DIR, DATABASE_URL: process.env.TEST_POSTGRES_URL + name };
 }
 
+/** Fails the test on a reply that lacks a declared key, has an undeclared one, or holds a value of another type. */
+function checkingReplies(api: Api): Api {
+  const call = async (name: Name, input: never): Promise<unknown> => {
+    const answer = await api(name, input);
+    const { reply }: Endpoint = endpoints[name];
+    if (!reply) return answer;
+    const exact = exactReplies.get(name) ?? reply.in.onDeepUndeclaredKey('reject');
+    exactReplies.set(name, exact);
+    exact.assert(answer);
+    return answer;
+  };
+  return call as Api;
+}
+
 /** The real server on a loopback port, with a clock that tests can move. */
 export class TestServer {
   readonly clock = new SettableClock();
   readonly anonymous: Api = createApi(() => ({ baseUrl: this.url }));
   settings: Env = {};
   #running!: RunningServer;
+
+  constructor() {
+    this.clock.advance(CLOCK_SHIFT);
+  }
 
   get app(): App {
     return this.#running.app;
@@ -57,7 +83,7 @@ export class TestServer {
   }
 
   as(token: string): Api {
-    return createApi(() => ({ baseUrl: this.url, headers: { authorization: `Bearer ${token}` } }));
+    return checkingReplies(createApi(() => ({ baseUrl: this.url, headers: { authorization: `Bearer ${token}` } })));
   }
 
   /** Resolves when every notification, job and live event that is due has gone out. */

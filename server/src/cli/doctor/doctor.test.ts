@@ -24,7 +24,7 @@ const engine = useService(({ path }) => ({
 /** Each subject's level, and the whole text. */
 async function examined(settings) {
   const log = vi.spyOn(console, 'log').mockImplementation(() => {});
-  const healthy = await doctor(() => readConfig(settings));
+  const healthy = await doctor(async () => readConfig(settings));
   const text = log.mock.calls.join('\n');
   log.mockRestore();
   const levels = Object.fromEntries(
@@ -63,6 +63,8 @@ test('it follows a running server from set-up to its first backup, and to one th
   await aPerson(server, { role: 'district_admin', districtId: (await aSchool(server)).districtId });
   expect((await examined(server.settings)).levels).toMatchObject({ Backups: 'warn', Jobs: 'ok' });
   const archive = join(server.app.config.dataDir, 'backup.tar');
+  // The command goes by the real time.
+  server.clock.set(new Date().toISOString());
   await backUpToFile(server.app, archive, unwatched);
   rmSync(archive);
   expect((await examined(server.settings)).levels.Backups).toBe('ok');

@@ -127,7 +127,7 @@ test("barred staff do not read the child's notes, and a removed guardian's note 
     expect(await noticesOf(server, barred)).not.toContain('attendance_note');
   }
   expect(await notesOf(principal)).toHaveLength(1);
-  await revoke(room, parent);
+  await revoke({ ...room, teacher: principal }, parent);
   expect(await notesOf(principal)).toEqual([]);
 });
 

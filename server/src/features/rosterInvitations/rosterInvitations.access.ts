@@ -6,7 +6,9 @@ import { aSheet, imported, tokenIn } from '../../testing/rosters';
 const rosterReaders = ['teacher', 'office', 'principal', 'districtAdmin'];
 
 async function anAwaitedParent({ server, teacher, classId }) {
-  await imported(server, teacher, aSheet(1, randomUUID()), { classId });
+  // Under the last one's name, they would be that guardian with a corrected address.
+  const tag = randomUUID();
+  await imported(server, teacher, aSheet(1, tag).replace('Parent 0', `Parent ${tag}`), { classId });
   return { classId };
 }
 

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@classroom/contract/endpoints';
+import { expect, test, vi } from 'vitest';
+import { accessRows, callerFor } from './accessRows';
+import { buildWorld } from './accessTable';
+import { announce, aSlip, note, sign } from './announcements';
+import { aJob, anEvent, anItem, aSkill, award, claim, signUp } from './classroom';
+import { aStory, aThread, comment, send, upload } from './content';
+import { useServerWithEveryService } from './everyService';
+import { aClass, aPerson, aSchool, askToJoin, join } from './people';
+
+const server = useServerWithEveryService();
+
+/** What the server sends by itself, to find and tell other servers. */
+const BETWEEN_SERVERS = /pg_stat_activity|pg_notify/;
+
+/** The number of statements behind each call. Jobs are stopped meanwhile, so that theirs are not counted. */
+async function statementsBehind(calls) {
+  await server.settle();
+  const { driver, dispatcher } = server.app;
+  await dispatcher.stop();
+  const connect = driver.connect;
+  let count = 0;
+  vi.spyOn(driver, 'connect').mockImplementation(async () => {
+    const { query, release } = await connect();
+    return {
+      release,
+      query(text, values) {
+        if (!BETWEEN_SERVERS.test(text)) count += 1;
+        return query(text, values);
+      },
+    };
+  });
+  const counts = {};
+  for (const [name, call] of Object.entries(calls)) {
+    // A first call may also fill a cache or make a key.
+    await call();
+    count = 0;
+    await call();
+    counts[name] = count;
+  }
+  await server.restart();
+  return counts;
+}
+
+/** One more family, and one more of everything that a list can hold. */
+async function grow(world) {
+  const { room, teacher, classId, story } = world;
+  const newcomer = await join(await aPerson(server), room, { firstName: 'Ben' });
+  await askToJoin(await aPerson(server), room);
+  await aSchool(server, room);
+  const sibling = await aClass(server, { school: room, teacher });
+  await join(world.parent, sibling, { firstName: 'Eva' });
+
+  const photos = [await upload(teacher, { classId }), await upload(teacher, { classId })].map(({ id }) => ({ id }));
+  await aStory(room, { photos });
+  const slip = await announce(teacher, { classIds: [classId], ask: aSlip });
+  await announce(teacher, { classIds: [classId], ask: aSlip });
+  const [item, job] = [await anItem(room), aJob(5)];
+  await anEvent(room, { jobs: [job] });
+  await send(teacher, world.threadId, 'About the library', { photoId: (await upload(teacher, { classId })).id });
+  await award(room, await aSkill(room, 1), [world.parent.studentId, newcomer.studentId]);
+  for (const parent of [world.parent, newcomer]) {
+    await send(parent, await aThread(parent, teacher), 'Thank you');
+    await comment(parent, story.id, 'Lovely');
+    await sign(parent, slip);
+    await claim(parent, item.id, 1);
+    await signUp(parent, job.id);
+    await note(parent, server.clock.now().slice(0, 10));
+  }
+}
+
+test('no read makes more statements as classes, families and their content grow', async () => {
+  const world = await buildWorld(server);
+  await grow(world);
+  const calls = {};
+  for (const [name, { allowed, input = () => ({}) }] of accessRows) {
+    if (!name.startsWith('GET') || endpoints[name].fromProvider) continue;
+    // One person of each role.
+    for (const who of new Map(allowed.map((each) => [world.people[each]?.role, each]).reverse()).values()) {
+      const caller = await callerFor(world, who);
+      const request = await input(world, caller);
+      calls[`${name} as ${who}`] = async () => {
+        const reply = await (caller.token ? caller.api : server.anonymous)(name, request);
+        if (reply instanceof Response) await reply.arrayBuffer();
+      };
+    }
+  }
+  const before = await statementsBehind(calls);
+  expect(before).toMatchObject({
+    'GET /api/stories as parent': 2,
+    'GET /api/threads/:threadId/messages as parent': 2,
+  });
+
+  for (let round = 0; round < 2; round++) await grow(world);
+  expect(await statementsBehind(calls)).toEqual(before);
+}, 240_000);
+
+test('writing to a class takes as many statements for one family and photo as for eight', async () => {
+  async function writesTo(size) {
+    const room = await aClass(server, { parents: size });
+    const { teacher, classId, parent, parents } = room;
+    const photos = [];
+    for (const _ of parents) photos.push({ id: (await upload(teacher, { classId })).id });
+    const threadId = await aThread(teacher, parent);
+    const story = await aStory(room);
+    return statementsBehind({
+      story: () => aStory(room, { photos }),
+      slip: () => announce(teacher, { classIds: [classId], photos, ask: aSlip }),
+      event: () => anEvent(room, { jobs: parents.map(() => aJob(2)) }),
+      item: () => anItem(room, 3, randomUUID()),
+      comment: () => comment(teacher, story.id, 'Thank you all'),
+      message: () => send(teacher, threadId, 'Hello'),
+    });
+  }
+  const small = await writesTo(1);
+  expect(small.message).toBe(2);
+  expect(await writesTo(8)).toEqual(small);
+});
