@@ -7,6 +7,7 @@ const server = {
   test: {
     name: 'server',
     include: ['server/src/**/*.test.ts'],
+    setupFiles: 'server/src/cli/schemaSettings.ts',
     globalSetup: 'server/src/testing/globalSetup.ts',
     // Far from UTC, and on opposite sides in the two runs, so that a date on the wrong day shows.
     env: { TZ: embedded ? 'Pacific/Auckland' : 'America/Los_Angeles' },

@@ -1,4 +1,4 @@
-import { chmod, cp, rm } from 'node:fs/promises';
+import { chmod, cp, readdir, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -8,11 +8,15 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 
 /** Bundles the command into `dist`. The root's dependencies hold binaries or data files, and stay outside. */
 export async function buildServer(outDir = `${root}dist`): Promise<void> {
+  for (const name of await readdir(outDir).catch(() => [])) if (name.startsWith('part-')) await rm(`${outDir}/${name}`);
   await build({
     absWorkingDir: root,
-    entryPoints: ['server/src/cli/main.ts'],
-    outfile: `${outDir}/classroom.js`,
+    entryPoints: { classroom: 'server/src/cli/main.ts' },
+    outdir: outDir,
     bundle: true,
+    // What is imported on demand takes no memory until then. Parts stay beside the files that they read.
+    splitting: true,
+    chunkNames: 'part-[hash]',
     platform: 'node',
     target: 'node20',
     format: 'esm',

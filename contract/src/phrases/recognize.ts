@@ -26,10 +26,10 @@ function learnVocabulary(): Map<string, OwnLanguage | null> {
 }
 
 function languageOfWord(word: string): OwnLanguage | null | undefined {
-  if (/\p{sc=Han}/u.test(word)) return 'zh-Hans';
-  if (/\p{sc=Arabic}/u.test(word)) return 'ar';
   vocabulary ??= learnVocabulary();
-  return vocabulary.get(word);
+  if (vocabulary.has(word)) return vocabulary.get(word);
+  if (/\p{sc=Han}/u.test(word)) return 'zh-Hans';
+  return /\p{sc=Arabic}/u.test(word) ? 'ar' : undefined;
 }
 
 /**

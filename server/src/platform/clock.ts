@@ -30,7 +30,12 @@ export class SettableClock implements Clock {
   }
 }
 
+/** Making a format costs far more than using it. */
+const dayFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+
 /** The date on a wall in that zone. */
 export function dayIn(instant: string, timeZone: string | undefined): string {
-  return new Date(instant).toLocaleDateString('sv', { timeZone });
+  const format = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat('sv', { timeZone });
+  dayFormats.set(timeZone, format);
+  return format.format(new Date(instant));
 }

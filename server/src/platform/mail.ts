@@ -1,4 +1,4 @@
-import { createTransport, type Transporter } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import type { Config } from './config';
 
 const TIMEOUT_MS = 15_000;
@@ -14,7 +14,8 @@ export interface Mail {
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
-export function smtpTransport(url: string): Transporter {
+export async function smtpTransport(url: string): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
   return createTransport({
     url,
     connectionTimeout: TIMEOUT_MS,
@@ -26,11 +27,12 @@ export function smtpTransport(url: string): Transporter {
 /** Nothing until SMTP is configured. Call it from a job, which retries. */
 export function smtpSender({ smtp }: Config): SendMail | undefined {
   if (!smtp) return undefined;
-  const transport = smtpTransport(smtp.url);
+  let transport: Transporter | undefined;
   return async ({ to, subject, paragraphs, unsubscribeUrl }) => {
     const headers = unsubscribeUrl
       ? { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }
       : undefined;
+    transport ??= await smtpTransport(smtp.url);
     await transport.sendMail({
       from: smtp.from,
       to: { name: '', address: to },

@@ -43,7 +43,7 @@ function createHttp(app: App): FastifyInstance {
 }
 
 async function addRoutes(http: FastifyInstance, app: App, webDir: string | undefined): Promise<void> {
-  await sendSafetyHeaders(http, app.config.publicUrl);
+  sendSafetyHeaders(http, app.config.publicUrl);
   serveApi(http, app);
   serveAppLinks(http, app.config.phoneApps);
   await serveWebApp(http, webDir);

@@ -7,11 +7,11 @@ import { type Finding, fail, ok } from './finding';
 import { examineFolders, examineInstall, examineStorage } from './machine';
 import { examineAddress, examineServices } from './services';
 
-async function* examine(settings: () => Config): AsyncGenerator<Finding> {
+async function* examine(settings: () => Promise<Config>): AsyncGenerator<Finding> {
   yield examineInstall();
   let config: Config;
   try {
-    config = settings();
+    config = await settings();
     refuseRoot(config);
   } catch (error) {
     yield fail('Settings', reasonOf(error), 'Mend that, and run this again for the other checks.');
@@ -26,7 +26,7 @@ async function* examine(settings: () => Config): AsyncGenerator<Finding> {
 }
 
 /** Prints each finding, and answers whether none is a failure. */
-export async function doctor(settings: () => Config): Promise<boolean> {
+export async function doctor(settings: () => Promise<Config>): Promise<boolean> {
   const counts = { ok: 0, warn: 0, FAIL: 0 };
   for await (const finding of examine(settings)) {
     counts[finding.level] += 1;

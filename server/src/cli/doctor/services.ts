@@ -60,7 +60,7 @@ export function examineServices({ smtp, engine, expoPush, oidc, clever, appStore
         'Mail',
         'Check the host, port, user and password in SMTP_URL, and that the firewall lets it out.',
         async () => {
-          await smtpTransport(smtp.url).verify();
+          await (await smtpTransport(smtp.url)).verify();
           return `${new URL(smtp.url).host} accepts the connection`;
         },
       ),

@@ -6,8 +6,8 @@ import type { App } from '../../platform/app';
 import type { Actor, Viewer } from '../../platform/auth/tokens';
 import { pageOf, past } from '../../platform/database/paging';
 import { isoInstant, prepared } from '../../platform/database/prepared';
-import { notFound } from '../../platform/http/route';
-import { presentPhoto, type StoredPhoto, storedPhoto } from '../photos/links';
+import { type JsonText, notFound } from '../../platform/http/route';
+import { presentPhoto, type StoredPhoto, storedPhoto, withPhotoLinks } from '../photos/links';
 import { isReader, readableThreadIds, sideOf } from './access';
 
 type Page = 'GET /api/threads/:threadId/messages';
@@ -32,9 +32,9 @@ export function presentMessage<Row extends MessageRow>(app: App, actor: Actor, r
 type PageWanted = Viewer & { threadId: string; before?: number; after?: number };
 
 /** Sequence numbers have no gaps, so a page is a range of them, at the same cost in a thread of any length. */
-const readPage = prepared<PageWanted, Omit<Reply<Page>, 'items'> & { items: MessageRow[] }>(
+const readPage = prepared<PageWanted, { json: string }>(
   ({ threadId, userId, role, before, after }) => sql`
-    select t.last_seq as "lastSeq",
+    select row_to_json(answer)::text as json from (select t.last_seq as "lastSeq",
       array(select seq from messages where thread_id = t.id and unsent_at is not null) as "unsentSeqs",
       (select coalesce(json_agg(message), '[]') from (
         select ${messageColumns} from messages m, lateral (select name from users where id = m.sender_id limit 1) sender
@@ -42,13 +42,13 @@ const readPage = prepared<PageWanted, Omit<Reply<Page>, 'items'> & { items: Mess
         order by m.seq limit ${sql.lit(pageSizes.messages)}
       ) message) as items
     from threads t, lateral (select least(t.last_seq, ${before}::int - 1, ${after}::int + ${sql.lit(pageSizes.messages)}) as last) page
-    where t.id = ${threadId} and ${isReader(sql`t.id`, sql`${userId}`, sql`${role}`)}`,
+    where t.id = ${threadId} and ${isReader(sql`t.id`, sql`${userId}`, sql`${role}`)}) answer`,
 );
 
-export async function messagesPage(app: App, actor: Actor, threadId: string, query: Query<Page>): Promise<Reply<Page>> {
+export async function messagesPage(app: App, actor: Actor, threadId: string, query: Query<Page>): Promise<JsonText> {
   const [page] = await readPage(app, { ...query, ...actor, threadId });
   if (!page) throw notFound();
-  return { ...page, items: page.items.map((row) => presentMessage(app, actor, row)) };
+  return withPhotoLinks(app, actor, page.json);
 }
 
 /** Every word must be there, and may be the start of a longer one. */

@@ -2,43 +2,68 @@ import type { PhotoSize } from '@classroom/contract/photoSizes';
 import type { Photo } from '@classroom/contract/photos';
 import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
-import type { Actor } from '../../platform/auth/tokens';
+import { type Actor, isSameSignature } from '../../platform/auth/tokens';
+import { JsonText } from '../../platform/http/route';
 
 const WINDOW_SECONDS = 15 * 60;
+/** No user's text can match, since JSON escapes its quotes. */
+const UNSIGNED = /"links":"([0-9a-f-]{36})"/g;
 
 export type StoredPhoto = Omit<Photo, 'links' | 'description'> & { description?: string };
 
 interface Grant {
-  photoId: string;
-  size: string;
   login: string;
   role: string;
   expires: string;
 }
 
-function signedParts({ photoId, size, login, role, expires }: Grant): string[] {
-  return ['photo', photoId, size, login, role, expires];
+function signaturesOf({ tokens }: App, photoId: string, { login, role, expires }: Grant): Record<PhotoSize, string> {
+  const [small, medium, full] = tokens.signThreeLinks(['photo', photoId, login, role, expires]);
+  return { small, medium, full };
 }
 
-/** The photo whose id a column holds, or null, for `presentPhoto`. */
-export function storedPhoto(idColumn: string): RawBuilder<StoredPhoto | null> {
-  return sql`(select to_json(photo) from (select id, width, height, placeholder from photos where id = ${sql.ref(idColumn)}) photo)`;
-}
-
-/** Adds links for this login. They stay the same for a quarter of an hour, so a reloaded page compares equal. */
-export function presentPhoto({ tokens, clock }: App, actor: Actor, photo: StoredPhoto): Photo {
-  const expires = String((Math.floor(Date.parse(clock.now()) / 1000 / WINDOW_SECONDS) + 2) * WINDOW_SECONDS);
-  const link = (size: PhotoSize): string => {
-    const signature = tokens.signLink(
-      signedParts({ photoId: photo.id, size, login: actor.loginId, role: actor.role, expires }),
-    );
-    return `/api/photos/${photo.id}/${size}?login=${actor.loginId}&role=${actor.role}&expires=${expires}&signature=${signature}`;
+/** Links for this login. They stay the same for a quarter of an hour, so a reloaded page compares equal. */
+function linkMaker(app: App, { loginId: login, role }: Actor): (photoId: string) => Photo['links'] {
+  const expires = String((Math.floor(Date.parse(app.clock.now()) / 1000 / WINDOW_SECONDS) + 2) * WINDOW_SECONDS);
+  const query = `?login=${login}&role=${role}&expires=${expires}&signature=`;
+  return (photoId) => {
+    const signatures = signaturesOf(app, photoId, { login, role, expires });
+    const link = (size: PhotoSize): string => `/api/photos/${photoId}/${size}${query}${signatures[size]}`;
+    return { small: link('small'), medium: link('medium'), full: link('full') };
   };
-  return { description: '', ...photo, links: { small: link('small'), medium: link('medium'), full: link('full') } };
 }
 
-export function isCurrentLink({ tokens, clock }: App, link: Grant & { signature: string }): boolean {
+/** A `Photo` from the row `f`, with its id standing for its links until they are signed. */
+export function photoColumns(description: RawBuilder<unknown> = sql`''`): RawBuilder<unknown> {
+  return sql`f.id, f.width, f.height, f.placeholder, ${description} as description, f.id as links`;
+}
+
+/** The photo whose id a column holds, or null, for `presentPhoto` or `withPhotoLinks`. */
+export function storedPhoto(idColumn: string): RawBuilder<StoredPhoto | null> {
+  return sql`(select to_json(photo) from (select ${photoColumns()} from photos f where f.id = ${sql.ref(idColumn)}) photo)`;
+}
+
+export function presentPhoto(app: App, actor: Actor, photo: StoredPhoto): Photo {
+  return { description: '', ...photo, links: linkMaker(app, actor)(photo.id) };
+}
+
+/** `presentPhoto` for each photo in JSON that the database wrote, without parsing it. */
+export function withPhotoLinks(app: App, actor: Actor, json: string): JsonText {
+  const linksOf = linkMaker(app, actor);
+  return new JsonText(
+    json.replace(UNSIGNED, (_, photoId: string) => {
+      const { small, medium, full } = linksOf(photoId);
+      return `"links":{"small":"${small}","medium":"${medium}","full":"${full}"}`;
+    }),
+  );
+}
+
+export function isCurrentLink(
+  app: App,
+  link: Grant & { photoId: string; size: PhotoSize; signature: string },
+): boolean {
   return (
-    Number(link.expires) * 1000 > Date.parse(clock.now()) && tokens.isSignedLink(signedParts(link), link.signature)
+    Number(link.expires) * 1000 > Date.parse(app.clock.now()) &&
+    isSameSignature(signaturesOf(app, link.photoId, link)[link.size], link.signature)
   );
 }

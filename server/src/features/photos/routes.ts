@@ -5,12 +5,13 @@ import type { Actor } from '../../platform/auth/tokens';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { accessPhoto, accessUploadFolder } from './access';
-import { encodePhoto } from './encode';
 import { allSizes, type PhotoPlace, pathOf, removePhotoFiles, sweepUnusedUploads } from './files';
 import { isCurrentLink, presentPhoto } from './links';
 
 /** Files first, so that no row is ever without its photo. */
 async function storePhoto({ db, storage, clock }: App, actor: Actor, place: PhotoPlace, upload: Buffer): Promise<void> {
+  // The image library is large, and a server that only answers readers never needs it.
+  const { encodePhoto } = await import('./encode');
   const { files, ...shape } = await encodePhoto(upload);
   await Promise.all(allSizes.map((size) => storage.put(pathOf(place, size), files[size])));
   await db

@@ -24,7 +24,8 @@ export function announcementPart(actor: Viewer, childIds: RawBuilder<unknown>): 
     'to', (select case when p.district_wide then d.name else s.name end
       from post_schools a join schools s on s.id = a.school_id join districts d on d.id = s.district_id
       where a.post_id = p.id limit 1),
-    'attachments', (select coalesce(json_agg(f order by f.name, f.id), '[]') from attachments f where f.post_id = p.id),
+    'attachments', (select coalesce(json_agg(json_build_object('id', f.id, 'name', f.name, 'bytes', f.bytes) order by f.name, f.id), '[]')
+      from attachments f where f.post_id = p.id),
     'ask', ${askOf(actor, childIds)}
   ) end`;
 }

@@ -1,95 +1,95 @@
-import type { Query, Reply } from '@classroom/contract/api';
+import type { Query } from '@classroom/contract/api';
 import type { ScopeQuery } from '@classroom/contract/fields';
 import { pageSizes } from '@classroom/contract/limits';
 import { isStaff, type Role, roles } from '@classroom/contract/roles';
-import type { Story } from '@classroom/contract/stories';
 import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor, Viewer } from '../../platform/auth/tokens';
 import { after } from '../../platform/clock';
 import { alphabetical, pageOf, readCursor } from '../../platform/database/paging';
-import { isoInstant, prepared } from '../../platform/database/prepared';
-import { notFound } from '../../platform/http/route';
+import { isoInstant, lookUp, prepared } from '../../platform/database/prepared';
+import { type JsonText, notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
-import { presentPhoto, type StoredPhoto } from '../photos/links';
+import { photoColumns, withPhotoLinks } from '../photos/links';
 import { announcementPart } from './announcementPart';
 import { URGENT_FOR } from './onTop';
 
 const MOST_PINNED = 10;
 const NEWEST = { instant: '9999-01-01T00:00:00Z', id: '00000000-0000-0000-0000-000000000000' };
 
-type StoryRow = Omit<Story, 'photos' | 'can'> & { photos: StoredPhoto[]; editable: boolean };
+interface StoryRow {
+  id: string;
+  postedAt: string;
+  pinned: boolean;
+  urgent: boolean;
+  /** A `Story`, but for its photos' links. */
+  json: string;
+}
+
+/** The chosen posts that the viewer may read, grouped by the classes and children that they come through. */
+function readingGroups(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select array_agg(post_id) as post_ids, student_ids, archived,
+      (select coalesce(json_agg(json_build_object('id', c.id, 'name', c.name) order by ${alphabetical('c.name')}), '[]')
+        from classes c where c.id = any (class_ids)) as classes,
+      ${childrenAmong(sql`(select unnest(student_ids))`)} as children,
+      cardinality(class_ids) > 0 as in_class
+    from (
+      select post_id, array_remove(array_agg(class_id), null) as class_ids, array_agg(student_id) as student_ids,
+        bool_and(archived) as archived
+      from access.post_readers r where r.post_id = any (array(${chosen})) and ${isActor('r', viewer)} group by post_id
+    ) reading
+    group by class_ids, student_ids, archived`;
+}
 
 /** Of the posts whose ids `chosen` gives, those that the viewer may read, newest first. */
 function storiesAmong(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<unknown> {
-  const reading = sql`from reading r where r.post_id = p.id`;
-  const childIds = sql`(select r.student_id ${reading})`;
-  const editable = sql`exists (select from access.post_editors e where e.post_id = p.id and ${isActor('e', viewer)})`;
+  const [adult, staff] = [sql.lit(viewer.role !== 'student'), sql.lit(isStaff(viewer.role))];
+  const editable = lookUp(sql`access.post_editors e where e.post_id = p.id and ${isActor('e', viewer)}`);
   return sql`
-    with reading as materialized (
-      select * from access.post_readers r where r.post_id = any (array(${chosen})) and ${isActor('r', viewer)}
-    ), named as materialized (
-      select c.id, c.name, ${alphabetical('c.name')} as place from classes c where c.id = any (array(select class_id from reading))
-    )
-    select coalesce(json_agg(story), '[]') as stories from (
+    with g as materialized (${readingGroups(viewer, chosen)})
+    select p.id, story."postedAt", p.pinned, p.urgent, row_to_json(story)::text as json
+    from g, unnest(g.post_ids) wanted (id), lateral (select * from posts where id = wanted.id limit 1) p, lateral (
       select p.id, p.text, p.lang, ${isoInstant('p.postedAt')} as "postedAt", p.comments_open as "commentsOpen",
-        p.edited_at is not null as edited,
-        (select json_build_object('id', id, 'name', name) from users where id = p.author_id) as author,
-        (select coalesce(json_agg(photo), '[]') from (
-          select f.id, f.width, f.height, f.placeholder, pp.description
-          from post_photos pp join photos f on f.id = pp.photo_id where pp.post_id = p.id order by pp.position
-        ) photo) as photos,
-        (select coalesce(json_agg(json_build_object('id', c.id, 'name', c.name) order by c.place), '[]')
-          from named c where c.id = any (array(select r.class_id ${reading}))) as classes,
-        ${childrenAmong(childIds)} as children,
-        ${announcementPart(viewer, childIds)} as announcement,
-        (select bool_and(r.archived) ${reading}) as archived,
-        (select count(*) > 0 from post_views v where v.post_id = p.id and v.user_id = ${viewer.userId}) as seen,
-        likes.*,
-        case when (select true from comments where post_id = p.id limit 1) then (
+        p.edited_at is not null as edited, g.classes, g.children, g.archived, likes.*,
+        (select row_to_json(u) from (select id, name from users where id = p.author_id) u) as author,
+        array(select row_to_json(photo) from post_photos pp, lateral (
+          select ${photoColumns(sql`pp.description`)} from photos f where f.id = pp.photo_id
+        ) photo where pp.post_id = p.id order by pp.position) as photos,
+        ${announcementPart(viewer, sql`(select unnest(g.student_ids))`)} as announcement,
+        ${lookUp(sql`post_views v where v.post_id = p.id and v.user_id = ${viewer.userId}`)} as seen,
+        case when ${lookUp(sql`comments where post_id = p.id`)} then (
           select count(distinct c.comment_id) from access.comment_readers c where c.post_id = p.id and ${isActor('c', viewer)}
         ) else 0 end as "commentCount",
-        ${isStaff(viewer.role) ? editable : sql`false`} as editable
-      from posts p, lateral (
+        json_build_object('react', ${adult} and g.in_class, 'edit', ${staff} and ${editable}, 'oversee', ${staff}) as can
+      from (
         select count(*) as "likeCount", coalesce(bool_or(l.user_id = ${viewer.userId}), false) as liked
-        from likes l where l.post_id = p.id and ${sql.lit(viewer.role !== 'student')}
+        from likes l where l.post_id = p.id and ${adult}
       ) likes
-      where p.id = any (array(select post_id from reading))
-      order by p.posted_at desc, p.id desc
-    ) story`;
+    ) story
+    order by p.posted_at desc, p.id desc`;
 }
 
 /** A statement for each role, since each reads by its own branch of the views. */
 function storyReader<Values extends object>(
   choose: (viewer: Viewer, values: Values) => RawBuilder<unknown>,
-): (app: App, actor: Actor, values: Values) => Promise<Story[]> {
+): (app: App, actor: Actor, values: Values) => Promise<StoryRow[]> {
   const readAs = (role: Role) =>
-    prepared<Values & Viewer, { stories: StoryRow[] }>((values) => {
+    prepared<Values & Viewer, StoryRow>((values) => {
       const viewer = { userId: values.userId, role };
       return storiesAmong(viewer, choose(viewer, values));
     });
   const readers = new Map(roles.map((role) => [role, readAs(role)]));
-  return async (app, actor, values) => {
-    const [row] = (await readers.get(actor.role)?.(app, { ...values, ...actor })) ?? [];
-    return (row?.stories ?? []).map((story) => ({
-      ...story,
-      photos: story.photos.map((photo) => presentPhoto(app, actor, photo)),
-      can: {
-        react: actor.role !== 'student' && story.classes.length > 0,
-        edit: story.editable,
-        oversee: isStaff(actor.role),
-      },
-    }));
-  };
+  return async (app, actor, values) => (await readers.get(actor.role)?.(app, { ...values, ...actor })) ?? [];
 }
 
 const readStory = storyReader<{ postId: string }>((_viewer, { postId }) => sql`select ${postId}::uuid`);
 
-export async function accessStory(app: App, actor: Actor, postId: string): Promise<Story> {
+export async function accessStory(app: App, actor: Actor, postId: string): Promise<JsonText> {
   const [story] = await readStory(app, actor, { postId });
   if (!story) throw notFound();
-  return story;
+  return withPhotoLinks(app, actor, story.json);
 }
 
 function classesOf(viewer: Viewer, { classId, studentId }: ScopeQuery): RawBuilder<unknown> {
@@ -135,16 +135,16 @@ export async function feedPage(
   app: App,
   actor: Actor,
   { before, ...scope }: Query<'GET /api/stories'>,
-): Promise<Reply<'GET /api/stories'>> {
+): Promise<JsonText> {
   const now = app.clock.now();
   const loaded = await readFeed(app, actor, { ...scope, ...(before ? readCursor(before) : { ...NEWEST, now }) });
   if (loaded.length === 0 && (scope.classId || scope.studentId)) {
     if ((await classesOf(actor, scope).execute(app.db)).rows.length === 0) throw notFound();
   }
   const yesterday = after(now, -URGENT_FOR);
-  const pinned = loaded.filter(
-    ({ announcement, postedAt }) => !before && (announcement?.pinned || (announcement?.urgent && postedAt > yesterday)),
-  );
+  const pinned = loaded.filter((story) => !before && (story.pinned || (story.urgent && story.postedAt > yesterday)));
   // An older pinned post sorts after a full page, so it is cut off with the rest.
-  return { ...pageOf(loaded, pageSizes.feed, (story) => story.postedAt), pinned };
+  const { items, next } = pageOf(loaded, pageSizes.feed, (story) => story.postedAt);
+  const list = (stories: StoryRow[]): string => `[${stories.map(({ json }) => json).join()}]`;
+  return withPhotoLinks(app, actor, `{"items":${list(items)},"next":${JSON.stringify(next)},"pinned":${list(pinned)}}`);
 }

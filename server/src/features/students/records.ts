@@ -36,8 +36,9 @@ export async function studentsPage(
   const schools = administeredSchools(actor);
   // Only the initial is kept, so "Ana Reyes" is looked for as "Ana R" too.
   const shortened = search?.replace(/^(.+\s\p{L})[\p{L}'’-]*\.?$/u, '$1');
+  const inFirstName = shortened === search ? sql`false` : contains(search, 'st.firstName');
   const matches = search
-    ? sql`(${contains(shortened, 'st.firstName', 'st.lastInitial')} or ${contains(search, 'st.firstName')} or ${contains(search, 'st.sisId')})`
+    ? sql`(${contains(shortened, 'st.firstName', 'st.lastInitial')} or ${inFirstName} or ${contains(search, 'st.sisId')})`
     : sql`st.left_at is null`;
   const { rows } = await sql<StudentRecord & { total: number }>`
     select st.id, st.first_name, st.last_initial, st.grade, st.sis_id, st.left_at is not null as withdrawn, st.total,
@@ -52,7 +53,7 @@ export async function studentsPage(
         ))) as guardians
     from (
       select st.*, count(*) over () as total, lower(unaccent(st.first_name)) as sort_name from students st
-      where st.id in ${keptBy(actor)} and ${matches}
+      where st.id = any (array${keptBy(actor)}) and ${matches}
       order by sort_name, st.last_initial, st.id limit ${sql.lit(pageSizes.table)} offset ${offset}
     ) st order by sort_name, st.last_initial, st.id`.execute(db);
   return tableOf(rows);

@@ -17,7 +17,7 @@ export type Viewer = Pick<Actor, 'userId' | 'role'>;
 export class Tokens {
   readonly #sessionKey: KeyObject;
   readonly #linkKey: KeyObject;
-  readonly #verified = new LRUCache<string, Actor>({ max: 20_000 });
+  readonly #verified = new LRUCache<string, Promise<Actor | undefined>>({ max: 20_000 });
 
   constructor(secret: string) {
     const keyFor = (use: string): KeyObject => createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', use, 32)));
@@ -32,16 +32,23 @@ export class Tokens {
       .sign(this.#sessionKey);
   }
 
-  async read(token: string): Promise<Actor | undefined> {
-    const known = this.#verified.get(token);
-    if (known) return known;
-    const verified = await jwtVerify<{ sub: string; role: Role; sid: string }>(token, this.#sessionKey, {
-      algorithms: ['HS256'],
-    }).catch(() => undefined);
-    if (!verified) return undefined;
-    const actor = { userId: verified.payload.sub, role: verified.payload.role, loginId: verified.payload.sid };
+  /** The requests with which an app opens arrive together, and share one check. */
+  read(token: string): Promise<Actor | undefined> {
+    const actor = this.#verified.get(token) ?? this.#verify(token);
     this.#verified.set(token, actor);
     return actor;
+  }
+
+  async #verify(token: string): Promise<Actor | undefined> {
+    try {
+      const { payload } = await jwtVerify<{ sub: string; role: Role; sid: string }>(token, this.#sessionKey, {
+        algorithms: ['HS256'],
+      });
+      return { userId: payload.sub, role: payload.role, loginId: payload.sid };
+    } catch {
+      this.#verified.delete(token);
+      return undefined;
+    }
   }
 
   /** The first part names the kind of link, so that one kind's signature is no good for another. */
@@ -50,7 +57,17 @@ export class Tokens {
   }
 
   isSignedLink(parts: string[], signature: string): boolean {
-    const [expected, given] = [Buffer.from(this.signLink(parts)), Buffer.from(signature)];
-    return expected.length === given.length && timingSafeEqual(expected, given);
+    return isSameSignature(this.signLink(parts), signature);
   }
+
+  /** Three signatures of 168 bits for the price of one. None tells anything of the others. */
+  signThreeLinks(parts: string[]): [string, string, string] {
+    const whole = createHmac('sha512', this.#linkKey).update(JSON.stringify(parts)).digest('base64url');
+    return [whole.slice(0, 28), whole.slice(28, 56), whole.slice(56, 84)];
+  }
+}
+
+export function isSameSignature(expected: string, given: string): boolean {
+  const [ours, theirs] = [Buffer.from(expected), Buffer.from(given)];
+  return ours.length === theirs.length && timingSafeEqual(ours, theirs);
 }

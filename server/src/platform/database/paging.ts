@@ -32,7 +32,7 @@ export function tableOf<Row extends { total: number }>(rows: Row[]): { items: Ro
 export function contains(search: string | undefined, ...texts: (string | Expression<unknown>)[]): RawBuilder<SqlBool> {
   if (!search) return sql`true`;
   const parts = texts.map((text) => (typeof text === 'string' ? sql.ref(text) : text));
-  return sql`strpos(lower(unaccent(concat_ws(' ', ${sql.join(parts)}))), lower(unaccent(${search}::text))) > 0`;
+  return sql`strpos(lower(unaccent(concat_ws(' ', ${sql.join(parts)}))), (select lower(unaccent(${search}::text)))) > 0`;
 }
 
 /** Orders names as readers expect, whatever collation the database was made with. Numbers are padded, so 2 precedes 10. */

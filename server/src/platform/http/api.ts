@@ -7,13 +7,14 @@ import { authenticate, refuseOtherSites } from '../auth/requests';
 import type { Actor } from '../auth/tokens';
 import { isWriting } from '../auth/writingStops';
 import { outageOf } from '../outage';
-import { jsonSchemaOf } from './jsonSchema';
 import { routeOf } from './requestLog';
 import type { Route } from './route';
+import { serializerOf } from './serialization';
 import { UploadBudget } from './uploadBudget';
 import { checkParams, parserOf } from './validation';
 
 const RETRY_SECONDS = 5;
+const MOST_DISCARDED_BYTES = 64 * 1024 * 1024;
 
 function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name, handle }: Route): void {
   const endpoint: Endpoint = endpoints[name];
@@ -23,13 +24,12 @@ function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name
   const parseBody = endpoint.upload
     ? (body: unknown) => (Buffer.isBuffer(body) ? body : Buffer.alloc(0))
     : parserOf(endpoint.body);
+  const serialize = endpoint.reply && serializerOf(endpoint.reply);
 
   http.route<{ Params: Record<string, string> }>({
     method,
     url,
     bodyLimit: endpoint.upload?.maxBytes,
-    // The serializer writes declared keys only, so no column reaches a client by accident.
-    schema: endpoint.reply && { response: { 200: jsonSchemaOf(endpoint.reply) } },
     // Before the body is read, so that strangers cannot make the server hold an upload.
     async onRequest(request, reply) {
       reply.header('cache-control', 'private, no-store');
@@ -57,8 +57,9 @@ function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name
       const answer = await (endpoint.upload ? uploads.holdDuring(request, handling) : handling);
       if (endpoint.fromProvider) return reply.redirect(String(answer), 303);
       if (endpoint.download) reply.type(endpoint.download);
-      else if (!endpoint.reply) return reply.code(204).send();
-      return answer;
+      else if (!serialize) return reply.code(204).send();
+      else reply.type('application/json; charset=utf-8');
+      return serialize ? serialize(answer, reply) : answer;
     },
   });
 }
@@ -81,6 +82,9 @@ export function serveApi(http: FastifyInstance, app: App): void {
   http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
   http.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
     const { status, code, details } = refusalOf(error, request);
+    // Fastify would hang up, and a client that is still sending may then lose the refusal.
+    if (status === 413 && Number(request.headers['content-length']) <= MOST_DISCARDED_BYTES)
+      reply.removeHeader('connection');
     if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
     return reply
       .code(status)

@@ -1,11 +1,17 @@
-import { fastifyHelmet } from '@fastify/helmet';
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 /** The headers that keep a page to this server's own scripts, frames and connections. */
-export async function sendSafetyHeaders(http: FastifyInstance, publicUrl: string): Promise<void> {
-  await http.register(fastifyHelmet, {
+export function sendSafetyHeaders(http: FastifyInstance, publicUrl: string): void {
+  const protect = helmet({
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
+    // For Internet Explorer and Flash, which cannot run the app.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -23,8 +29,12 @@ export async function sendSafetyHeaders(http: FastifyInstance, publicUrl: string
       },
     },
   });
+  // They are the same for every answer, so Helmet works them out once.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  protect(sample.req, sample, () => {});
+  const headers = { ...sample.getHeaders(), 'permissions-policy': 'camera=(self), microphone=(), geolocation=()' };
   http.addHook('onRequest', (_request, reply, done) => {
-    reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
+    reply.headers(headers);
     done();
   });
 }

@@ -18,7 +18,12 @@ export interface Context<N extends Name> {
   reply: FastifyReply;
 }
 
-type Answer<N extends Name> = Endpoints[N] extends { reply: object } ? Reply<N> : unknown;
+/** A reply that the database has already written, sent as it is. The tests hold every reply to its endpoint's schema. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
+type Answer<N extends Name> = Endpoints[N] extends { reply: object } ? Reply<N> | JsonText : unknown;
 
 export interface Route {
   name: Name;

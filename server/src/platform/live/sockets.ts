@@ -21,6 +21,8 @@ type Subscription = Extract<ClientFrame, { type: 'subscribe' }>['to'];
 
 interface Listener {
   socket: WebSocket;
+  /** The connection under the socket. */
+  stream: Duplex;
   actor: Actor;
   answered: boolean;
   subscription?: Subscription;
@@ -49,6 +51,7 @@ export class Sockets {
     maxPayload: limits.socketFrameBytes,
   });
   readonly #byUser = new Map<string, Set<Listener>>();
+  readonly #corked: Duplex[] = [];
   readonly #heartbeat = setInterval(() => this.#dropSilent(), HEARTBEAT_MS).unref();
 
   get isEmpty(): boolean {
@@ -63,7 +66,7 @@ export class Sockets {
   accept(request: IncomingMessage, stream: Duplex, head: Buffer, actor: Actor | undefined): void {
     this.#server.handleUpgrade(request, stream, head, (socket) => {
       socket.on('error', () => socket.terminate());
-      if (actor) this.#add({ socket, actor, answered: true });
+      if (actor) this.#add({ socket, stream, actor, answered: true });
       else socket.close(CLOSE_SIGNED_OUT);
     });
   }
@@ -74,7 +77,7 @@ export class Sockets {
       for (const listener of this.#byUser.get(userId) ?? []) {
         frame ??= Buffer.from(JSON.stringify(event));
         if (listener.socket.bufferedAmount > MOST_BUFFERED_BYTES) listener.socket.terminate();
-        else if (wants(listener, event)) listener.socket.send(frame, { binary: false });
+        else if (wants(listener, event)) this.#write(listener, frame);
       }
     }
   }
@@ -95,6 +98,19 @@ export class Sockets {
     this.#server.close();
     for (const { socket } of this.#all()) socket.close(CLOSE_GOING_AWAY);
     setTimeout(() => this.dropAll(), GOODBYE_MS).unref();
+  }
+
+  /** Events for one socket in the same turn, such as a batch of notifications, leave in one system call. */
+  #write({ socket, stream }: Listener, frame: Buffer): void {
+    if (!stream.writableCorked) {
+      stream.cork();
+      if (this.#corked.push(stream) === 1) queueMicrotask(() => this.#flush());
+    }
+    socket.send(frame, { binary: false });
+  }
+
+  #flush(): void {
+    for (const stream of this.#corked.splice(0)) stream.uncork();
   }
 
   #all(): Listener[] {

@@ -32,6 +32,7 @@ where s.role = 'district_admin' or (not p.district_wide and (s.role = 'principal
 create view access.comment_readers as
 select c.id as comment_id, c.post_id, r.user_id, r.role
 from comments c join access.post_readers r on r.post_id = c.post_id
-where r.role <> 'student'
+-- A post to a whole school takes no comments.
+where r.role <> 'student' and r.class_id is not null
   and (c.class_id is null or c.class_id = r.class_id)
   and (c.private_to is null or c.private_to = r.user_id or r.role = 'teacher');
