@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { AppLock } from '@/features/lock/AppLock';
 import { CodePrompt } from '@/features/secondFactor/CodePrompt';
@@ -10,6 +10,7 @@ import { SyncProvider } from '@/sync/SyncProvider';
 import { useSession } from '@/sync/session';
 import { ConfirmHost } from '@/ui/confirm';
 import { KeyboardProvider } from '@/ui/keyboard/keyboard';
+import { preloadList } from '@/ui/List';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { useColors } from '@/ui/theme/theme';
 import { ToastHost } from '@/ui/toast';
@@ -20,8 +21,8 @@ export function Root() {
   return (
     <KeyboardProvider>
       <StatusBar style="light" />
-      <ThemeProvider>
-        <SyncProvider>
+      <SyncProvider>
+        <ThemeProvider>
           <InReadersLanguage>
             <AppLock>
               <ClearOfTheSides>
@@ -33,8 +34,8 @@ export function Root() {
             </AppLock>
             <WatchBridge />
           </InReadersLanguage>
-        </SyncProvider>
-      </ThemeProvider>
+        </ThemeProvider>
+      </SyncProvider>
     </KeyboardProvider>
   );
 }
@@ -42,6 +43,10 @@ export function Root() {
 function InReadersLanguage({ children }: { children: ReactNode }) {
   const { status } = useSession();
   const language = useLanguage();
+  // Beside the catalog, and not after the first list's rows have come.
+  useEffect(() => {
+    if (status === 'signedIn') preloadList();
+  }, [status]);
   return language && status !== 'loading' ? <LanguageProvider language={language}>{children}</LanguageProvider> : null;
 }
 

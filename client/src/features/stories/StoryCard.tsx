@@ -2,7 +2,6 @@ import type { Story } from '@classroom/contract/stories';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo, formatNumber } from '@/i18n/format';
 import { personName } from '@/i18n/personName';
@@ -16,6 +15,7 @@ import { Icon } from '@/ui/icons/Icon';
 import { LinkedText } from '@/ui/LinkedText';
 import { Inline } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
+import { onDemand } from '@/ui/onDemand';
 import { Rule, Sheet } from '@/ui/Sheet';
 import { Text, UserText } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
@@ -25,7 +25,7 @@ import { Mosaic } from '../photos/Mosaic';
 import { describeSeen } from '../reach/words';
 import { type Shown, Translatable } from '../translation/Translatable';
 
-const AnnouncementParts = lazy(async () => ({ default: (await import('../announcements/parts')).AnnouncementParts }));
+const AnnouncementParts = onDemand(async () => (await import('../announcements/parts')).AnnouncementParts);
 
 /** A longer story is cut short in the feed. */
 const FEED_LENGTH = 500;
@@ -212,9 +212,7 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
         {(shown) => <StoryText {...{ story, shown, inFeed }} />}
       </Translatable>
       {announcement && (announcement.ask || announcement.attachments.length > 0) && (
-        <Suspense>
-          <AnnouncementParts {...{ story, announcement }} />
-        </Suspense>
+        <AnnouncementParts {...{ story, announcement }} />
       )}
       {can.react && <Reactions {...{ story, inFeed }} />}
       {can.oversee && <SeenBy story={story} />}

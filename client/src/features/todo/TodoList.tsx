@@ -1,11 +1,12 @@
 import type { Todo } from '@classroom/contract/todo';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { Button } from '@/ui/Button';
+import { onDemand } from '@/ui/onDemand';
 import { Row, RowButton } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
 import { space } from '@/ui/theme/metrics';
@@ -14,7 +15,7 @@ import { useWaitingFamilies } from '../joining/useWaitingFamilies';
 import { useUnreadMessages } from '../messages/useUnreadMessages';
 import { TodoRow } from './TodoRow';
 
-const AnswerDialog = lazy(async () => ({ default: (await import('../announcements/parts')).AnswerDialog }));
+const AnswerDialog = onDemand(async () => (await import('../announcements/parts')).AnswerDialog);
 
 /** Any more would push the stories off a small screen. */
 const SHOWN_AT_FIRST = 3;
@@ -103,13 +104,11 @@ export function TodoList() {
         </View>
       )}
       {answering && (
-        <Suspense>
-          <AnswerDialog
-            storyId={answering.id}
-            childId={answering.children[0]?.id}
-            onClose={() => setAnswering(undefined)}
-          />
-        </Suspense>
+        <AnswerDialog
+          storyId={answering.id}
+          childId={answering.children[0]?.id}
+          onClose={() => setAnswering(undefined)}
+        />
       )}
     </>
   );

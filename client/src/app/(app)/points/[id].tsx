@@ -1,3 +1,3 @@
-import { sharedScreen } from '@/shell/sharedScreen';
+import { onDemand } from '@/ui/onDemand';
 
-export default sharedScreen(async () => (await import('@/features/points/PointsScreen')).PointsScreen);
+export default onDemand(async () => (await import('@/features/points/PointsScreen')).PointsScreen);

@@ -1,3 +1,3 @@
-import { laterScreen } from '@/shell/sharedScreen';
+import { laterScreen } from '@/shell/laterScreen';
 
 export default laterScreen('EventFormScreen');

@@ -1,0 +1,6 @@
+import type { ComponentType } from 'react';
+import { onDemand } from '@/ui/onDemand';
+
+export function laterScreen(name: keyof typeof import('./laterScreens')): ComponentType {
+  return onDemand(async () => (await import('./laterScreens'))[name]);
+}

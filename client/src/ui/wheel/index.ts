@@ -1,0 +1,1 @@
+export { ActivityIndicator as Wheel } from 'react-native-paper';
