@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { finishWebBuild } from '../scripts/buildWeb';
 import { filesUnder } from '../scripts/files';
 import { root } from '../scripts/run';
-import { expect, expectAccessible, School, storedOnDevice, test } from './support';
+import { aStory, expect, expectAccessible, School, shown, storedOnDevice, test } from './support';
 
 const OFFLINE = /You're offline/;
 
@@ -77,6 +77,25 @@ test('with no server, every route opens and what was read stays readable', async
   await page.context().setOffline(false);
   await expect(page.getByText('Omar Haddad')).toBeVisible();
   await expect(page.getByText(OFFLINE)).toBeHidden();
+});
+
+test('opened again, the app shows the cached feed before any request returns', async ({ school, open }) => {
+  const room = await school.aClass();
+  await aStory(room, 'We planted beans');
+  const page = await open(room.parents[0]!, '/');
+  await expect.poll(() => storedOnDevice(page)).toContain('We planted beans');
+  await page.goto('about:blank');
+  await aStory(room, 'They have sprouted');
+
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/api/**', (route) => released.then(() => route.continue()));
+  await page.routeWebSocket(/./, () => {});
+  await page.goto('/');
+  await expect(shown(page, 'We planted beans')).toBeVisible();
+  await expect(shown(page, 'They have sprouted')).toBeHidden();
+  release();
+  await expect(shown(page, 'They have sprouted')).toBeVisible();
 });
 
 /** Gives every script a new name, as a release that changed them all would, and removes the old ones. */

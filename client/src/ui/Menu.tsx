@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Platform, ScrollView, useWindowDimensions, type View, type ViewStyle } from 'react-native';
+import { Dimensions, Platform, ScrollView, type View, type ViewStyle } from 'react-native';
 import { IconButton } from './Button';
 import type { IconName } from './icons/Icon';
 import { Overlay } from './Overlay';
@@ -21,15 +21,16 @@ const menuWidth = 280;
 
 /** A button that opens a short list of actions: beside it on wide screens, from the bottom on phones. */
 export function Menu({ label, icon = 'dots-vertical', items }: Props) {
-  const window = useWindowDimensions();
   const button = useRef<View>(null);
   const chosen = useRef<MenuItem>(undefined);
-  const [open, setOpen] = useState(false);
+  // Undefined until it is first opened: each row of a long list has a menu, and a closed overlay is not free.
+  const [open, setOpen] = useState<boolean>();
   const [anchor, setAnchor] = useState<ViewStyle>();
   const shown = items.filter((item) => !!item);
   if (shown.length === 0) return null;
 
   function show() {
+    const window = Dimensions.get('window');
     button.current?.measureInWindow((x, y, width, height) => {
       const left = Math.max(space.s, x + width - menuWidth);
       const edge = y < window.height / 2 ? { top: y + height } : { bottom: window.height - y };
@@ -52,22 +53,24 @@ export function Menu({ label, icon = 'dots-vertical', items }: Props) {
 
   return (
     <>
-      <IconButton ref={button} icon={icon} label={label} aria-expanded={open} onPress={show} />
-      <Overlay label={label} open={open} onClose={() => setOpen(false)} onClosed={runChosen} anchor={anchor}>
-        <ScrollView>
-          <Ruled>
-            {shown.map((item) => (
-              <Row
-                key={item.label}
-                title={item.label}
-                icon={item.icon}
-                danger={item.danger}
-                onPress={() => choose(item)}
-              />
-            ))}
-          </Ruled>
-        </ScrollView>
-      </Overlay>
+      <IconButton ref={button} icon={icon} label={label} aria-expanded={open === true} onPress={show} />
+      {open !== undefined && (
+        <Overlay label={label} open={open} onClose={() => setOpen(false)} onClosed={runChosen} anchor={anchor}>
+          <ScrollView>
+            <Ruled>
+              {shown.map((item) => (
+                <Row
+                  key={item.label}
+                  title={item.label}
+                  icon={item.icon}
+                  danger={item.danger}
+                  onPress={() => choose(item)}
+                />
+              ))}
+            </Ruled>
+          </ScrollView>
+        </Overlay>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Message } from '@classroom/contract/messages';
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { formatTime } from '@/i18n/format';
 import { api } from '@/sync/api';
@@ -67,7 +67,7 @@ function Bubble({ ours, author, photo, children, caption, icon, beside, below }:
 
 type MessageProps = { message: Message /** Given for one's own side. */; read?: boolean; named?: boolean };
 
-export function MessageBubble({ message, read, named }: MessageProps) {
+export const MessageBubble = memo(function MessageBubble({ message, read, named }: MessageProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const me = useMe();
@@ -135,7 +135,7 @@ export function MessageBubble({ message, read, named }: MessageProps) {
       </Translatable>
     </Bubble>
   );
-}
+});
 
 export function OutboxBubble({ item }: { item: Unsent<'message'> }) {
   const { t } = useLingui();

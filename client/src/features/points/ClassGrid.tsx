@@ -2,7 +2,7 @@ import type { ClassPoints, Skill } from '@classroom/contract/points';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { formatSigned } from '@/i18n/format';
 import { useQuery } from '@/sync/useQuery';
@@ -35,7 +35,10 @@ import { skillLabel } from './skillLabel';
 
 type Student = ClassPoints['students'][number] & { name: string };
 
-function StudentTile({ student, selected, onPress }: { student: Student; selected?: boolean; onPress: () => void }) {
+type TileProps = Student & { selected?: boolean; onPress: (student: Student) => void };
+
+/** Takes the student's fields one by one, so that an award draws only the tiles that it changed. */
+const StudentTile = memo(function StudentTile({ selected, onPress, ...student }: TileProps) {
   const styles = useStyles();
   const { name } = student;
   return (
@@ -43,7 +46,7 @@ function StudentTile({ student, selected, onPress }: { student: Student; selecte
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={`${name}, ${plural(student.subtotal, { one: '# point', other: '# points' })}`}
-      onPress={onPress}
+      onPress={() => onPress(student)}
       style={[styles.tile, selected && styles.selected]}
     >
       <View>
@@ -60,7 +63,7 @@ function StudentTile({ student, selected, onPress }: { student: Student; selecte
       </Inline>
     </Touchable>
   );
-}
+});
 
 function AwardDialog({
   classId,
@@ -129,18 +132,24 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
     { staleOn: ['points', 'roster'] },
   );
   const { students: roster = [], skills = [], recent = [] } = query.data ?? {};
-  const students = roster.map((student) => ({ ...student, name: nameInClass(student, roster) }));
+  const students = useMemo(
+    () => roster.map((student) => ({ ...student, name: nameInClass(student, roster) })),
+    [roster],
+  );
   const [selection, setSelection] = useState<string[]>();
   const [awarding, setAwarding] = useState<Student[]>();
   const [tool, setTool] = useState<'skills' | 'report'>();
 
-  function press(student: Student) {
-    if (!selection) setAwarding([student]);
-    else
-      setSelection(
-        selection.includes(student.id) ? selection.filter((id) => id !== student.id) : [...selection, student.id],
-      );
-  }
+  const press = useCallback(
+    (student: Student) => {
+      if (!selection) setAwarding([student]);
+      else
+        setSelection(
+          selection.includes(student.id) ? selection.filter((id) => id !== student.id) : [...selection, student.id],
+        );
+    },
+    [selection],
+  );
 
   function closeAward(awarded: boolean) {
     setAwarding(undefined);
@@ -205,9 +214,9 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
                 {students.map((student) => (
                   <StudentTile
                     key={student.id}
-                    student={student}
+                    {...student}
                     selected={selection?.includes(student.id)}
-                    onPress={() => press(student)}
+                    onPress={press}
                   />
                 ))}
               </Grid>

@@ -1,7 +1,7 @@
 import type { ClassPoints } from '@classroom/contract/points';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { formatAgo } from '@/i18n/format';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
@@ -13,7 +13,7 @@ import { skillLabel } from './skillLabel';
 
 const MOST_NAMED = 3;
 
-function AwardRow({ award, who }: { award: ClassPoints['recent'][number]; who: string }) {
+const AwardRow = memo(function AwardRow({ award, who }: { award: ClassPoints['recent'][number]; who: string }) {
   const { t } = useLingui();
   const { id, value, createdAt, undoMs } = award;
   const skill = skillLabel(award.skillName, award.skillKey);
@@ -41,7 +41,7 @@ function AwardRow({ award, who }: { award: ClassPoints['recent'][number]; who: s
       actions={undo}
     />
   );
-}
+});
 
 export function LatestAwards({ recent, students }: Pick<ClassPoints, 'recent' | 'students'>) {
   const { t } = useLingui();
