@@ -47,7 +47,7 @@ test('a lone teacher sets up from the printed link and lands on their class', as
   await page.goto('/settings');
   await button(page, 'Switch role Teacher').click();
   await page.getByRole('radio', { name: 'District admin' }).click();
-  await expect(page).toHaveURL('/classes');
+  await expect(page).toHaveURL('/admin');
   await expect(link(page, 'Staff')).toBeVisible();
 
   await page.goto(setupLink);
@@ -153,7 +153,7 @@ test('the link from reset-password sets a new password, once', async ({ open, st
   await field(page, 'New password').fill('another long password');
   await expectAccessible(page);
   await button(page, 'Save and sign in').click();
-  await expect(page).toHaveURL('/classes');
+  await expect(page).toHaveURL('/admin');
   await server.api('POST /api/sessions', { body: { identifier: admin.identifier, password: 'another long password' } });
   await page.goto(path);
   await expect(title(page)).toHaveText('This link no longer works');

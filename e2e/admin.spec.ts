@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { aStory, button, expect, expectAccessible, School, shown, test } from './support';
+import { aStory, button, expect, expectAccessible, School, shown, storedOnDevice, test } from './support';
 
 const SHEET = [
   'Class lists, autumn',
@@ -27,10 +27,13 @@ test('from an empty district, through import and invitations, to a parent readin
 }) => {
   test.slow();
   const { admin, server } = await School.setUp(await startServer());
-  const desk = await open(admin, '/admin', { size: 'tablet' });
+  const desk = await open(admin, '/', { size: 'tablet' });
+  const steps = desk.getByRole('region', { name: 'Get your schools started' });
+  await expect(steps).toContainText('0 of 4 done');
   await expect(shown(desk, 'No recent backup')).toBeVisible();
   await expect(shown(desk, 'No failed jobs in the past week')).toBeVisible();
-  await desk.getByRole('link', { name: /^Import a roster/ }).click();
+  await expectAccessible(desk);
+  await steps.getByRole('link', { name: /^Bring in your students/ }).click();
   await upload(desk, 'Choose a file', SHEET);
   await expect(shown(desk, "Choose below which column holds the students' names.")).toBeVisible();
   await button(desk, /^Kiddo/).click();
@@ -39,11 +42,15 @@ test('from an empty district, through import and invitations, to a parent readin
   await expect(shown(desk, 'lists.csv, row 5')).toBeVisible();
   await expect(desk.getByText(/built-in database/)).toBeVisible();
   await expectAccessible(desk);
+  await button(desk, /^Guardians Minh Tran/).click();
+  await expect(desk.getByRole('dialog')).toContainText(/Rosa Núñez\s*José N\./);
+  await button(desk, 'Close').click();
   await button(desk, 'Import').click();
   await expect(shown(desk, 'The roster is imported')).toBeVisible();
   await expect(shown(desk, 'Teachers: 1 · Guardians: 2')).toBeVisible();
 
-  await desk.getByRole('link', { name: 'Staff' }).click();
+  await button(desk, 'Done').click();
+  await steps.getByRole('link', { name: /^Invite a principal or a teacher/ }).click();
   await button(desk, 'Dana Cole').click();
   await button(desk, 'Get an invitation link').click();
   const teacher = await open(server, await desk.getByLabel('Invitation link').inputValue());
@@ -73,6 +80,15 @@ test('from an empty district, through import and invitations, to a parent readin
   await teacher.getByLabel("What's happening in class?").fill('We planted beans');
   await button(teacher, 'Post').click();
   await expect(parent.getByRole('article')).toContainText(/José.*We planted beans/s);
+
+  await button(desk, 'Close').click();
+  await desk.getByRole('link', { name: 'District', exact: true }).click();
+  await expect(steps).toContainText('3 of 4 done');
+  await steps.getByRole('link', { name: /^Send your first announcement/ }).click();
+  await desk.getByLabel('Title').fill('Welcome back');
+  await button(desk, 'Send').click();
+  await expect(shown(desk, 'No recent backup')).toBeVisible();
+  await expect(steps).toBeHidden();
 });
 
 test('a file that is cut short needs its own confirmation', async ({ school, open }) => {
@@ -115,11 +131,12 @@ test('a principal merges, moves, resets and deactivates, and then ends the year'
   await button(page, 'Merge').click();
   await expect(page.getByRole('row', { name: /Ana R\. Owls Luis Reyes, Rosa Reyes/ })).toBeVisible();
   await ana.click();
-  await button(page, 'Reset the password of Rosa Reyes').click();
+  await button(page.getByRole('group', { name: 'Rosa Reyes' }), 'Reset password').click();
   await button(page, 'Print').click();
   const reset = await open(school.server, await linkOn(page, 'reset'));
   await expect(reset.getByText(/^For Rosa Reyes/)).toBeVisible();
-  await button(page, 'Close').click();
+  await button(page.getByRole('group', { name: 'Luis Reyes' }), 'Send a message').click();
+  await expect(page.getByRole('heading', { name: 'Luis Reyes' })).toBeVisible();
 
   await page.getByRole('link', { name: 'Staff' }).click();
   await button(page, 'Tom Berg').click();
@@ -154,10 +171,14 @@ test('a principal merges, moves, resets and deactivates, and then ends the year'
 test('a district admin adds a school, and invites its principal', async ({ startServer, open }) => {
   const { admin } = await School.setUp(await startServer());
   const page = await open(admin, '/admin');
+  await button(page, 'Hide this checklist').click();
+  await expect.poll(() => storedOnDevice(page)).toContain('district steps hidden');
+  await page.reload();
   await button(page, 'New school').click();
   await page.getByLabel('School name').fill('Birch Hill');
   await button(page, 'Create school').click();
   await expect(button(page, /^Birch Hill No principal yet/)).toBeVisible();
+  await expect(page.getByText('Get your schools started')).toBeHidden();
   await expectAccessible(page);
   await button(page, /^Birch Hill/).click();
   await button(page, 'Invite a principal').click();

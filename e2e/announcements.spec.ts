@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, School, shown, test } from './support';
+import { button, chooseFiles, expect, expectAccessible, jpeg, School, shown, test } from './support';
 
 const printout = (page: Page) => page.frameLocator('iframe').last().locator('body');
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name });
@@ -28,6 +28,7 @@ test('a permission slip goes from the teacher to a parent who reads Spanish, and
   await expect(teacher.getByRole('alert')).toContainText("This file isn't a PDF.");
   await attach(teacher, 'map.pdf', '%PDF-1.4 the map');
   await expect(button(teacher, 'Remove map.pdf')).toBeVisible();
+  await chooseFiles(teacher, button(teacher, 'Gallery'), [{ name: 'zoo.jpg', buffer: await jpeg() }]);
   await teacher.getByRole('radio', { name: /Permission slip/ }).click();
   await button(teacher, 'Add a question').click();
   await teacher.getByLabel('Question 1').fill('Does your child have any allergies?');
@@ -62,6 +63,8 @@ test('a permission slip goes from the teacher to a parent who reads Spanish, and
   await button(teacher, 'Print copies').click();
   await expect(printout(teacher)).toContainText('Gửi gia đình của Bao T');
   await expect(printout(teacher)).toContainText('dị ứng');
+  await expect(printout(teacher)).toContainText('map.pdf');
+  await expect(printout(teacher).locator('img')).toHaveJSProperty('naturalWidth', 640);
   await expect(printout(teacher)).not.toContainText('Ana');
   await teacher.goBack();
 
@@ -96,10 +99,21 @@ test('an absence note takes three taps, and the office confirms it in another la
 
   await expect(teacher.getByRole('region', { name: 'To do' })).toContainText('Ximena');
   await link(office, /Today's absence notes.*Ximena/).click();
-  await expect(office.getByText(/^Absent\s+Room 12 · Rosa Reyes/)).toBeVisible();
+  await expect(office.getByText(/^Room 12 · Rosa Reyes/)).toBeVisible();
+
+  const other = await school.join(room, await school.aParent('Minh Tran'), 'Bao T');
+  const { today: day } = await other.api('GET /api/attendance-notes', { query: {} });
+  const studentId = (await other.api('GET /api/me')).classes[0]!.children[0]!.id;
+  for (const details of [{ kind: 'absent' }, { kind: 'pickup', time: '13:30' }] as const)
+    await other.api('POST /api/attendance-notes', {
+      body: { id: randomUUID(), studentId, day, ...details },
+    });
+  await expect(office.getByRole('heading', { name: /^(Absent \(2\)|Early pickup \(1\))$/ })).toHaveCount(2);
   await expectAccessible(office);
-  await button(office, 'Confirm').click();
+  await button(office, 'Confirm all').click();
   await expect(rosa.getByText('Confirmado por la oficina')).toBeVisible();
+  await button(office, 'Confirm').click();
+  await expect(office.getByText('Confirmed', { exact: true })).toHaveCount(3);
 });
 
 test("a principal's urgent alert is translated without premium, and its reach shows by class and language", async ({
@@ -112,9 +126,10 @@ test("a principal's urgent alert is translated without premium, and its reach sh
   const rosa = await open(await school.join(owls, await school.aParent('Rosa Reyes', 'es'), 'Leo R'), '/');
   const principal = await open(await school.aStaffMember('principal'), '/announcements', { colorScheme: 'dark' });
 
-  await link(principal, 'New announcement').click();
-  await principal.getByLabel('Title').fill('School is closed today because of the weather.');
-  await principal.getByRole('switch', { name: /Urgent/ }).click();
+  await link(principal, 'Urgent alert').click();
+  await expect(principal.getByLabel('Title')).toBeFocused();
+  await principal.keyboard.type('School is closed today because of the weather.');
+  await expect(principal.getByRole('switch', { name: /Urgent/ })).toBeChecked();
   await button(principal, 'Send').click();
   await button(principal, 'Send alert').click();
   await expect(rosa.getByRole('article')).toContainText(/Urgente.*escuela.*Traducción automática/s);

@@ -36,6 +36,10 @@ export const schoolEndpoints = defineEndpoints({
     query: type({ 'search?': Search, 'offset?': QueryNumber }),
     reply: type({ items: School.array(), total: 'number' }),
   },
+  'GET /api/district/first-steps': {
+    summary: 'Which of its first steps a new district has taken. An invitation that still works counts',
+    reply: type({ students: 'boolean', staff: 'boolean', families: 'boolean', announcement: 'boolean' }),
+  },
   'GET /api/time-zones': { summary: 'The time zones that a school may have', reply: type({ items: 'string[]' }) },
   'POST /api/schools': {
     summary: 'Create a school, under an id made by the caller. A repeat changes nothing',

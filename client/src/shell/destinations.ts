@@ -32,6 +32,7 @@ const destinations: Destination[] = [
   {
     href: '/messages',
     label: msg`Office inbox`,
+    shortLabel: msg`Inbox`,
     icon: 'message-outline',
     roles: ['principal', 'office'],
     useBadge: useUnreadMessages,
@@ -43,6 +44,7 @@ const destinations: Destination[] = [
     icon: 'bullhorn-outline',
     roles: ['principal', 'office'],
   },
+  { href: '/admin', label: msg`District`, icon: 'domain', roles: ['district_admin'] },
   { href: '/calendar', label: msg`Calendar`, icon: 'calendar-outline', roles: ['teacher', 'parent'] },
   { href: '/points', label: msg`Points`, icon: 'star-outline', roles: ['teacher', 'parent', 'student'] },
   { href: '/signups', label: msg`Sign-ups`, icon: 'hand-heart-outline', roles: ['teacher', 'parent'] },
@@ -57,7 +59,6 @@ const destinations: Destination[] = [
   { href: '/students', label: msg`Students`, icon: 'account-school-outline', roles: administration },
   { href: '/staff', label: msg`Staff`, icon: 'badge-account-outline', roles: administration },
   { href: '/admin', label: msg`School`, icon: 'domain', roles: ['principal'] },
-  { href: '/admin', label: msg`District`, icon: 'domain', roles: ['district_admin'] },
   { href: '/announcements', label: msg`Announcements`, icon: 'bullhorn-outline', roles: ['district_admin'] },
   { href: '/reports', label: msg`Reports`, icon: 'flag-outline', roles: administration, useBadge: useWaitingReports },
   {

@@ -26,9 +26,21 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   busy?: boolean;
   /** For use inside a row or a bar. */
   compact?: boolean;
+  /** For a name in a table, which may wrap. */
+  alignStart?: boolean;
 };
 
-export function Button({ label, variant = 'filled', icon, busy, compact, onPress, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'filled',
+  icon,
+  busy,
+  compact,
+  alignStart,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
   const colors = useColors();
   const { ink, fill, border }: Look = looks[variant];
   return (
@@ -46,7 +58,7 @@ export function Button({ label, variant = 'filled', icon, busy, compact, onPress
       {...props}
     >
       {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
-      <Text variant={compact ? 'label' : 'strong'} color={ink} centered style={styles.label}>
+      <Text variant={compact ? 'label' : 'strong'} color={ink} centered={!alignStart} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInputKeyPressEvent, type TextStyle, View } from 'react-native';
 import { IconButton } from './Button';
 import { errorMessage, fieldMessage } from './errorMessage';
+import { hasMouse } from './hasMouse';
 import { Column } from './layout';
 import { TextField } from './TextField';
 import { space } from './theme/metrics';
@@ -17,6 +18,7 @@ type Props = {
   /** There is something to send besides text. */
   attached?: boolean;
   error?: string;
+  autoFocus?: boolean;
   above?: ReactNode;
   start?: ReactNode;
 };
@@ -24,7 +26,7 @@ type Props = {
 const growsWithText = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 /** One growing line and a Send button, for a screen's footer. With a mouse at hand, Enter sends. */
-export function Composer({ label, value, onChange, limit, onSend, attached, error, above, start }: Props) {
+export function Composer({ label, value, onChange, limit, onSend, attached, error, autoFocus, above, start }: Props) {
   const { t } = useLingui();
   const [failure, setFailure] = useState<string>();
   const sending = useRef(false);
@@ -43,8 +45,7 @@ export function Composer({ label, value, onChange, limit, onSend, attached, erro
   function onKeyPress(event: TextInputKeyPressEvent) {
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
     // Enter also confirms a word in Chinese and Japanese input.
-    if (Platform.OS !== 'web' || key !== 'Enter' || shiftKey || isComposing || !matchMedia('(pointer: fine)').matches)
-      return;
+    if (key !== 'Enter' || shiftKey || isComposing || !hasMouse()) return;
     event.preventDefault();
     void send();
   }
@@ -56,7 +57,7 @@ export function Composer({ label, value, onChange, limit, onSend, attached, erro
         {start && <View style={styles.button}>{start}</View>}
         <View style={styles.field}>
           <TextField
-            {...{ label, value, onChange, limit, onKeyPress }}
+            {...{ label, value, onChange, limit, autoFocus, onKeyPress }}
             hideLabel
             placeholder={label}
             multiline

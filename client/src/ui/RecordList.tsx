@@ -60,6 +60,7 @@ export function RecordList<T extends { id: string }>({
         label={nameOf(row)}
         variant="text"
         compact
+        alignStart
         {...press(row)}
         style={{ flexShrink: 1, paddingHorizontal: space.xs, marginVertical: -space.s }}
       />
@@ -70,6 +71,7 @@ export function RecordList<T extends { id: string }>({
       label={label}
       rows={rows}
       keyOf={({ id }) => id}
+      onRowPress={onOpen}
       columns={[{ title: nameTitle, flex: 3, cell: name }, ...columns]}
     />
   );

@@ -35,6 +35,6 @@ export function SplitView({ list, detail, placeholder }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  list: { width: '38%', minWidth: 248, maxWidth: 380, borderEndWidth: 1, borderColor: colors.outlineVariant },
+  list: { width: '42%', minWidth: 280, maxWidth: 380, borderEndWidth: 1, borderColor: colors.outlineVariant },
   rest: { flex: 1 },
 }));

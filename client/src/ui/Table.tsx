@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Pressable, View } from 'react-native';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { space } from './theme/metrics';
@@ -7,11 +7,43 @@ import { makeStyles } from './theme/theme';
 
 export type TableColumn<T> = { title: string; flex?: number; cell: (row: T) => ReactNode };
 
-type Props<T> = { label: string; columns: readonly TableColumn<T>[]; rows: readonly T[]; keyOf: (row: T) => string };
+type Props<T> = {
+  label: string;
+  columns: readonly TableColumn<T>[];
+  rows: readonly T[];
+  keyOf: (row: T) => string;
+  /** For a pointer, anywhere on the row. A cell must hold a control that does the same, for keyboards and screen readers. */
+  onRowPress?: (row: T) => void;
+};
 
-/** A table for wide screens. A cell that is a string is set as text. */
-export function Table<T>({ label, columns, rows, keyOf }: Props<T>) {
+function BodyRow({ onPress, children }: { onPress?: () => void; children: ReactNode }) {
   const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const style = [styles.row, styles.ruled, hovered && styles.hovered];
+  if (!onPress)
+    return (
+      <View role="row" style={style}>
+        {children}
+      </View>
+    );
+  return (
+    <Pressable
+      role="row"
+      accessible={false}
+      tabIndex={-1}
+      onPointerEnter={() => setHovered(true)}
+      onPointerLeave={() => setHovered(false)}
+      {...{ onPress, style }}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+/** A table for wide screens. A cell that is a string is set as text, and a column with nothing in it is left out. */
+export function Table<T>({ label, columns: all, rows, keyOf, onRowPress }: Props<T>) {
+  const styles = useStyles();
+  const columns = all.filter(({ cell }) => rows.length === 0 || rows.some((row) => cell(row) !== ''));
   return (
     <Sheet role="table" aria-label={label}>
       <View role="row" style={styles.row}>
@@ -24,7 +56,7 @@ export function Table<T>({ label, columns, rows, keyOf }: Props<T>) {
         ))}
       </View>
       {rows.map((row) => (
-        <View key={keyOf(row)} role="row" style={[styles.row, styles.ruled]}>
+        <BodyRow key={keyOf(row)} onPress={onRowPress && (() => onRowPress(row))}>
           {columns.map(({ title, flex = 1, cell }) => {
             const content = cell(row);
             return (
@@ -39,7 +71,7 @@ export function Table<T>({ label, columns, rows, keyOf }: Props<T>) {
               </View>
             );
           })}
-        </View>
+        </BodyRow>
       ))}
     </Sheet>
   );
@@ -53,5 +85,6 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
+  hovered: { backgroundColor: colors.background },
   ruled: { borderTopWidth: 1, borderColor: colors.outlineVariant },
 }));

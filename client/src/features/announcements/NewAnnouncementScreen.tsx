@@ -4,7 +4,7 @@ import { ApiError } from '@classroom/contract/errors';
 import { isStaff } from '@classroom/contract/roles';
 import type { Attachment } from '@classroom/contract/stories';
 import { useLingui } from '@lingui/react/macro';
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { api } from '@/sync/api';
@@ -68,7 +68,12 @@ export function NewAnnouncementScreen() {
   const { t } = useLingui();
   const { role, classes } = useMe();
   const teaches = role === 'teacher';
-  const saved = useDraft(`announcement ${role}`, blank);
+  // An alert has its own draft, so that it neither waits for a half-written announcement nor takes its words.
+  const alerting = Boolean(useLocalSearchParams().urgent) && (role === 'principal' || role === 'district_admin');
+  const saved = useDraft(
+    `${alerting ? 'alert' : 'announcement'} ${role}`,
+    alerting ? { ...blank, urgent: true } : blank,
+  );
   const [draft, setDraft, clearDraft] = saved;
   const change = (part: Partial<AnnouncementDraft>) => setDraft((now) => ({ ...now, ...part }));
   const [id] = useState(newId);
@@ -116,7 +121,8 @@ export function NewAnnouncementScreen() {
 
   return (
     <StoryForm
-      title={t`New announcement`}
+      title={draft.urgent ? t`Urgent alert` : t`New announcement`}
+      autoFocus={alerting}
       action={sendAt ? t`Schedule` : t`Send`}
       draft={saved}
       classIds={classIds}

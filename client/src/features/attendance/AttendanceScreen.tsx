@@ -1,9 +1,10 @@
-import type { NoteKind } from '@classroom/contract/attendance';
+import type { AttendanceNote, NoteKind } from '@classroom/contract/attendance';
 import { addDays } from '@classroom/contract/days';
 import type { Child } from '@classroom/contract/fields';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatNumber } from '@/i18n/format';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
@@ -17,6 +18,7 @@ import { Section, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space, useIsWide } from '@/ui/theme/metrics';
 import { FirstStep } from '../joining/JoinStatus';
+import { confirmNotes } from './confirming';
 import { NoteDialog } from './NoteDialog';
 import { NoteRow } from './NoteRow';
 import { kindLooks } from './words';
@@ -73,6 +75,26 @@ function FamilyNotes() {
   );
 }
 
+function NotesOfKind({ kind, notes }: { kind: NoteKind; notes: AttendanceNote[] }) {
+  const { t } = useLingui();
+  const { name } = useMe();
+  if (notes.length === 0) return null;
+  // Who takes a child home is checked one note at a time.
+  const waiting = kind === 'pickup' ? [] : notes.filter(({ can }) => can.confirm);
+  return (
+    <Section
+      title={`${t(kindLooks[kind].label)} (${formatNumber(notes.length)})`}
+      action={
+        waiting.length > 1 && <Button label={t`Confirm all`} compact onPress={() => confirmNotes(waiting, name)} />
+      }
+    >
+      {notes.map((note) => (
+        <NoteRow key={note.id} note={note} />
+      ))}
+    </Section>
+  );
+}
+
 function DayList() {
   const { t } = useLingui();
   const [chosen, setChosen] = useState<string>();
@@ -81,7 +103,7 @@ function DayList() {
   return (
     <>
       {day && (
-        <Inline style={{ padding: space.s }}>
+        <Inline style={{ paddingHorizontal: space.s }}>
           <IconButton icon="chevron-left" label={t`Previous day`} onPress={() => setChosen(addDays(day, -1))} />
           <View style={{ flex: 1 }}>
             <DaySelect label={t`Day`} hideLabel value={day} onChange={setChosen} />
@@ -98,11 +120,9 @@ function DayList() {
               text={t`When a family reports an absence, a late arrival or a pickup, it appears here.`}
             />
           ) : (
-            <Section>
-              {items.map((note) => (
-                <NoteRow key={note.id} note={note} />
-              ))}
-            </Section>
+            kinds.map((kind) => (
+              <NotesOfKind key={kind} kind={kind} notes={items.filter((note) => note.kind === kind)} />
+            ))
           )
         }
       </Loaded>

@@ -4,13 +4,14 @@ import { useLingui } from '@lingui/react/macro';
 import { formatDateTime, formatPlainDay, formatTimeOfDay } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
-import { optimistic, refresh } from '@/sync/useQuery';
+import { refresh } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Tag } from '@/ui/Badge';
 import { IconButton } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { Row, RowButton } from '@/ui/Row';
 import { toastError } from '@/ui/toast';
+import { confirmNotes } from './confirming';
 import { kindLooks, reasonLabels } from './words';
 
 export function NoteRow({ note }: { note: AttendanceNote }) {
@@ -19,20 +20,21 @@ export function NoteRow({ note }: { note: AttendanceNote }) {
   const { id, child, kind, time, reason, pickupBy, authorName, confirmedBy, withdrawn, can } = note;
   const params = { noteId: id };
   const name = displayName(child);
-  const what = [can.withdraw && formatPlainDay(note.day), t(kindLooks[kind].label), time && formatTimeOfDay(time)];
+  const what = [
+    ...(can.withdraw ? [formatPlainDay(note.day), t(kindLooks[kind].label)] : []),
+    time && formatTimeOfDay(time),
+  ];
   const why = [reason && t(reasonLabels[reason]), pickupBy && t`Picked up by ${pickupBy}`];
   const from = can.withdraw
     ? [confirmedBy ? t`Confirmed by the office` : t`Waiting for the office`]
     : [...note.classNames, authorName];
-  const sent = [!can.withdraw && formatDateTime(note.createdAt)];
-
-  function markConfirmed() {
-    const confirmed = (each: AttendanceNote) =>
-      each.id === id ? { ...each, confirmedBy: me.name, can: { ...can, confirm: false } } : each;
-    return optimistic({ 'GET /api/attendance-notes': (list) => ({ ...list, items: list.items.map(confirmed) }) }, () =>
-      api('PUT /api/attendance-notes/:noteId/confirmation', { params }),
-    ).catch(toastError);
-  }
+  // Staff read it under a heading that names its kind.
+  const lines = can.withdraw
+    ? [what, why, from]
+    : [
+        [...what, ...why],
+        [...from, formatDateTime(note.createdAt)],
+      ];
 
   async function withdraw() {
     if (
@@ -57,14 +59,14 @@ export function NoteRow({ note }: { note: AttendanceNote }) {
       start={<ChildAvatar id={child.id} size={40} />}
       title={name}
       bold
-      detail={[what, why, from, sent]
+      detail={lines
         .map((parts) => parts.filter(Boolean).join(' · '))
         .filter(Boolean)
         .join('\n')}
       end={can.withdraw ? null : status}
       actions={
         can.confirm ? (
-          <RowButton label={t`Confirm`} onPress={markConfirmed} />
+          <RowButton label={t`Confirm`} variant="tonal" onPress={() => confirmNotes([note], me.name)} />
         ) : (
           can.withdraw && (
             <IconButton

@@ -56,13 +56,16 @@ function Waiting({ count }: { count: number }) {
 
 function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) {
   const { t } = useLingui();
-  const teaches = useMe().role === 'teacher';
+  const { role, schools } = useMe();
+  const teaches = role === 'teacher';
+  const manySchools = role === 'district_admin' || schools.length > 1;
   if (!useIsFlush()) {
     return (
       <Table
         label={t`Classes`}
         rows={items}
         keyOf={({ id }) => id}
+        onRowPress={({ id }) => router.push(`/classes/${id}`)}
         columns={[
           {
             title: t`Class`,
@@ -72,21 +75,25 @@ function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) 
                 label={name}
                 variant="text"
                 compact
+                alignStart
                 href={`/classes/${id}`}
-                style={{ alignSelf: 'flex-start', marginStart: -space.m }}
+                style={{ alignSelf: 'flex-start', marginStart: -space.m, marginVertical: -space.s }}
               />
             ),
           },
-          { title: t`School`, flex: 2, cell: ({ schoolName }) => schoolName },
+          { title: t`School`, flex: 2, cell: ({ schoolName }) => (manySchools ? schoolName : '') },
           { title: t`Teachers`, flex: 2, cell: ({ teacherNames }) => teacherNames.join(', ') },
           { title: t`Students`, cell: ({ studentCount }) => formatNumber(studentCount) },
           {
             title: t`Requests`,
-            cell: ({ pendingCount }) => (
-              <Inline>
-                <Waiting count={pendingCount} />
-              </Inline>
-            ),
+            cell: ({ pendingCount }) =>
+              pendingCount === 0 ? (
+                ''
+              ) : (
+                <Inline>
+                  <Waiting count={pendingCount} />
+                </Inline>
+              ),
           },
         ]}
       />

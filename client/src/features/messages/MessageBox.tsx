@@ -10,6 +10,7 @@ import { useDraft } from '@/sync/useDraft';
 import type { ThreadMessages } from '@/sync/useThreadMessages';
 import { IconButton } from '@/ui/Button';
 import { Composer } from '@/ui/Composer';
+import { hasMouse } from '@/ui/hasMouse';
 import { Icon } from '@/ui/icons/Icon';
 import { Inline } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
@@ -59,6 +60,7 @@ export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessa
       onChange={setText}
       limit={limits.text}
       onSend={onSend}
+      autoFocus={Boolean(thread.desk) && hasMouse()}
       attached={photoId !== ''}
       error={picker.error}
       start={

@@ -2,14 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { usePagedQuery, useQuery } from '@/sync/useQuery';
 import { AdultAvatar } from '@/ui/Avatar';
-import { Button, IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Loaded } from '@/ui/Loaded';
 import { Column } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
-import { Section } from '@/ui/Sheet';
+import { Section, useIsFlush } from '@/ui/Sheet';
 import { space } from '@/ui/theme/metrics';
 import { AdultDialog } from '../custody/AdultDialog';
 import { AdultPicker } from '../custody/AdultPicker';
@@ -25,9 +25,9 @@ export function ReportsScreen() {
   return (
     <Screen
       title={t`Reports`}
-      actions={<IconButton icon="account-search-outline" label={t`Choose an adult`} onPress={() => setOpen('pick')} />}
+      actions={<Button label={t`Find an adult`} variant="text" compact onPress={() => setOpen('pick')} />}
     >
-      <Column style={{ paddingHorizontal: space.l }}>
+      <Column style={useIsFlush() && { paddingHorizontal: space.l }}>
         <Segmented
           label={t`Reports`}
           options={[

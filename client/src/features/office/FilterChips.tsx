@@ -18,7 +18,7 @@ export function FilterChips({ value, onChange }: { value: InboxFilter; onChange:
       gap="xs"
       role="radiogroup"
       aria-label={t`Show`}
-      style={{ paddingHorizontal: space.m, paddingBottom: space.m }}
+      style={{ paddingHorizontal: space.s, paddingBottom: space.m }}
     >
       {(Object.keys(labels) as InboxFilter[]).map((filter) => (
         <Chip
@@ -27,7 +27,7 @@ export function FilterChips({ value, onChange }: { value: InboxFilter; onChange:
           label={labels[filter]}
           selected={filter === value}
           onPress={() => onChange(filter)}
-          style={{ paddingHorizontal: space.s, flexGrow: 1, justifyContent: 'center' }}
+          style={{ paddingHorizontal: 6, flexGrow: 1, justifyContent: 'center' }}
         />
       ))}
     </Inline>

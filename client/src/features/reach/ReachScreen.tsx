@@ -84,9 +84,12 @@ function Summary({ story, reach }: { story: Story; reach: Reach }) {
             icon="printer-outline"
             variant="tonal"
             compact
-            onPress={() => printCopies(story).then(setUntranslated, toastError)}
+            onPress={() => printCopies(story.id).then(setUntranslated, toastError)}
           />
         </Inline>
+      )}
+      {reach.total > 0 && Boolean(story.announcement?.attachments.length) && (
+        <Text variant="detail">{t`Printed copies name its PDFs, but do not include them.`}</Text>
       )}
       {names !== '' && (
         <Note

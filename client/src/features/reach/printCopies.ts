@@ -6,6 +6,7 @@ import type { Words } from '@classroom/contract/translation';
 import { msg, t } from '@lingui/core/macro';
 import { print } from '@/device/print';
 import { html, type Markup } from '@/device/print/page';
+import { server } from '@/device/server';
 import { i18nIn, languages } from '@/i18n/languages';
 import { allPages } from '@/sync/allPages';
 import { api } from '@/sync/api';
@@ -16,6 +17,16 @@ type Page = (family: MissedFamily) => Markup;
 const line = html`<div style="height:9mm;border-bottom:1px solid #555;margin-bottom:4mm"></div>`;
 const textOf = ({ title, text }: Words): Markup =>
   html`<h1 dir="auto">${title}</h1><p dir="auto" style="white-space:pre-wrap">${text}</p>`;
+
+/** The more there are, the smaller, so that they leave room for a slip. */
+function photosOf({ photos }: Story): Markup {
+  const [size, millimetres] =
+    photos.length <= 2 ? (['medium', 62] as const) : (['small', photos.length <= 6 ? 40 : 26] as const);
+  return html`<div style="display:flex;flex-wrap:wrap;gap:2mm">${photos.map(
+    ({ links, description }) =>
+      html`<img src="${server.url() + links[size]}" alt="${description}" style="height:${millimetres}mm;max-width:100%;object-fit:contain">`,
+  )}</div>`;
+}
 
 async function translate(
   story: Story,
@@ -36,7 +47,7 @@ async function translate(
 async function pageIn(story: Story, language: string): Promise<{ page: Page; asWritten: boolean }> {
   const own = nearestLanguage(language || story.lang, ownLanguages) ?? 'en';
   const i18n = await i18nIn(own);
-  const { title = '', ask } = story.announcement ?? {};
+  const { title = '', ask, attachments = [] } = story.announcement ?? {};
   const translated = await translate(story, 'story', story.id, language);
   const questions = await Promise.all(
     (ask?.questions ?? []).map(
@@ -46,6 +57,12 @@ async function pageIn(story: Story, language: string): Promise<{ page: Page; asW
   const day = ask ? i18n.date(ask.dueDay, { dateStyle: 'long', timeZone: 'UTC' }) : '';
   const choice = (name: string): Markup =>
     html`<p>${i18n._(msg`Do you give permission for ${name}?`)} &emsp; ☐ ${i18n._(msg`Yes`)} &emsp; ☐ ${i18n._(msg`No`)}</p>`;
+
+  const files = attachments.map(({ name }) => html`<br><bdi>${name}</bdi>`);
+  const attached =
+    files.length > 0
+      ? html`<p><b>${i18n._(msg`These files come with it. Ask the school for a copy:`)}</b>${files}</p>`
+      : '';
 
   const page: Page = ({ children, className }) => {
     const names = children.map(displayName).join(', ');
@@ -57,15 +74,17 @@ async function pageIn(story: Story, language: string): Promise<{ page: Page; asW
     return html`<div lang="${own}" dir="${languages[own].direction}" style="break-before:page">
       <p>${i18n._(msg`For the family of ${names}`)} · <bdi>${className}</bdi> · <bdi>${story.author.name}</bdi></p>
       ${translated ? html`${textOf(translated)}<p><i>${i18n._(msg`Machine translation`)}</i></p><div style="font-size:75%">${textOf({ title, text: story.text })}</div>` : textOf({ title, text: story.text })}
-      ${slip ?? ''}</div>`;
+      ${photosOf(story)}${attached}${slip ?? ''}</div>`;
   };
   return { page, asWritten: !translated && language !== '' && !sameLanguage(story.lang, language) };
 }
 
 /** A page for each family that has not seen a post. Answers with the languages that it could not be translated into. */
-export async function printCopies(story: Story): Promise<string[]> {
+export async function printCopies(storyId: string): Promise<string[]> {
+  // Afresh, since the links to its photos expire.
+  const story = await api('GET /api/stories/:storyId', { params: { storyId } });
   const families = await allPages((offset) =>
-    api('GET /api/stories/:storyId/reach', { params: { storyId: story.id }, query: { offset } }),
+    api('GET /api/stories/:storyId/reach', { params: { storyId }, query: { offset } }),
   );
   const wanted = [...new Set(families.map(({ language }) => language))];
   const pages = new Map(

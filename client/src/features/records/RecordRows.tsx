@@ -16,7 +16,6 @@ export function RecordRows({ student }: { student: StudentRecord }) {
   const { role } = useMe();
   const holds = useQuery('GET /api/holds', role === 'district_admin' ? {} : null).data?.items;
   const [exporting, setExporting] = useState(false);
-  if (role === 'office') return null;
   return (
     <>
       <Ruled>

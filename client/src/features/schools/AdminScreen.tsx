@@ -8,6 +8,7 @@ import { RecordsSection } from '../records/RecordsSection';
 import { NotJoined } from '../rosterInvitations/NotJoined';
 import { RequirementRow } from '../secondFactor/RequirementRow';
 import { EngineRow } from '../translation/EngineRow';
+import { DistrictSteps } from './DistrictSteps';
 import { Schools } from './Schools';
 import { Upkeep } from './Upkeep';
 
@@ -16,8 +17,11 @@ export function AdminScreen() {
   const { t } = useLingui();
   const isDistrict = useMe().role === 'district_admin';
   return (
-    <Screen title={isDistrict ? t`District` : t`School`} wide={isDistrict}>
-      <Section>
+    <Screen title={isDistrict ? t`District` : t`School`}>
+      {isDistrict && <DistrictSteps />}
+      {isDistrict && <Schools />}
+      <NotJoined />
+      <Section title={t`School year`}>
         {isDistrict && (
           <Row
             icon="file-upload-outline"
@@ -33,9 +37,7 @@ export function AdminScreen() {
           href="/year-end"
         />
       </Section>
-      <NotJoined />
       <RecordsSection />
-      {isDistrict && <Schools />}
       {isDistrict && (
         <Section title={t`Settings`}>
           <SponsorshipRow />

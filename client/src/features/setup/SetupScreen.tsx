@@ -45,7 +45,7 @@ function SetupForm({ token, timeZones, engineHost }: { token: string } & Reply<'
     }),
     async onDone(session) {
       await signIn(session);
-      router.replace(session.classId ? `/classes/${session.classId}` : '/staff');
+      router.replace(session.classId ? `/classes/${session.classId}` : '/admin');
     },
   });
   return (

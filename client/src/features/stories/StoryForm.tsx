@@ -29,6 +29,8 @@ type Props<D> = {
   changed: boolean;
   /** A post to a whole school takes none. */
   noComments?: boolean;
+  /** Starts in the title. */
+  autoFocus?: boolean;
   /** Under the text and photos. */
   attachments?: ReactNode;
   /** The choice of audience, and whatever else is to be set. */
@@ -59,6 +61,7 @@ export function StoryForm<D extends StoryDraft>({
   classIds,
   changed,
   noComments,
+  autoFocus,
   attachments,
   children,
   onSubmit,
@@ -113,6 +116,7 @@ export function StoryForm<D extends StoryDraft>({
           <TextField
             label={t`Title`}
             limit={limits.title}
+            autoFocus={autoFocus}
             value={draft.title}
             onChange={(typed) => change({ title: typed })}
             error={tried ? titleProblem : undefined}

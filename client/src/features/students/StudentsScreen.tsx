@@ -9,6 +9,7 @@ import { useQuery } from '@/sync/useQuery';
 import { ChildAvatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { hasMouse } from '@/ui/hasMouse';
 import { Icon } from '@/ui/icons/Icon';
 import { Loaded } from '@/ui/Loaded';
 import { Pager } from '@/ui/Pager';
@@ -69,7 +70,7 @@ export function StudentsScreen() {
     <Screen
       title={t`Students`}
       wide
-      toolbar={<SearchBar label={t`Search students`} {...search} />}
+      toolbar={<SearchBar label={t`Search students`} autoFocus={hasMouse()} {...search} />}
       actions={
         <Button
           label={picked ? t`Cancel` : t`Select several`}

@@ -7,6 +7,7 @@ import { notFound, route } from '../../platform/http/route';
 import { accessDistrict } from '../accounts/access';
 import { knownTimeZone } from '../setup/timeZones';
 import { administeredSchools } from './access';
+import { firstStepsOf } from './firstSteps';
 import { endYear, previewYearEnd } from './yearEnd';
 
 const principalNames = sql<string[]>`array(
@@ -31,6 +32,10 @@ export const schools: Feature = {
           .offset(query.offset ?? 0)
           .execute(),
       ),
+    ),
+
+    route('GET /api/district/first-steps', async ({ app, actor }) =>
+      firstStepsOf(app, (await accessDistrict(app.db, actor)).id),
     ),
 
     route('GET /api/time-zones', async ({ app, actor }) => {

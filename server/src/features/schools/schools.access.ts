@@ -6,6 +6,7 @@ const details = { name: 'Birch Hill', timeZone: 'America/Denver' };
 
 export default {
   'GET /api/schools': { allowed: administration },
+  'GET /api/district/first-steps': { allowed: ['districtAdmin'] },
   'GET /api/time-zones': { allowed: ['districtAdmin'] },
   'POST /api/schools': { allowed: ['districtAdmin'], input: () => ({ body: { id: randomUUID(), ...details } }) },
   'PUT /api/schools/:schoolId': {
