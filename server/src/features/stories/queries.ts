@@ -111,20 +111,21 @@ function schoolsOf(viewer: Viewer, { classId, studentId }: ScopeQuery): RawBuild
 
 /** Takes a page's worth from each class and school and merges them, so the cost does not grow with their history. */
 const readFeed = storyReader<ScopeQuery & { instant: string; id: string; now?: string }>((viewer, values) => {
-  const newest = (among: RawBuilder<unknown>, most: number): RawBuilder<unknown> => sql`(
-    select post_id from (
-      select a.* from my_classes mine, lateral (
+  const newest = (among: RawBuilder<unknown>, most: number): RawBuilder<unknown> => {
+    const first = sql`order by posted_at desc, post_id desc limit ${sql.lit(most)}`;
+    return sql`(select post_id from (
+      select a.* from my_classes mine, lateral (select * from (
         select post_id, posted_at from post_audiences
-        where class_id = mine.class_id and ${among} and ${viewer.role === 'student' ? sql`not for_adults` : sql`true`}
-        order by posted_at desc, post_id desc limit ${sql.lit(most)}
-      ) a
+        where class_id = mine.class_id and ${viewer.role === 'student' ? sql`not for_adults` : sql`true`} and ${among}
+      ) a ${first}) a
       union
-      select a.* from my_schools mine, lateral (
+      select a.* from my_schools mine, lateral (select * from (
         select post_id, posted_at from post_schools where school_id = mine.school_id and ${among}
-        order by posted_at desc, post_id desc limit ${sql.lit(most)}
-      ) a
-    ) posts order by posted_at desc, post_id desc limit ${sql.lit(most)})`;
-  const onTop = sql`on_top_until > ${values.now}`;
+      ) a ${first}) a
+    ) posts ${first})`;
+  };
+  // Without the offset, the planner may walk a class's whole history by date in search of these few.
+  const onTop = sql`on_top_until > ${values.now} offset 0`;
   return sql`
     with my_classes as materialized (${classesOf(viewer, values)}), my_schools as materialized (${schoolsOf(viewer, values)})
     ${newest(sql`(posted_at, post_id) < (${values.instant}::timestamptz, ${values.id}::uuid)`, pageSizes.feed + 1)}

@@ -95,8 +95,10 @@ export class Live {
   }
 
   async #membersOf({ kind, id }: Audience): Promise<string[]> {
-    const members = sql<{ userId: string }>`select distinct user_id from ${audiencesOf(kind)} where id = ${id}`;
-    return (await members.execute(this.#app.db)).rows.map((member) => member.userId);
+    // One text, which for a whole school is read much sooner than a row each.
+    const { rows } = await sql<{ ids: string | null }>`
+      select string_agg(user_id::text, ' ') as ids from ${audiencesOf(kind)} where id = ${id}`.execute(this.#app.db);
+    return [...new Set(rows[0]?.ids?.split(' '))];
   }
 
   #closeEnded(userId: string): Promise<void> {
