@@ -14,11 +14,11 @@ import { administeredSchools } from '../schools/access';
 import { shieldedGuardians } from './barred';
 
 function knownTo(actor: Actor): RawBuilder<string> {
-  const schools = administeredSchools(actor);
+  const isTheirs = sql`school_id = any (array${administeredSchools(actor)})`;
   return sql`(
-    select user_id from access.known_parents where school_id in ${schools}
-    union all select user_id from access.roles where school_id in ${schools}
-    union all select user_id from writing_stops where school_id in ${schools}
+    select user_id from access.known_parents where ${isTheirs}
+    union all select user_id from access.roles where ${isTheirs}
+    union all select user_id from writing_stops where ${isTheirs}
     except ${shieldedGuardians(actor)}
   )`;
 }
@@ -32,7 +32,9 @@ const adultColumns = (actor: Actor): RawBuilder<unknown> =>
 /** A parent or member of staff whom one of the actor's schools knows. */
 export async function accessAdult(db: Db, actor: Actor, userId: string): Promise<Adult> {
   const { rows } = await sql<Adult>`
-    select ${adultColumns(actor)} from users u where u.id = ${userId} and u.id in ${knownTo(actor)}`.execute(db);
+    select ${adultColumns(actor)} from users u where u.id = ${userId} and u.id = any (array${knownTo(actor)})`.execute(
+    db,
+  );
   if (!rows[0]) throw notFound();
   return rows[0];
 }
@@ -47,7 +49,7 @@ export async function findAdults(db: Db, actor: Actor, query: Query<'GET /api/ad
   )`;
   const { rows } = await sql<Adult>`
     select ${adultColumns(actor)} from users u
-    where u.id in ${knownTo(actor)} and ${contains(search, 'u.name', 'u.email', 'u.username')}
+    where u.id = any (array${knownTo(actor)}) and ${contains(search, 'u.name', 'u.email', 'u.username')}
       and ${studentId && !search ? isNear : sql`true`} and ${only ? isStopped(actor) : sql`true`}
     order by ${alphabetical('u.name')}, u.id limit ${sql.lit(pageSizes.table)}`.execute(db);
   return rows;

@@ -1,4 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
+import { lookUp } from '../../platform/database/prepared';
 import { identifierOf } from '../accounts/users';
 import { barredStudents } from '../custody/barred';
 import { type Dossier, type Reader, type Sheet, sheetOf, timeOf, worded } from './dossier';
@@ -109,7 +110,7 @@ export async function ownDossier(reader: Reader, userId: string): Promise<Dossie
     where r.user_id = ${userId} and (${isParty} or exists (select from messages m where m.thread_id = t.id and m.sender_id = ${userId}))`.execute(
     db,
   );
-  const mayView = sql`exists (select from access.photo_viewers v where v.photo_id = f.id and v.user_id = ${userId})`;
+  const mayView = lookUp(sql`access.photo_viewers v where v.photo_id = f.id and v.user_id = ${userId}`);
 
   const sheets = [
     ...(await accountSheets(reader, userId)),

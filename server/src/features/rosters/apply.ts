@@ -107,7 +107,8 @@ async function writePairs({ tx, now }: Change, job: Import): Promise<void> {
 async function affectedUsers(tx: Db): Promise<string[]> {
   const { rows } = await sql<{ userId: string }>`
     select user_id from logins intersect (
-      select m.user_id from access.class_members m join dropped_enrollments d on d.a = m.class_id and d.b = m.student_id
+      select m.user_id from dropped_enrollments d,
+        lateral (select distinct user_id from access.class_members where class_id = d.a and student_id = d.b) m
       union select b from dropped_teaching
       union select b from dropped_guardianships
       union (select b from pairs where kind = 'teaching')

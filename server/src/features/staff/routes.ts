@@ -39,7 +39,7 @@ export const staff: Feature = {
         .selectFrom('memberships as m')
         .innerJoin('users as u', 'u.id', 'm.userId')
         .leftJoin('schools as s', 's.id', 'm.schoolId')
-        .where((eb) => eb('m.schoolId', 'in', mySchools).or('m.districtId', 'in', myDistricts))
+        .where(sql<boolean>`(m.school_id = any (array${mySchools}) or m.district_id = any (array${myDistricts}))`)
         .where(isLatestHolding)
         .where(contains(query.search, 'u.name', 'u.email', 'u.username', 's.name'))
         .select([

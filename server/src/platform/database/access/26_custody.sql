@@ -6,7 +6,9 @@ select s.school_id, g.user_id from guardianships g join students s on s.id = g.s
 union all
 select s.school_id, r.user_id from restrictions r join students s on s.id = r.student_id where r.user_id is not null
 union all
-select coalesce(t.school_id, c.school_id), t.parent_id from threads t left join classes c on c.id = t.class_id;
+select school_id, parent_id from threads where school_id is not null
+union all
+select c.school_id, t.parent_id from threads t join classes c on c.id = t.class_id;
 
 -- The other guardians of a child whom someone is barred from. What they tell the school may be about that very person.
 create view access.shielded_guardians as

@@ -29,9 +29,10 @@ select a.post_id, s.user_id, s.role
 from post_schools a join access.school_staff s on s.school_id = a.school_id join posts p on p.id = a.post_id
 where s.role = 'district_admin' or (not p.district_wide and (s.role = 'principal' or (s.role = 'office' and p.author_id = s.user_id)));
 
+-- Joined to a union, the planner reads all of it. `lateral (select distinct …)` has it look up each row's part.
 create view access.comment_readers as
 select c.id as comment_id, c.post_id, r.user_id, r.role
-from comments c join access.post_readers r on r.post_id = c.post_id
+from comments c, lateral (select distinct user_id, role, class_id from access.post_readers where post_id = c.post_id) r
 -- A post to a whole school takes no comments.
 where r.role <> 'student' and r.class_id is not null
   and (c.class_id is null or c.class_id = r.class_id)

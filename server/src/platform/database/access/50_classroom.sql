@@ -3,8 +3,11 @@ create view access.class_adults as
 select class_id, user_id, role, student_id, archived from access.class_members where role <> 'student';
 
 create view access.event_readers as
-select c.event_id, m.class_id, m.user_id, m.role, m.student_id, m.archived
-from event_classes c join access.class_adults m on m.class_id = c.class_id;
+select c.event_id, t.class_id, t.user_id, 'teacher' as role, null::uuid as student_id, t.archived
+from event_classes c join access.teachers t on t.class_id = c.class_id
+union all
+select c.event_id, g.class_id, g.user_id, 'parent', g.student_id, g.archived
+from event_classes c join access.guardians g on g.class_id = c.class_id;
 
 -- Its author while teaching one of its classes, and whoever teaches them all.
 create view access.event_editors as

@@ -9,14 +9,18 @@ select photo_id from messages where photo_id is not null;
 
 -- A photo is authorized by what holds it. Until something does, it is its uploader's alone.
 create view access.photo_viewers as
-select p.photo_id, r.user_id, r.role from post_photos p join access.post_readers r on r.post_id = p.post_id
+select p.photo_id, r.user_id, r.role
+from post_photos p, lateral (select distinct user_id, role from access.post_readers where post_id = p.post_id) r
 union all
 select p.photo_id, m.user_id, m.role
-from album_photos p join albums a on a.id = p.album_id join access.class_adults m on m.class_id = a.class_id
+from album_photos p join albums a on a.id = p.album_id,
+  lateral (select distinct user_id, role from access.class_adults where class_id = a.class_id) m
 union all
-select i.photo_id, m.user_id, m.role from wishlist_items i join access.class_adults m on m.class_id = i.class_id
+select i.photo_id, m.user_id, m.role
+from wishlist_items i, lateral (select distinct user_id, role from access.class_adults where class_id = i.class_id) m
 union all
-select m.photo_id, r.user_id, r.role from messages m join access.thread_readers r on r.thread_id = m.thread_id
+select m.photo_id, r.user_id, r.role
+from messages m, lateral (select distinct user_id, role from access.thread_readers where thread_id = m.thread_id) r
 where m.unsent_at is null
 union all
 select p.photo_id, r.user_id, r.role from reports p join access.report_readers r on r.report_id = p.id where p.outcome is null

@@ -54,7 +54,8 @@ create view access.to_event_going (id, user_id, role) as
 select event_id, user_id, 'parent'::text from access.event_responders where answer <> 'no';
 create view access.to_slot (id, user_id, role) as
 select s.id, r.user_id, r.role
-from slots s join signups g on g.slot_id = s.id join access.event_readers r on r.event_id = s.event_id and r.user_id = g.user_id;
+from slots s join signups g on g.slot_id = s.id,
+  lateral (select distinct user_id, role from access.event_readers where event_id = s.event_id and user_id = g.user_id) r;
 create view access.to_student_points (id, user_id, role) as
 select student_id, user_id, role from access.point_readers;
 create view access.to_student_parents (id, user_id, role) as
