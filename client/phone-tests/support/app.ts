@@ -41,6 +41,8 @@ export function newLogin(): Login {
 /** Starts the whole app at an address, as a link would, and signed in if a login is given. */
 export async function openApp(path: string, login?: Login): Promise<void> {
   if (login) await signIn(await api('POST /api/sessions', { body: login }));
+  // Compiled here: with a cold cache on a busy machine, it can outlast the wait for a screen.
+  await import('@/shell/laterScreens');
   renderRouter('src/app', { initialUrl: path });
   jest.useRealTimers();
 }
