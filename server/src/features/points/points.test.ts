@@ -163,6 +163,8 @@ test("the report counts the school's own days, and its CSV keeps a name as text 
 
   expect(await csvOf('2027-03-02')).toBe(`First name,Last initial,Earned,Lost,Total\r\n"'=1+1,""José""",R,0,2,-2\r\n`);
   expect(await csvOf('2027-03-03')).toContain(',R,0,0,0');
+  await room.teacher.api('PATCH /api/me', { body: { language: 'es' } });
+  expect(await csvOf('2027-03-03')).toMatch(/^Nombre,Inicial del apellido,Ganados,Perdidos,Total\r\n/);
   const backwards = { params, query: { from: '2027-03-03', to: '2027-03-02' } };
   expect((await refusalOf(room.teacher.api('GET /api/classes/:classId/points/report', backwards))).fields).toEqual({
     to: { problem: 'ends_before_start' },

@@ -9,6 +9,8 @@ import type { Db } from '../../platform/database/database';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
+import { i18nFor } from '../../platform/i18n';
+import { loadUser } from '../accounts/users';
 import { accessClassAsTeacher } from '../joining/access';
 import { award, undo } from './awards';
 import { classPoints, classReport, studentPoints } from './queries';
@@ -78,8 +80,15 @@ export const points: Feature = {
       await app.write((change) =>
         audit(change, { actorId: actor.userId, action: 'points_exported', subjectId: params.classId }),
       );
+      const i18n = i18nFor((await loadUser(app.db, actor.userId)).language);
       return toCsv([
-        ['First name', 'Last initial', 'Earned', 'Lost', 'Total'],
+        [
+          i18n._({ id: 'csv.first_name', message: 'First name' }),
+          i18n._({ id: 'csv.last_initial', message: 'Last initial' }),
+          i18n._({ id: 'csv.earned', message: 'Earned' }),
+          i18n._({ id: 'csv.lost', message: 'Lost' }),
+          i18n._({ id: 'csv.total', message: 'Total' }),
+        ],
         ...rows.map(({ firstName, lastInitial, earned, lost, net }) => [firstName, lastInitial, earned, lost, net]),
       ]);
     }),

@@ -34,6 +34,15 @@ const itemUnneeded: NoticeKind<{ item: string }> = {
 };
 
 /** A parent who did not cancel it themselves is told, before they go shopping. */
+function tellUnneeded(change: Change, actor: Actor, item: LockedItem, parentId: string): Promise<void> {
+  return change.notify(itemUnneeded, {
+    audience: { kind: 'parent', id: parentId },
+    link: { type: 'wishlist', id: item.classId },
+    params: { item: item.name },
+    actorId: actor.userId,
+  });
+}
+
 async function cancelClaim(change: Change, actor: Actor, item: LockedItem, id: string): Promise<void> {
   const cancelled = await change.tx
     .updateTable('claims')
@@ -43,12 +52,22 @@ async function cancelClaim(change: Change, actor: Actor, item: LockedItem, id: s
     .executeTakeFirst();
   if (!cancelled) return;
   announceWishlist(change, item.classId);
-  await change.notify(itemUnneeded, {
-    audience: { kind: 'parent', id: cancelled.parentId },
-    link: { type: 'wishlist', id: item.classId },
-    params: { item: item.name },
-    actorId: actor.userId,
-  });
+  await tellUnneeded(change, actor, item, cancelled.parentId);
+}
+
+async function deleteItem(change: Change, actor: Actor, itemId: string): Promise<void> {
+  if (actor.role !== 'teacher') throw notFound();
+  const item = await accessItemToChange(change.tx, actor, itemId);
+  const stillBringing = await change.tx
+    .selectFrom('claims')
+    .select('parentId')
+    .distinct()
+    .where((eb) => eb.and({ itemId, cancelled: false, brought: false }))
+    .execute();
+  await change.tx.deleteFrom('wishlistItems').where('id', '=', itemId).execute();
+  if (item.photoId) await discardUnheldPhotos(change, [item.photoId]);
+  announceWishlist(change, item.classId);
+  for (const { parentId } of stillBringing) await tellUnneeded(change, actor, item, parentId);
 }
 
 async function saveItem(
@@ -127,13 +146,7 @@ export const wishlist: Feature = {
     }),
 
     route('DELETE /api/wishlist/:itemId', ({ app, actor, params }) =>
-      app.write(async (change) => {
-        if (actor.role !== 'teacher') throw notFound();
-        const { id, classId, photoId } = await accessItemToChange(change.tx, actor, params.itemId);
-        await change.tx.deleteFrom('wishlistItems').where('id', '=', id).execute();
-        if (photoId) await discardUnheldPhotos(change, [photoId]);
-        announceWishlist(change, classId);
-      }),
+      app.write((change) => deleteItem(change, actor, params.itemId)),
     ),
 
     route('POST /api/wishlist/:itemId/claims', async ({ app, actor, params, body }) => ({

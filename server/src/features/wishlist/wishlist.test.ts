@@ -60,6 +60,23 @@ test('a parent is told when the teacher cancels their claim, and not when they d
   expect((await noticesOf(server, room.parent)).filter((kind) => kind === 'item_unneeded')).toHaveLength(1);
 });
 
+test('deleting an item tells each parent who was still to bring it, once', async () => {
+  const room = await aClass(server, { parents: 4 });
+  const [twice, brought, withdrew] = room.parents;
+  const [{ id: itemId }, broughtId, withdrawnId] = [await anItem(room, 9), randomUUID(), randomUUID()];
+  for (const qty of [1, 2]) await claim(twice, itemId, qty);
+  await claim(brought, itemId, 1, broughtId);
+  await brought.api('PUT /api/claims/:claimId/brought', { params: { claimId: broughtId }, body: { brought: true } });
+  await claim(withdrew, itemId, 1, withdrawnId);
+  await withdrew.api('DELETE /api/claims/:claimId', { params: { claimId: withdrawnId } });
+
+  await room.teacher.api('DELETE /api/wishlist/:itemId', { params: { itemId } });
+  const told = [];
+  for (const parent of room.parents)
+    told.push((await noticesOf(server, parent)).filter((kind) => kind === 'item_unneeded').length);
+  expect(told).toEqual([1, 0, 0, 0]);
+});
+
 test("bad quantities, another's photo and another class's item are refused, and change nothing", async () => {
   const [room, other] = [await aClass(server), await aClass(server)];
   const { id } = await anItem(room, 3, undefined, {
