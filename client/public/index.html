@@ -46,11 +46,15 @@
         display: flex;
       }
       /* Two tones, so that the ring shows on the board and on paper alike. Fields draw their own. */
-      #root :focus-visible:not(input, textarea),
+      #root :focus-visible:not(input, textarea, h1),
       [aria-modal] :focus-visible:not(input, textarea) {
         outline: 2px solid #17453a;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #ffd45e;
+      }
+      /* A screen's title takes the focus for screen readers, and is no control. */
+      h1:focus-visible {
+        outline: none;
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     borderRadius: radius,
   },
-  compact: { minHeight: touchTarget, paddingHorizontal: space.m },
+  compact: { minWidth: touchTarget, minHeight: touchTarget, paddingHorizontal: space.m },
   label: { flexShrink: 1 },
   round: {
     width: touchTarget,

@@ -9,6 +9,8 @@ import { makeStyles } from './theme/theme';
 
 export type RowProps = Omit<TouchableProps, 'children'> & {
   title: string;
+  /** Cuts the title off after this many lines. */
+  titleLines?: number;
   detail?: string;
   /** Cuts the detail off after this many lines. */
   detailLines?: number;
@@ -25,6 +27,7 @@ export type RowProps = Omit<TouchableProps, 'children'> & {
 
 export function Row({
   title,
+  titleLines,
   detail,
   detailLines,
   icon,
@@ -41,7 +44,7 @@ export function Row({
     <>
       {icon ? <Icon name={icon} color={danger ? 'error' : 'primary'} /> : start}
       <View style={styles.text}>
-        <Text variant={bold ? 'strong' : 'body'} color={danger ? 'error' : 'onSurface'}>
+        <Text variant={bold ? 'strong' : 'body'} color={danger ? 'error' : 'onSurface'} numberOfLines={titleLines}>
           {title}
         </Text>
         {detail ? (

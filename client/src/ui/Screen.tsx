@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
 import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { useScreenFocus } from './focus/useScreenFocus';
 import { PaneContext, TabsContext } from './frame';
 import type { IconName } from './icons/Icon';
 import { AvoidKeyboard, FormScrollView } from './keyboard/keyboard';
@@ -43,6 +44,8 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
   const focused = useIsFocused();
   const hasFooter = Boolean(footer);
   const refreshControl = usePullToRefresh();
+  // Beside a list, a screen with no way back only fills the space until something is opened.
+  const root = useScreenFocus(focused && (pane !== 'detail' || Boolean(bar.back)));
   usePageTitle(pane === 'list' ? undefined : bar.title);
   useLayoutEffect(() => (focused && hasFooter ? hideTabs() : undefined), [focused, hasFooter, hideTabs]);
 
@@ -51,7 +54,9 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
   const width: ViewStyle = { width: '100%', maxWidth: (wide ? 1040 : readingWidth) + 2 * gutter, alignSelf: 'center' };
   const column: ViewStyle = {
     ...width,
-    paddingHorizontal: gutter,
+    // Each side by name, as a `List` in a browser needs.
+    paddingLeft: gutter,
+    paddingRight: gutter,
     paddingTop: gutter,
     paddingBottom: homeBar + (mainAction ? 96 : space.xl),
   };
@@ -60,6 +65,10 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
   const body = (
     <>
       <View style={styles.fill}>
+        {/* First, or a keyboard would reach it only past the end of an endless list. */}
+        {mainAction && (
+          <Button {...mainAction} variant="yellow" style={[styles.floating, { bottom: homeBar + space.l }]} />
+        )}
         {layout === 'scroll' ? (
           <Scroller
             // Lets a keyboard scroll content that holds no control.
@@ -73,9 +82,6 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
         ) : (
           <ColumnContext value={column}>{children}</ColumnContext>
         )}
-        {mainAction && (
-          <Button {...mainAction} variant="yellow" style={[styles.floating, { bottom: homeBar + space.l }]} />
-        )}
       </View>
       {hasFooter && (
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
@@ -86,7 +92,11 @@ export function Screen({ layout = 'scroll', wide, mainAction, footer, children, 
   );
 
   return (
-    <View {...(pane === 'list' ? { role: 'region', 'aria-label': bar.title } : { role: 'main' })} style={styles.screen}>
+    <View
+      ref={root}
+      {...(pane === 'list' ? { role: 'region', 'aria-label': bar.title } : { role: 'main' })}
+      style={styles.screen}
+    >
       <TopBar {...bar} />
       {pane !== 'list' && <OfflineNotice />}
       {hasFooter || layout === 'fill' ? <AvoidKeyboard>{body}</AvoidKeyboard> : body}
@@ -99,6 +109,13 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   stack: { flexGrow: 1, gap: space.xl },
   inset: { paddingTop: space.l },
-  floating: { position: 'absolute', end: space.l, minHeight: 56, paddingStart: 20, boxShadow: floatingShadow },
+  floating: {
+    position: 'absolute',
+    zIndex: 1,
+    end: space.l,
+    minHeight: 56,
+    paddingStart: 20,
+    boxShadow: floatingShadow,
+  },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.outlineVariant },
 }));

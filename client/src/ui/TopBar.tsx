@@ -22,6 +22,8 @@ export type TopBarProps = {
   toolbar?: ReactNode;
 };
 
+export const topBarHeight = 60;
+
 export function goBack(fallback: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
@@ -57,7 +59,7 @@ export function TopBar({ title, subtitle, back, titleStart, actions, toolbar }: 
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 60,
+    minHeight: topBarHeight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

@@ -6,10 +6,13 @@ type OnDemand<Props> = ComponentType<Props> & {
 };
 
 /**
- * A component whose code is no part of the web app's first download. It draws nothing until that has come.
+ * A component whose code is no part of the web app's first download. Until that has come, it draws `Meanwhile`.
  * Not `lazy`, since React holds back whatever has suspended for 300 ms, even if the code was on the device.
  */
-export function onDemand<Props extends object>(load: () => Promise<ComponentType<Props>>): OnDemand<Props> {
+export function onDemand<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  Meanwhile?: ComponentType,
+): OnDemand<Props> {
   let held: ComponentType<Props> | undefined;
   async function fetchCode(): Promise<ComponentType<Props>> {
     held ??= await load();
@@ -26,7 +29,7 @@ export function onDemand<Props extends object>(load: () => Promise<ComponentType
       );
     }, [Loaded]);
     if (failure) throw failure;
-    return Loaded ? <Loaded {...props} /> : null;
+    return Loaded ? <Loaded {...props} /> : Meanwhile && <Meanwhile />;
   }
 
   return Object.assign(OnceLoaded, { preload: () => void fetchCode().catch(() => undefined) });

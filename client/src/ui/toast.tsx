@@ -1,12 +1,12 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { Board } from './Board';
 import { Button } from './Button';
 import { errorMessage } from './errorMessage';
 import { Icon } from './icons/Icon';
 import { Text } from './Text';
-import { floatingShadow, radius, space } from './theme/metrics';
+import { topBarHeight } from './TopBar';
+import { floatingShadow, radius, space, touchTarget } from './theme/metrics';
 import { makeStyles } from './theme/theme';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -27,11 +27,15 @@ function Slip({ text1, isVisible, hide, props: { action, failed } = {} }: ToastC
   const styles = useStyles();
   // The live region stays mounted, since browsers announce only changes to one that is already there.
   return (
-    <View role="status" style={styles.region} pointerEvents="box-none">
+    <View role="status" style={[styles.region, action && styles.betweenButtons]} pointerEvents="box-none">
       {isVisible && (
-        <Board style={styles.slip} pointerEvents={action ? 'auto' : 'none'}>
+        <View
+          testID="toast"
+          style={[styles.slip, failed && styles.failed, action && styles.withAction]}
+          pointerEvents={action ? 'auto' : 'none'}
+        >
           {failed && <Icon name="alert-circle-outline" color="error" />}
-          <Text variant="label" style={styles.text}>
+          <Text variant="label" color={failed ? 'onErrorContainer' : 'onPrimaryContainer'} style={styles.text}>
             {text1}
           </Text>
           {action && (
@@ -45,7 +49,7 @@ function Slip({ text1, isVisible, hide, props: { action, failed } = {} }: ToastC
               }}
             />
           )}
-        </Board>
+        </View>
       )}
     </View>
   );
@@ -56,13 +60,16 @@ const config = { success: (params: ToastConfigParams<Options>) => <Slip {...para
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? ({ type: 'timing', duration: 0 } as const) : undefined;
-  // At the top, where it covers neither the keyboard, a bottom sheet nor the main action.
-  return <Toast config={config} animationConfig={animation} topOffset={insets.top + 68} />;
+  // Over the top bar's title, where it hides no content, and no keyboard or bottom sheet hides it.
+  return <Toast config={config} animationConfig={animation} topOffset={insets.top + space.xs} />;
 }
 
 const useStyles = makeStyles((colors) => ({
-  region: { maxWidth: 520, paddingHorizontal: space.l },
+  region: { maxWidth: 560, paddingHorizontal: space.s },
+  // One that takes presses leaves Back and the last of the bar's buttons free.
+  betweenButtons: { paddingHorizontal: touchTarget + space.s },
   slip: {
+    minHeight: topBarHeight - 2 * space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
@@ -70,7 +77,10 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius,
     borderWidth: 1,
     borderColor: colors.outline,
+    backgroundColor: colors.primaryContainer,
     boxShadow: floatingShadow,
   },
-  text: { flexShrink: 1, paddingVertical: space.m },
+  failed: { backgroundColor: colors.errorContainer },
+  withAction: { gap: 0, paddingStart: space.m, paddingEnd: 0 },
+  text: { flexShrink: 1, paddingVertical: space.xs },
 }));

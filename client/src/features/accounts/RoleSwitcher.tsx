@@ -44,6 +44,6 @@ export function AccountRow() {
   const { t } = useLingui();
   const { name, role, roles } = useMe();
   const detail = roleName(role);
-  const row = { title: name, detail, start: <AdultAvatar name={name} size={32} /> };
+  const row = { title: name, titleLines: 2, detail, start: <AdultAvatar name={name} size={32} /> };
   return roles.length > 1 ? <RoleSwitcher {...row} aria-label={t`${name} ${detail}, switch role`} /> : <Row {...row} />;
 }

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     padding: space.l,
     borderRadius: radius,
   },
-  inset: { marginHorizontal: space.m },
+  inset: { marginHorizontal: space.l },
   code: { letterSpacing: 2, writingDirection: 'ltr' },
   off: { textDecorationLine: 'line-through' },
 });

@@ -169,7 +169,7 @@ function Marker({ label, waiting }: { label: string; waiting?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: space.s },
+  content: { paddingLeft: 0, paddingRight: 0, paddingTop: 0, paddingBottom: space.s },
   header: { height: 48, alignItems: 'center', justifyContent: 'center' },
   marker: { flexDirection: 'row', justifyContent: 'center', paddingVertical: space.s },
   jump: { position: 'absolute', bottom: space.m, alignSelf: 'center', boxShadow: floatingShadow },
