@@ -98,6 +98,9 @@ test('a teacher adds a skill, awards several and the whole class, and exports th
   await button(page, 'Save').click();
   await expect(button(page, 'Delete Tidy desk')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Delete Teamwork').click();
+  await button(page.getByRole('dialog', { name: 'Delete Teamwork?' }), 'Delete').click();
+  await expect(shown(page, 'Teamwork')).toHaveCount(0);
   await button(page, 'Close').click();
 
   await button(page, 'Whole class').click();

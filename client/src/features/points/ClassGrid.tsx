@@ -20,7 +20,7 @@ import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { radius, space } from '@/ui/theme/metrics';
+import { radius, space, useIsWide } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import { nameInClass } from '../joining/matching';
 import { ScopeChips } from '../joining/ScopeSwitcher';
@@ -55,7 +55,7 @@ const StudentTile = memo(function StudentTile({ selected, onPress, ...student }:
         </Cheer>
         <PointsPill total value={student.subtotal} style={styles.count} />
       </View>
-      <Inline gap="xs">
+      <Inline gap="xs" style={styles.name}>
         {selected && <Icon name="check" size={18} color="primary" />}
         <Text variant="label" numberOfLines={2} centered style={{ flexShrink: 1 }}>
           {name}
@@ -105,21 +105,23 @@ function AwardDialog({
       {skills.length === 0 && (
         <Row title={t`No skills yet`} detail={t`Add some with Edit skills, in this screen's menu.`} />
       )}
-      <Grid minWidth={150} gap={space.s}>
-        {skills.map((skill) => (
-          <Touchable
-            key={skill.id}
-            aria-label={`${skillLabel(skill.name, skill.key)} ${formatSigned(skill.value)}`}
-            onPress={() => award(skill)}
-            style={styles.skill}
-          >
-            <PointsPill value={skill.value} />
-            <Text variant="label" style={{ flex: 1 }}>
-              {skillLabel(skill.name, skill.key)}
-            </Text>
-          </Touchable>
-        ))}
-      </Grid>
+      <View style={styles.skills}>
+        <Grid minWidth={150} gap={space.s}>
+          {skills.map((skill) => (
+            <Touchable
+              key={skill.id}
+              aria-label={`${skillLabel(skill.name, skill.key)} ${formatSigned(skill.value)}`}
+              onPress={() => award(skill)}
+              style={styles.skill}
+            >
+              <PointsPill value={skill.value} />
+              <Text variant="label" style={{ flex: 1 }}>
+                {skillLabel(skill.name, skill.key)}
+              </Text>
+            </Touchable>
+          ))}
+        </Grid>
+      </View>
     </Dialog>
   );
 }
@@ -138,6 +140,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
   );
   const [selection, setSelection] = useState<string[]>();
   const [awarding, setAwarding] = useState<Student[]>();
+  const wide = useIsWide();
   const [tool, setTool] = useState<'skills' | 'report'>();
 
   const press = useCallback(
@@ -210,7 +213,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
                   onPress={() => setSelection(selection ? undefined : [])}
                 />
               </Inline>
-              <Grid minWidth={94} gap={space.xs}>
+              <Grid minWidth={wide ? 128 : 94} gap={space.xs}>
                 {students.map((student) => (
                   <StudentTile
                     key={student.id}
@@ -243,6 +246,8 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius,
   },
+  name: { maxWidth: '100%' },
+  skills: { paddingHorizontal: space.s },
   selected: { backgroundColor: colors.primaryContainer },
   count: { position: 'absolute', top: -8, end: -14, minWidth: 28, minHeight: 28 },
   skill: {

@@ -17,7 +17,7 @@ export function Scoreboard({ child, heading, total }: { child: Child; heading: s
       </Cheer>
       <View style={{ flex: 1 }}>
         <Text variant="heading">{heading}</Text>
-        <Text variant="display" color="yellow" role="status">
+        <Text variant="display" color="yellow" role="status" maxFontSizeMultiplier={1.4}>
           {plural(total, { one: '# point', other: '# points' })}
         </Text>
       </View>
@@ -27,5 +27,5 @@ export function Scoreboard({ child, heading, total }: { child: Child; heading: s
 
 const styles = StyleSheet.create({
   slate: { flexDirection: 'row', alignItems: 'center', gap: space.l, padding: space.l, borderRadius: radius },
-  inset: { marginHorizontal: space.m },
+  inset: { marginHorizontal: space.l },
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { api } from '@/sync/api';
 import { Button, IconButton } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
 import { Dialog } from '@/ui/Dialog';
 import { FormDialog } from '@/ui/form/FormDialog';
 import { useForm } from '@/ui/form/useForm';
@@ -56,8 +57,17 @@ export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) 
   const [editing, setEditing] = useState<Skill>();
   if (editing) return <SkillForm {...props} skill={editing} onClose={() => setEditing(undefined)} />;
 
-  const remove = (skillId: string) =>
-    api('DELETE /api/classes/:classId/skills/:skillId', { params: { classId, skillId } }).then(onChange, toastError);
+  async function remove(skillId: string, name: string) {
+    const question = {
+      title: t`Delete ${name}?`,
+      message: t`Past awards stay as they were.`,
+      action: t`Delete`,
+      danger: true,
+    };
+    if (await confirm(question))
+      onChange(await api('DELETE /api/classes/:classId/skills/:skillId', { params: { classId, skillId } }));
+  }
+
   return (
     <Dialog
       title={t`Skills`}
@@ -86,7 +96,7 @@ export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) 
                   icon="delete-outline"
                   color="onSurfaceVariant"
                   label={t`Delete ${name}`}
-                  onPress={() => remove(id)}
+                  onPress={() => remove(id, name).catch(toastError)}
                 />
               }
             />
