@@ -13,6 +13,7 @@ import { deviceEndpoints } from './devices';
 import { digestEndpoints } from './digest';
 import { emailEndpoints } from './email';
 import { exportEndpoints } from './exports';
+import { firstStepEndpoints } from './firstSteps';
 import { joiningEndpoints } from './joining';
 import { messageEndpoints } from './messages';
 import { moderationEndpoints } from './moderation';
@@ -56,6 +57,7 @@ export const endpoints = {
   ...reachEndpoints,
   ...schedulingEndpoints,
   ...todoEndpoints,
+  ...firstStepEndpoints,
   ...attendanceEndpoints,
   ...digestEndpoints,
   ...messageEndpoints,

@@ -14,6 +14,7 @@ import { devices } from './devices/routes';
 import { digest } from './digest/routes';
 import { email } from './email/routes';
 import { dataExports } from './exports/routes';
+import { firstSteps } from './firstSteps/routes';
 import { joining } from './joining/routes';
 import { messages } from './messages/routes';
 import { moderation } from './moderation/routes';
@@ -57,6 +58,7 @@ export const features: Feature[] = [
   reach,
   scheduling,
   todo,
+  firstSteps,
   attendance,
   digest,
   messages,

@@ -13,7 +13,7 @@ import { useDraft } from '@/sync/useDraft';
 import { refresh, useQuery } from '@/sync/useQuery';
 import { confirm } from '@/ui/confirm';
 import { Select } from '@/ui/Select';
-import { Section, Sheet } from '@/ui/Sheet';
+import { Section } from '@/ui/Sheet';
 import { goBack } from '@/ui/TopBar';
 import { toast } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
@@ -134,22 +134,22 @@ export function NewAnnouncementScreen() {
           onChange={(next) => setDraft((now) => ({ ...now, attachments: next(now.attachments) }))}
         />
       }
-      onSubmit={send}
-    >
-      {(teaches ? classes.length > 1 : places.length > 0) && (
-        <Sheet padded>
-          {teaches ? (
-            <ClassChoice label={t`Send to`} value={classIds} onChange={(ids) => change({ classIds: ids })} />
-          ) : (
+      audience={
+        teaches ? (
+          <ClassChoice label={t`Send to`} value={classIds} onChange={(ids) => change({ classIds: ids })} />
+        ) : (
+          places.length > 0 && (
             <Select
               label={t`Send to`}
               options={places}
               value={place?.value}
               onChange={(value) => change({ place: value })}
             />
-          )}
-        </Sheet>
-      )}
+          )
+        )
+      }
+      onSubmit={send}
+    >
       <AskFields value={draft.ask} onChange={(ask) => change({ ask })} />
       <Section>
         <SwitchRow

@@ -9,6 +9,7 @@ import { newId } from '@/device/ids';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { DaySelect } from '@/ui/DaySelect';
+import { DiscardButton } from '@/ui/DiscardButton';
 import { FormError } from '@/ui/form/FormError';
 import type { Form } from '@/ui/form/useForm';
 import { Column, Inline, Pair } from '@/ui/layout';
@@ -168,8 +169,9 @@ export function EventFields({
   form,
   title,
   action,
+  onDiscard,
   children,
-}: Props & { title: string; action: string; children?: ReactNode }) {
+}: Props & { title: string; action: string; onDiscard?: () => void; children?: ReactNode }) {
   const { t } = useLingui();
   const { type, hours, jobs, slotMinutes } = form.values;
 
@@ -187,6 +189,7 @@ export function EventFields({
     <Screen
       title={title}
       back="/calendar"
+      actions={onDiscard && <DiscardButton disabled={form.busy} onDiscard={onDiscard} />}
       footer={
         <Column padded gap="s">
           <FormError form={form} />

@@ -40,8 +40,19 @@ function NewEvent({ asked }: { asked: Asked }) {
   });
   const { values, changed } = form;
   useEffect(() => (changed ? setDraft(values) : undefined), [values, changed, setDraft]);
+
+  function discard() {
+    clearDraft();
+    goBack('/calendar');
+  }
+
   return (
-    <EventFields form={form as unknown as Form<EventContent>} title={t`New event`} action={t`Create event`}>
+    <EventFields
+      form={form as unknown as Form<EventContent>}
+      title={t`New event`}
+      action={t`Create event`}
+      onDiscard={draft?.title ? discard : undefined}
+    >
       <ClassChoice label={t`For`} {...form.field('classIds')} />
     </EventFields>
   );

@@ -7,6 +7,7 @@ import { Board } from '@/ui/Board';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space } from '@/ui/theme/metrics';
+import { nameClasses } from '../joining/nameClasses';
 import { Translatable } from '../translation/Translatable';
 import type { Occasion } from './occasions';
 import { describeHours, describeWhen } from './words';
@@ -40,7 +41,7 @@ export function EventRow({ occasion }: { occasion: Occasion }) {
   const when =
     day === endDay
       ? `${formatPlainDay(day, { weekday: 'long' })} · ${hours ? describeHours(hours) : t`All day`}`
-      : describeWhen(event);
+      : describeWhen(event, '\n');
   const status = statusOf(occasion, useMe().role === 'parent');
   return (
     <Touchable href={`/calendar/${id}`} style={styles.row}>
@@ -63,7 +64,7 @@ export function EventRow({ occasion }: { occasion: Occasion }) {
         </Translatable>
         <Text variant="detail">{when}</Text>
         <Text variant="caption">
-          {[...children.map(({ firstName }) => firstName), ...classes.map(({ name }) => name)].join(' · ')}
+          {[...children.map(({ firstName }) => firstName), nameClasses(classes)].join(' · ')}
         </Text>
         {status && (
           <View style={styles.status}>

@@ -120,7 +120,9 @@ function Details({ event, onChange }: Props) {
         <Row
           icon={eventLooks[type].icon}
           title={t(eventLooks[type].label)}
-          detail={event.children.map(({ firstName }) => firstName).join(', ')}
+          detail={[...event.children.map(({ firstName }) => firstName), ...event.classes.map(({ name }) => name)].join(
+            ' · ',
+          )}
         />
         {reminderMinutes !== null && (
           <Row
@@ -162,12 +164,7 @@ export function EventScreen() {
     />
   );
   return (
-    <Screen
-      title={query.data?.title ?? t`Event`}
-      subtitle={query.data?.classes.map(({ name }) => name).join(', ')}
-      back="/calendar"
-      actions={query.data?.can.edit && menu}
-    >
+    <Screen title={query.data?.title ?? t`Event`} back="/calendar" actions={query.data?.can.edit && menu}>
       <Loaded query={query}>{(event) => <Details event={event} onChange={query.set} />}</Loaded>
     </Screen>
   );

@@ -20,11 +20,11 @@ export function describeHours({ starts, ends }: { starts: string; ends: string }
   return `${formatTimeOfDay(starts)}–${formatTimeOfDay(ends)}`;
 }
 
-export function describeWhen({ startDay, endDay, hours, slotMinutes }: CalendarEvent): string {
+export function describeWhen({ startDay, endDay, hours, slotMinutes }: CalendarEvent, beforeHours = ' · '): string {
   const [first, last] = [formatPlainDay(startDay), formatPlainDay(endDay)];
   if (hours && startDay !== endDay && !slotMinutes)
     return `${first}, ${formatTimeOfDay(hours.starts)} – ${last}, ${formatTimeOfDay(hours.ends)}`;
-  return `${startDay === endDay ? first : `${first} – ${last}`} · ${hours ? describeHours(hours) : t`All day`}`;
+  return `${startDay === endDay ? first : `${first} – ${last}`}${beforeHours}${hours ? describeHours(hours) : t`All day`}`;
 }
 
 export function slotName({ label, time }: Slot): string {

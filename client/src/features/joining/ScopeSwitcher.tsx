@@ -9,33 +9,35 @@ import { Chip } from '@/ui/Chip';
 import { Picker } from '@/ui/Select';
 import { Text } from '@/ui/Text';
 import { space, useIsWide } from '@/ui/theme/metrics';
-import { useScope } from './scope';
+import { MOST_CHIPS, useScope } from './scope';
 
 const FILTERED = ['/', '/calendar', '/points', '/signups', '/signups/wishlist', '/albums'];
 
-/** Past this many, the chosen chip could sit out of sight. */
-const MOST_CHIPS = 6;
+type Props = { oneOnly?: boolean; onChosen?: () => void };
 
-function ChoiceList({ oneOnly }: { oneOnly?: boolean }) {
+function ChoiceList({ oneOnly, onChosen }: Props) {
   const { t } = useLingui();
   const { choices, current, choose } = useScope({ oneOnly });
   const [open, setOpen] = useState(false);
   return (
-    <View style={[styles.line, styles.chips]}>
-      <Chip label={current.label} icon="chevron-down" onPress={() => setOpen(true)} />
+    <View style={styles.line}>
+      <Chip label={current.label} icon="chevron-down" style={styles.opener} onPress={() => setOpen(true)} />
       <Picker
         title={t`Show`}
         open={open}
         onClose={() => setOpen(false)}
         options={choices.map(({ key, label }) => ({ value: key, label }))}
         value={current.key}
-        onChange={choose}
+        onChange={(key) => {
+          choose(key);
+          onChosen?.();
+        }}
       />
     </View>
   );
 }
 
-function Choices({ stacked, oneOnly, onChosen }: { stacked?: boolean; oneOnly?: boolean; onChosen?: () => void }) {
+function Choices({ stacked, oneOnly, onChosen }: Props & { stacked?: boolean }) {
   const { t } = useLingui();
   const { choices, current, choose } = useScope({ oneOnly });
   return (
@@ -69,7 +71,12 @@ export function JoinButton() {
 export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
   const { choices } = useScope();
   if (useIsWide() || choices.length === 0) return null;
-  if (choices.length > MOST_CHIPS) return <ChoiceList oneOnly={oneOnly} />;
+  if (choices.length > MOST_CHIPS)
+    return (
+      <View style={styles.chips}>
+        <ChoiceList oneOnly={oneOnly} />
+      </View>
+    );
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
       <Choices oneOnly={oneOnly} />
@@ -82,16 +89,13 @@ export function SidebarSwitcher() {
   const { t } = useLingui();
   const { choices } = useScope();
   const path = usePathname();
+  const props = { oneOnly: path === '/points', onChosen: () => FILTERED.includes(path) || router.navigate('/') };
   return (
     <View style={[styles.stack, styles.side]}>
       {choices.length > 0 && (
         <>
           <Text variant="caption">{choices[1]?.filter.studentId ? t`Children` : t`Classes`}</Text>
-          <Choices
-            stacked
-            oneOnly={path === '/points'}
-            onChosen={() => FILTERED.includes(path) || router.navigate('/')}
-          />
+          {choices.length > MOST_CHIPS ? <ChoiceList {...props} /> : <Choices stacked {...props} />}
         </>
       )}
       {useMe().role === 'parent' && <Chip label={t`Join a class`} icon="plus" href="/join" />}
@@ -103,5 +107,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.s },
   stack: { gap: space.s },
   chips: { paddingHorizontal: space.l, paddingBottom: space.m },
+  opener: { flexGrow: 1, flexShrink: 1, flexDirection: 'row-reverse', justifyContent: 'space-between' },
   side: { paddingHorizontal: space.s },
 });

@@ -3,6 +3,9 @@ import { t } from '@lingui/core/macro';
 import { useMe } from '@/sync/session';
 import { useDraft } from '@/sync/useDraft';
 
+/** More choices than this are picked from a list: as chips they would fill the screen, or sit out of sight. */
+export const MOST_CHIPS = 6;
+
 export interface Scope {
   key: string;
   label: string;

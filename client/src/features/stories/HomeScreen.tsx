@@ -5,7 +5,9 @@ import { useMe } from '@/sync/session';
 import { usePagedQuery } from '@/sync/useQuery';
 import { IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { onDemand } from '@/ui/onDemand';
 import { Screen } from '@/ui/Screen';
+import { useFirstSteps } from '../firstSteps/useFirstSteps';
 import { FirstStep, JoinStatus } from '../joining/JoinStatus';
 import { JoinButton, ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
@@ -15,16 +17,20 @@ import { TodoList } from '../todo/TodoList';
 import { Feed, Gap } from './Feed';
 import { UnsentStory } from './UnsentStory';
 
+const TeacherChecklist = onDemand(async () => (await import('../firstSteps/TeacherChecklist')).TeacherChecklist);
+
 export function HomeScreen() {
   const { t } = useLingui();
   const { can, classes, role } = useMe();
   const feed = usePagedQuery('GET /api/stories', { query: useScope().current.filter }, { staleOn: ['stories'] });
   const unsent = useOutbox('story').filter(({ id }) => !feed.items?.some((story) => story.id === id));
+  const steps = useFirstSteps();
 
   const header = (
     <View>
       <Greeting />
       <JoinStatus />
+      {steps && <TeacherChecklist steps={steps} />}
       {role !== 'student' && <TodoList />}
       {[...unsent].reverse().map((story) => (
         <View key={story.id}>
@@ -54,6 +60,7 @@ export function HomeScreen() {
         role !== 'student' && (
           <>
             <JoinButton />
+            {can.post && <IconButton icon="camera-outline" label={t`Post a photo`} href="/stories/new?camera=1" />}
             {can.post && <IconButton icon="bullhorn-outline" label={t`New announcement`} href="/announcements/new" />}
             <Bell />
           </>
@@ -65,7 +72,7 @@ export function HomeScreen() {
       <Feed
         feed={feed}
         header={header}
-        empty={classes.length === 0 ? <FirstStep /> : unsent.length === 0 && nothingYet}
+        empty={classes.length === 0 ? steps?.hasClass !== false && <FirstStep /> : unsent.length === 0 && nothingYet}
       />
     </Screen>
   );

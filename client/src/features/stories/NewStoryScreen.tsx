@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { enqueue } from '@/sync/outbox';
@@ -18,6 +18,7 @@ import { isBlank, useNewStoryDraft } from './storyDraft';
 export function NewStoryScreen() {
   const { t } = useLingui();
   const { classes, can } = useMe();
+  const { camera } = useLocalSearchParams();
   const likely = useLikelyClassIds();
   const saved = useNewStoryDraft();
   const [draft, setDraft, clearDraft] = saved;
@@ -51,27 +52,28 @@ export function NewStoryScreen() {
       action={draft.sendAt ? t`Schedule` : t`Post`}
       draft={saved}
       changed={!isBlank(draft)}
+      cameraFirst={Boolean(camera)}
+      audience={
+        <ClassChoice
+          label={t`Post to`}
+          value={classIds}
+          onChange={(ids) => setDraft({ ...draft, classIds: ids })}
+          error={tried && classIds.length === 0 ? t`Choose at least one class.` : undefined}
+        />
+      }
       onSubmit={post}
     >
-      {(classes.length > 1 || albums.length > 0) && (
+      {albums.length > 0 && (
         <Sheet padded>
-          <ClassChoice
-            label={t`Post to`}
-            value={classIds}
-            onChange={(ids) => setDraft({ ...draft, classIds: ids })}
-            error={tried && classIds.length === 0 ? t`Choose at least one class.` : undefined}
+          <Select
+            label={t`Also add to an album`}
+            options={[
+              { value: '', label: t`No album` },
+              ...albums.map(({ id, title, className }) => ({ value: id, label: title, detail: className })),
+            ]}
+            value={albumId ?? ''}
+            onChange={(id) => setDraft({ ...draft, albumId: id })}
           />
-          {albums.length > 0 && (
-            <Select
-              label={t`Also add to an album`}
-              options={[
-                { value: '', label: t`No album` },
-                ...albums.map(({ id, title, className }) => ({ value: id, label: title, detail: className })),
-              ]}
-              value={albumId ?? ''}
-              onChange={(id) => setDraft({ ...draft, albumId: id })}
-            />
-          )}
         </Sheet>
       )}
       <SendLater value={draft.sendAt} onChange={(sendAt) => setDraft({ ...draft, sendAt })} />

@@ -21,6 +21,7 @@ import { Text, UserText } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space, touchTarget } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
+import { nameClasses } from '../joining/nameClasses';
 import { Mosaic } from '../photos/Mosaic';
 import { describeSeen } from '../reach/words';
 import { type Shown, Translatable } from '../translation/Translatable';
@@ -167,12 +168,32 @@ function SeenBy({ story: { id: storyId } }: { story: Story }) {
   );
 }
 
+/** Several children huddle, and are named under the author, or they would leave the author's name no room. */
+function Whose({ story: { children } }: { story: Story }) {
+  if (children.length === 0) return null;
+  return (
+    <View style={styles.child}>
+      <View style={styles.huddle}>
+        {children.map(({ id }) => (
+          <ChildAvatar key={id} id={id} size={26} />
+        ))}
+      </View>
+      {children.length === 1 && (
+        <Text variant="caption" numberOfLines={1}>
+          {children[0]?.firstName}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean }) {
   const { t } = useLingui();
   const me = useMe();
   const { author, classes, children, can, announcement } = story;
   const facts = [
-    announcement?.to ?? classes.map(({ name }) => name).join(', '),
+    announcement?.to ?? nameClasses(classes),
+    children.length > 1 && children.map(({ firstName }) => firstName).join(', '),
     formatAgo(story.postedAt),
     story.edited && t`Edited`,
   ];
@@ -181,17 +202,12 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
       <Inline gap="m" style={styles.header}>
         <AdultAvatar name={author.name} />
         <View style={styles.names}>
-          <Text variant="strong">{personName(author.name)}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {personName(author.name)}
+          </Text>
           <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
         </View>
-        {children.map((child) => (
-          <View key={child.id} style={styles.child}>
-            <ChildAvatar id={child.id} size={26} />
-            <Text variant="caption" numberOfLines={1}>
-              {child.firstName}
-            </Text>
-          </View>
-        ))}
+        <Whose story={story} />
         {can.edit && <StoryMenu {...{ story, inFeed }} />}
       </Inline>
       {announcement && (
@@ -224,6 +240,7 @@ const styles = StyleSheet.create({
   header: { paddingVertical: space.m, paddingStart: space.l, paddingEnd: space.s },
   names: { flex: 1 },
   child: { alignItems: 'center', minWidth: touchTarget, maxWidth: 72 },
+  huddle: { maxWidth: 54, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
   text: { marginHorizontal: space.l },
   kind: { marginHorizontal: space.l, marginBottom: space.s },
   title: { marginBottom: space.xs },

@@ -1,10 +1,10 @@
 import { limits } from '@classroom/contract/limits';
 import type { Photo } from '@classroom/contract/photos';
 import { t } from '@lingui/core/macro';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Draft } from '@/sync/useDraft';
-import { Button, IconButton } from '@/ui/Button';
-import { confirm } from '@/ui/confirm';
+import { Button } from '@/ui/Button';
+import { DiscardButton } from '@/ui/DiscardButton';
 import { errorMessage, fieldMessage } from '@/ui/errorMessage';
 import { Column, Inline } from '@/ui/layout';
 import { Note } from '@/ui/Note';
@@ -31,9 +31,13 @@ type Props<D> = {
   noComments?: boolean;
   /** Starts in the title. */
   autoFocus?: boolean;
+  /** The choice of who gets it, above the text. */
+  audience?: ReactNode;
+  /** Opens the camera at once. */
+  cameraFirst?: boolean;
   /** Under the text and photos. */
   attachments?: ReactNode;
-  /** The choice of audience, and whatever else is to be set. */
+  /** Whatever else is to be set. */
   children?: ReactNode;
   onSubmit: () => Promise<void>;
 };
@@ -62,6 +66,8 @@ export function StoryForm<D extends StoryDraft>({
   changed,
   noComments,
   autoFocus,
+  audience,
+  cameraFirst,
   attachments,
   children,
   onSubmit,
@@ -77,6 +83,10 @@ export function StoryForm<D extends StoryDraft>({
     onPhoto: (id) => setDraft((now) => ({ ...now, photos: [...now.photos, { id }] })),
   });
   const [problem, titleProblem] = [problemWith(draft), problemWithTitle(draft)];
+  const openCamera = useEffectEvent(picker.openCamera);
+  useEffect(() => {
+    if (cameraFirst) openCamera();
+  }, [cameraFirst]);
 
   async function submit() {
     setTried(Boolean(problem ?? titleProblem));
@@ -89,8 +99,7 @@ export function StoryForm<D extends StoryDraft>({
     setBusy(false);
   }
 
-  async function discard() {
-    if (!(await confirm({ title: t`Discard what you entered?`, action: t`Discard`, danger: true }))) return;
+  function discard() {
     clearDraft();
     goBack('/');
   }
@@ -99,11 +108,7 @@ export function StoryForm<D extends StoryDraft>({
     <Screen
       title={title}
       back="/"
-      actions={
-        changed && (
-          <IconButton icon="delete-outline" label={t`Discard draft`} disabled={busy || picker.busy} onPress={discard} />
-        )
-      }
+      actions={changed && <DiscardButton disabled={busy || picker.busy} onDiscard={discard} />}
       footer={
         <Column gap="s" padded>
           {failure && <Note tone="error" text={failure} />}
@@ -112,6 +117,7 @@ export function StoryForm<D extends StoryDraft>({
       }
     >
       <Sheet padded>
+        {audience}
         {draft.title !== undefined && (
           <TextField
             label={t`Title`}

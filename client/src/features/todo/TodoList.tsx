@@ -1,19 +1,17 @@
 import type { Todo } from '@classroom/contract/todo';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { Button } from '@/ui/Button';
 import { onDemand } from '@/ui/onDemand';
-import { Row, RowButton } from '@/ui/Row';
+import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
 import { space } from '@/ui/theme/metrics';
-import { NotesRow, useNotes } from '../attendance/NotesRow';
-import { useWaitingFamilies } from '../joining/useWaitingFamilies';
-import { useUnreadMessages } from '../messages/useUnreadMessages';
 import { TodoRow } from './TodoRow';
+import { useTeacherRows } from './useTeacherRows';
 
 const AnswerDialog = onDemand(async () => (await import('../announcements/parts')).AnswerDialog);
 
@@ -23,34 +21,6 @@ const SHOWN_AT_FIRST = 3;
 /** A slip is signed for one child at a time. */
 function oneEach(todo: Todo): Todo[] {
   return todo.kind === 'sign' ? todo.children.map((child) => ({ ...todo, children: [child] })) : [todo];
-}
-
-function useTeacherRows(): ReactNode[] {
-  const { t } = useLingui();
-  const { role, classes } = useMe();
-  const [waiting, unread, notes] = [useWaitingFamilies(), useUnreadMessages(), useNotes()];
-  if (role !== 'teacher') return [];
-  return [
-    waiting > 0 && (
-      <Row
-        key="links"
-        icon="account-plus-outline"
-        title={plural(waiting, { one: '# family is waiting to join', other: '# families are waiting to join' })}
-        actions={
-          <RowButton label={t`Review`} href={classes.length === 1 ? `/classes/${classes[0]?.id}` : '/classes'} />
-        }
-      />
-    ),
-    notes.length > 0 && <NotesRow key="notes" />,
-    unread > 0 && (
-      <Row
-        key="unread"
-        icon="message-outline"
-        title={plural(unread, { one: '# message to read', other: '# messages to read' })}
-        href="/messages"
-      />
-    ),
-  ].filter(Boolean);
 }
 
 /** The top of Home: what someone owes or awaits across all of their classes, whatever the switcher shows. */
@@ -82,7 +52,7 @@ export function TodoList() {
   return (
     <>
       {rows.length > 0 && (
-        <View role="region" aria-label={t`To do`} style={[spaced, { marginTop: space.s }]}>
+        <View role="region" aria-label={t`To do`} style={[spaced, { marginTop: space.m }]}>
           <Section title={t`To do`}>
             {more > 0 ? rows.slice(0, SHOWN_AT_FIRST) : rows}
             {more > 0 && (

@@ -1,7 +1,7 @@
 import type { Rsvp } from '@classroom/contract/calendar';
 import type { Todo } from '@classroom/contract/todo';
 import { plural, t } from '@lingui/core/macro';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber, formatPlainDay, formatTimeOfDay, today } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { optimistic } from '@/sync/useQuery';
@@ -74,10 +74,16 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
       return (
         <View>
           <Row icon="calendar-outline" title={title} detail={describe(todo, t`Are you coming?`)} href={event} />
-          <Inline wrap style={{ paddingStart: 56, paddingBottom: space.m }}>
-            <Button label={t`Yes`} variant="tonal" compact onPress={() => rsvp(todo, 'yes')} />
-            <Button label={t`Maybe`} variant="tonal" compact onPress={() => rsvp(todo, 'maybe')} />
-            <Button label={t`No`} variant="tonal" compact onPress={() => rsvp(todo, 'no')} />
+          <Inline wrap role="group" aria-label={title} style={styles.answers}>
+            <Button label={t`Yes`} variant="tonal" compact onPress={() => rsvp(todo, 'yes')} style={styles.answer} />
+            <Button
+              label={t`Maybe`}
+              variant="tonal"
+              compact
+              onPress={() => rsvp(todo, 'maybe')}
+              style={styles.answer}
+            />
+            <Button label={t`No`} variant="tonal" compact onPress={() => rsvp(todo, 'no')} style={styles.answer} />
           </Inline>
         </View>
       );
@@ -107,3 +113,8 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
       );
   }
 }
+
+const styles = StyleSheet.create({
+  answers: { maxWidth: 400, paddingStart: 52, paddingEnd: space.l, paddingBottom: space.m },
+  answer: { flexGrow: 1, minWidth: 72 },
+});

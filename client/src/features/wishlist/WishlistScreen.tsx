@@ -76,7 +76,7 @@ function ItemRow({ item }: { item: WishlistItem }) {
     if (
       await confirm({
         title: t`Delete ${name}?`,
-        message: claims.length > 0 ? t`Its claims go too.` : undefined,
+        message: claims.length > 0 ? t`Anyone who was still to bring it is told.` : undefined,
         action: t`Delete`,
         danger: true,
       })

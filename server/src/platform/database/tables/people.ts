@@ -29,6 +29,7 @@ export interface PeopleTables {
     awaited: Generated<boolean>;
     invitedAt: Instant | null;
     alwaysTranslate: Generated<boolean>;
+    firstStepsHidden: Generated<boolean>;
     deletedAt: Instant | null;
     createdAt: Instant;
   };
