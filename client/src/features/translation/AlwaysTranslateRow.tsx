@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { api } from '@/sync/api';
 import { useOfferedLanguages } from '@/sync/language';
-import { setMe, useMe } from '@/sync/session';
+import { useMe } from '@/sync/session';
 import { toastError } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
+import { setAlwaysTranslate } from './alwaysTranslate';
 
 export function AlwaysTranslateRow() {
   const { t } = useLingui();
@@ -14,7 +14,7 @@ export function AlwaysTranslateRow() {
     hasEngine === false ? t`Your school translates common phrases only.` : t`Messages, stories, comments and events.`;
 
   async function turn(on: boolean) {
-    await setMe(await api('PATCH /api/me', { body: { alwaysTranslate: on } }));
+    await setAlwaysTranslate(on);
     if (on && !premium.active) router.push('/premium');
   }
 

@@ -9,11 +9,13 @@ import { inBackground, isRefusal } from '@/sync/failures';
 import { useOfferedLanguages } from '@/sync/language';
 import { refreshMe, useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
-import { Icon } from '@/ui/icons/Icon';
+import { Icon, type IconName } from '@/ui/icons/Icon';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { radius, space, touchTarget } from '@/ui/theme/metrics';
+import { toast, toastError } from '@/ui/toast';
+import { setAlwaysTranslate } from './alwaysTranslate';
 
 export interface Shown extends Words {
   translated: boolean;
@@ -36,7 +38,30 @@ type Props = {
 /** Outside the rows, which a long list unmounts as it scrolls. Keyed by reader and text. */
 const useChoices = create<Record<string, boolean>>(() => ({}));
 
-function Toggle({ label, note, busy, onPress }: { label: string; note?: string; busy?: boolean; onPress: () => void }) {
+type ChoiceProps = { label: string; icon?: IconName; busy?: boolean; onPress: () => void };
+
+function Choice({ label, icon = 'translate', busy, onPress }: ChoiceProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      {busy ? <Spinner size={16} /> : <Icon name={icon} size={16} color="primary" />}
+      <Text variant="label" color="primary" style={styles.note}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Offered beside a translation that took a tap, since few readers look through Settings. */
+function Always() {
+  const { t } = useLingui();
+  const { premium, alwaysTranslate } = useMe();
+  if (alwaysTranslate || !premium.active) return null;
+  const turnOn = () =>
+    setAlwaysTranslate(true).then(() => toast(t`Turned on. You can change this in Settings.`), toastError);
+  return <Choice label={t`Always translate`} icon="message-text-fast-outline" onPress={turnOn} />;
+}
+
+function Toggle({ note, children, ...choice }: ChoiceProps & { note?: string; children?: ReactNode }) {
   return (
     <View style={styles.line}>
       {note && (
@@ -44,12 +69,8 @@ function Toggle({ label, note, busy, onPress }: { label: string; note?: string; 
           {note}
         </Text>
       )}
-      <Touchable onPress={onPress} style={styles.button}>
-        {busy ? <Spinner size={16} /> : <Icon name="translate" size={16} color="primary" />}
-        <Text variant="label" color="primary" style={styles.note}>
-          {label}
-        </Text>
-      </Touchable>
+      <Choice {...choice} />
+      {children}
     </View>
   );
 }
@@ -102,7 +123,11 @@ function Foreign({ kind, source: { id, title = '', text }, free, follows = id, c
 
   if (!wanted || lapsed) return original(<Toggle label={t`Show translation`} onPress={choose(true)} />);
   if (data && !outdated) {
-    const toggle = <Toggle note={t`Machine translation`} label={t`Show original`} onPress={choose(false)} />;
+    const toggle = (
+      <Toggle note={t`Machine translation`} label={t`Show original`} onPress={choose(false)}>
+        {!free && <Always />}
+      </Toggle>
+    );
     return children({ ...data.translated, translated: true, toggle });
   }
   if (error) return original(<Unavailable error={error} onRetry={refresh} />);
