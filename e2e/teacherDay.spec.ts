@@ -97,6 +97,11 @@ test('from Home, a teacher of many classes is one tap from a request, a message 
   await button(page, 'Done').click();
   await button(page, 'Post').click();
   await expectPhotos(page.getByRole('article').filter({ hasText: '7 classes' }), 1);
+
+  await page.goto('/messages/new');
+  await page.getByRole('switch', { name: 'Write to several families' }).click();
+  await page.getByRole('checkbox', { name: 'All my classes' }).click();
+  await expect(page.getByRole('checkbox', { name: /^Everyone in/, checked: true })).toHaveCount(7);
 });
 
 test("an award's toast hides nothing below the title, and its Undo goes after ten minutes", async ({

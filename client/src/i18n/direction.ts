@@ -20,6 +20,11 @@ export function directionOfText(text: string): Direction | undefined {
   return rtl >= ltr ? 'rtl' : 'ltr';
 }
 
+/** Such as a name in Latin letters. */
+export function isAllLeftToRight(text: string): boolean {
+  return text.search(rightToLeftLetters) < 0 && text.search(leftToRightLetters) >= 0;
+}
+
 /** For a right-to-left line: "Ana R." keeps its stop, and a time does not join the Latin name before it. */
 export function withDirectionMarks(text: string): string {
   return text.replace(/([A-Za-z\u00C0-\u024F]\.)(?=$|[\s,])/g, '$1\u200E').replaceAll(' · ', '\u200F · \u200F');

@@ -25,7 +25,7 @@ export function Chip({ label, icon, start, selected, style, ...props }: Props) {
       {...props}
     >
       {icon ? <Icon name={icon} size={18} color={ink} /> : start}
-      <Text variant="label" color={ink} style={styles.label}>
+      <Text variant="label" color={ink} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -42,7 +42,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.l,
     borderRadius: touchTarget / 2,
     borderWidth: 1,
-    borderColor: colors.outlineVariant,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   withStart: { paddingStart: space.s },

@@ -113,6 +113,7 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     zIndex: 1,
     end: space.l,
+    marginStart: space.l,
     minHeight: 56,
     paddingStart: 20,
     boxShadow: floatingShadow,

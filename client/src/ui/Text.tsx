@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, StyleSheet } from 'react-native';
-import { directionOfText, useDirection, withDirectionMarks } from '@/i18n/direction';
+import { directionOfText, isAllLeftToRight, useDirection, withDirectionMarks } from '@/i18n/direction';
 import type { ColorName } from './theme/palettes';
 import { useColors } from './theme/theme';
 
@@ -32,19 +32,23 @@ export function Text({ variant = 'body', color, level, centered, style, children
   const colors = useColors();
   const direction = useDirection();
   const quiet = variant === 'detail' || variant === 'caption';
+  const rtlText = direction === 'rtl' && typeof children === 'string' ? children : undefined;
+  // A browser cuts a right-to-left line at its left, where a Latin name begins.
+  const keepsItsStart = Platform.OS === 'web' && Boolean(props.numberOfLines && rtlText && isAllLeftToRight(rtlText));
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      {...(Platform.OS === 'web' && { dir: direction })}
+      {...(Platform.OS === 'web' && { dir: keepsItsStart ? 'ltr' : direction })}
       style={[
         typeScale[variant],
         { color: colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')] },
+        keepsItsStart && { textAlign: 'right' },
         centered && centeredStyle,
         style,
       ]}
       {...props}
     >
-      {direction === 'rtl' && typeof children === 'string' ? withDirectionMarks(children) : children}
+      {rtlText && !keepsItsStart ? withDirectionMarks(rtlText) : children}
     </NativeText>
   );
 }

@@ -18,6 +18,7 @@ import { Section, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space, useIsWide } from '@/ui/theme/metrics';
 import { FirstStep } from '../joining/JoinStatus';
+import { childrenIn } from '../joining/scope';
 import { confirmNotes } from './confirming';
 import { NoteDialog } from './NoteDialog';
 import { NoteRow } from './NoteRow';
@@ -28,9 +29,7 @@ const kinds = Object.keys(kindLooks) as NoteKind[];
 function FamilyNotes() {
   const { t } = useLingui();
   const [writing, setWriting] = useState<{ child: Child; kind: NoteKind }>();
-  const children = [
-    ...new Map(useMe().classes.flatMap((each) => each.children.map((child) => [child.id, child]))).values(),
-  ];
+  const children = childrenIn(useMe().classes);
   const notes = useQuery('GET /api/attendance-notes', children.length > 0 ? { query: {} } : null, {
     staleOn: ['attendance'],
   });

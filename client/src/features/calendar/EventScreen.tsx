@@ -19,11 +19,12 @@ import { Segmented } from '@/ui/Segmented';
 import { Section, Sheet } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
 import { UserText } from '@/ui/Text';
-import { space } from '@/ui/theme/metrics';
+import { space, useIsWide } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
 import { Translatable } from '../translation/Translatable';
+import { AudienceRow } from './AudienceRow';
 import { Slots } from './Slots';
-import { answerLabel, describeReminder, describeWhen, eventLooks } from './words';
+import { answerLabel, describeReminder, describeWhen } from './words';
 
 type Props = { event: CalendarEvent; onChange: (event: CalendarEvent) => void };
 
@@ -82,14 +83,18 @@ function Answers({ event, onChange }: Props) {
   );
 }
 
-/** The top bar keeps the title as written, so a translation brings its own. */
+/** About what a small phone's top bar holds. */
+const TITLE_FITS = 36;
+
+/** The top bar keeps the title as written and may cut it short, so a translated or long one is given here. */
 function Notes({ event }: Pick<Props, 'event'>) {
+  const isCut = !useIsWide() && event.title.length > TITLE_FITS;
   return (
     <Translatable kind="event" source={{ ...event, text: event.notes }}>
       {({ title, text, toggle }) =>
-        (text !== '' || toggle) && (
+        (text !== '' || toggle || isCut) && (
           <Sheet padded style={[{ gap: space.xs }, toggle !== null && { paddingBottom: space.xs }]}>
-            {toggle && <UserText variant="strong">{title}</UserText>}
+            {(toggle || isCut) && <UserText variant="strong">{title}</UserText>}
             {text !== '' && <LinkedText>{text}</LinkedText>}
             {toggle}
           </Sheet>
@@ -101,7 +106,7 @@ function Notes({ event }: Pick<Props, 'event'>) {
 
 function Details({ event, onChange }: Props) {
   const { t } = useLingui();
-  const { type, hours, location, reminderMinutes, timeZone } = event;
+  const { hours, location, reminderMinutes, timeZone } = event;
   const elsewhere =
     hours &&
     new Date(event.startsAt).toLocaleString('en', { timeZone }) !== new Date(event.startsAt).toLocaleString('en');
@@ -117,13 +122,7 @@ function Details({ event, onChange }: Props) {
           detail={elsewhere ? t`In the school's time zone (${timeZone})` : undefined}
         />
         {location !== '' && <Row icon="map-marker-outline" title={location} />}
-        <Row
-          icon={eventLooks[type].icon}
-          title={t(eventLooks[type].label)}
-          detail={[...event.children.map(({ firstName }) => firstName), ...event.classes.map(({ name }) => name)].join(
-            ' · ',
-          )}
-        />
+        <AudienceRow event={event} />
         {reminderMinutes !== null && (
           <Row
             icon="bell-outline"

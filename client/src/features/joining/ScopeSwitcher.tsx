@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, usePathname } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { ChildAvatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
@@ -40,6 +40,8 @@ function ChoiceList({ oneOnly, onChosen }: Props) {
 function Choices({ stacked, oneOnly, onChosen }: Props & { stacked?: boolean }) {
   const { t } = useLingui();
   const { choices, current, choose } = useScope({ oneOnly });
+  // Without their faces, three or four children fit across a phone.
+  const faces = stacked || choices.length <= 3;
   return (
     <View role="radiogroup" aria-label={t`Show`} style={stacked ? styles.stack : styles.line}>
       {choices.map(({ key, label, filter }) => (
@@ -47,7 +49,7 @@ function Choices({ stacked, oneOnly, onChosen }: Props & { stacked?: boolean }) 
           key={key}
           role="radio"
           label={label}
-          start={filter.studentId && <ChildAvatar id={filter.studentId} size={30} />}
+          start={faces && filter.studentId && <ChildAvatar id={filter.studentId} size={30} />}
           selected={key === current.key}
           onPress={() => {
             choose(key);
@@ -70,17 +72,14 @@ export function JoinButton() {
 /** The switcher on phones, for a screen's toolbar. */
 export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
   const { choices } = useScope();
+  const largeText = useWindowDimensions().fontScale > 1.3;
   if (useIsWide() || choices.length === 0) return null;
-  if (choices.length > MOST_CHIPS)
-    return (
-      <View style={styles.chips}>
-        <ChoiceList oneOnly={oneOnly} />
-      </View>
-    );
+  // Class names are longer than children's, and more than two would take a line each.
+  const most = choices[1]?.filter.studentId ? MOST_CHIPS : 3;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-      <Choices oneOnly={oneOnly} />
-    </ScrollView>
+    <View style={styles.chips}>
+      {choices.length > most || largeText ? <ChoiceList oneOnly={oneOnly} /> : <Choices oneOnly={oneOnly} />}
+    </View>
   );
 }
 
@@ -104,7 +103,7 @@ export function SidebarSwitcher() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.s },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   stack: { gap: space.s },
   chips: { paddingHorizontal: space.l, paddingBottom: space.m },
   opener: { flexGrow: 1, flexShrink: 1, flexDirection: 'row-reverse', justifyContent: 'space-between' },

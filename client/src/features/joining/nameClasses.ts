@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 
-const MOST_NAMED = 2;
+export const MOST_NAMED = 2;
 
 /** Their names, or only their number where a specialist's many would fill the screen. */
 export function nameClasses(classes: { name: string }[]): string {

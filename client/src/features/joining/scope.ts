@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { useMe } from '@/sync/session';
 import { useDraft } from '@/sync/useDraft';
 
-/** More choices than this are picked from a list: as chips they would fill the screen, or sit out of sight. */
+/** More choices than this are picked from a list: as chips they would fill the screen. */
 export const MOST_CHIPS = 6;
 
 export interface Scope {
@@ -13,13 +13,17 @@ export interface Scope {
   filter: { classId?: string; studentId?: string };
 }
 
+/** Each child once, in the order that every screen lists them. */
+export function childrenIn(classes: Me['classes']) {
+  const byId = new Map(classes.flatMap((each) => each.children).map((child) => [child.id, child]));
+  return [...byId.values()].sort((one, other) => one.firstName.localeCompare(other.firstName));
+}
+
 /** Children for a parent of several, and otherwise classes. */
 function choicesOf({ classes, role }: Me): Scope[] {
-  const children = [...new Map(classes.flatMap((each) => each.children).map((child) => [child.id, child])).values()];
+  const children = childrenIn(classes);
   if (role === 'parent' && children.length > 1)
-    return children
-      .sort((one, other) => one.firstName.localeCompare(other.firstName))
-      .map(({ id, firstName }) => ({ key: id, label: firstName, filter: { studentId: id } }));
+    return children.map(({ id, firstName }) => ({ key: id, label: firstName, filter: { studentId: id } }));
   return classes.length > 1 ? classes.map(({ id, name }) => ({ key: id, label: name, filter: { classId: id } })) : [];
 }
 

@@ -91,6 +91,14 @@ export function NewMessage() {
           value={Boolean(to)}
           onChange={(on) => setTo(on ? { userIds: [], classIds: [] } : undefined)}
         />
+        {to && classes.length > 2 && (
+          <CheckboxRow
+            icon="check-all"
+            title={t`All my classes`}
+            value={to.classIds.length === classes.length}
+            onChange={(all) => setTo({ ...to, classIds: all ? classes.map(({ id }) => id) : [] })}
+          />
+        )}
         {to &&
           classes.map(({ id, name }) => (
             <CheckboxRow

@@ -24,6 +24,7 @@ import { radius, space, useIsWide } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import { nameInClass } from '../joining/matching';
 import { ScopeChips } from '../joining/ScopeSwitcher';
+import { useScope } from '../joining/scope';
 import { UnsentAwards } from '../watch/UnsentAwards';
 import { giveAward } from './awarding';
 import { Cheer } from './Cheer';
@@ -141,6 +142,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
   const [selection, setSelection] = useState<string[]>();
   const [awarding, setAwarding] = useState<Student[]>();
   const wide = useIsWide();
+  const switcherNamesIt = useScope({ oneOnly: true }).choices.length > 0 && !wide;
   const [tool, setTool] = useState<'skills' | 'report'>();
 
   const press = useCallback(
@@ -163,7 +165,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
   return (
     <Screen
       title={t`Points`}
-      subtitle={className}
+      subtitle={switcherNamesIt ? undefined : className}
       wide
       toolbar={<ScopeChips oneOnly />}
       actions={

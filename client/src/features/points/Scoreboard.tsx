@@ -16,7 +16,9 @@ export function Scoreboard({ child, heading, total }: { child: Child; heading: s
         <ChildAvatar id={child.id} size={84} />
       </Cheer>
       <View style={{ flex: 1 }}>
-        <Text variant="heading">{heading}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {heading}
+        </Text>
         <Text variant="display" color="yellow" role="status" maxFontSizeMultiplier={1.4}>
           {plural(total, { one: '# point', other: '# points' })}
         </Text>

@@ -49,7 +49,10 @@ export function Feed({ feed, header, empty }: Props) {
   useSeen(feed.items?.filter(({ id }) => inView.includes(id)) ?? []);
   const scheduled = useQuery('GET /api/scheduled', isStaff(useMe().role) ? {} : null, { staleOn: ['scheduled'] });
   const waiting = scheduled.data?.items.length ?? 0;
-  const pinned = feed.data?.pinned ?? [];
+  // The newest post comes right below these rows, and needs none. An urgent one's row is higher up.
+  const pinned = (feed.data?.pinned ?? []).filter(
+    ({ id, announcement }) => announcement?.urgent || id !== feed.items?.[0]?.id,
+  );
   const rows = (wanted: boolean) =>
     pinned
       .filter((story) => story.announcement?.urgent === wanted)

@@ -168,7 +168,7 @@ function SeenBy({ story: { id: storyId } }: { story: Story }) {
   );
 }
 
-/** Several children huddle, and are named under the author, or they would leave the author's name no room. */
+/** Several children huddle, and are named in place of their classes, or they would leave the author's name no room. */
 function Whose({ story: { children } }: { story: Story }) {
   if (children.length === 0) return null;
   return (
@@ -192,7 +192,7 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
   const me = useMe();
   const { author, classes, children, can, announcement } = story;
   const facts = [
-    announcement?.to ?? nameClasses(classes),
+    announcement?.to ?? (children.length < 2 && nameClasses(classes)),
     children.length > 1 && children.map(({ firstName }) => firstName).join(', '),
     formatAgo(story.postedAt),
     story.edited && t`Edited`,
@@ -207,7 +207,7 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
           </Text>
           <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
         </View>
-        <Whose story={story} />
+        {me.role !== 'student' && <Whose story={story} />}
         {can.edit && <StoryMenu {...{ story, inFeed }} />}
       </Inline>
       {announcement && (
