@@ -22,6 +22,8 @@ export async function startOidc() {
     url,
     stop,
     person: { sub: 'nobody' } as Record<string, unknown>,
+    /** Where the last request for a token carried the client's secret. */
+    secretIn: undefined as 'header' | 'form' | undefined,
     settings: (id = 'SCHOOL') => ({
       [`OIDC_${id}_CLIENT_ID`]: 'classroom',
       [`OIDC_${id}_CLIENT_SECRET`]: 'secret',
@@ -46,6 +48,7 @@ export async function startOidc() {
       });
       const callback = provider.callback();
       handle = async (request, response) => {
+        if (request.url === '/token') service.secretIn = request.headers.authorization ? 'header' : 'form';
         if (!request.url.startsWith('/interaction/')) return callback(request, response);
         const grant = new provider.Grant({ accountId: service.person.sub, clientId: 'classroom' });
         grant.addOIDCScope('openid profile email');

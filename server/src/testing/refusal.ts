@@ -11,3 +11,11 @@ export async function refusalOf(call: Promise<unknown>): Promise<ErrorBody> {
 }
 
 export const NOT_FOUND = { error: 'not_found' };
+
+/** `allowed`, or the code of the refusal. */
+export function outcome(call: Promise<unknown>): Promise<string> {
+  return call.then(
+    () => 'allowed',
+    (error) => error.code,
+  );
+}

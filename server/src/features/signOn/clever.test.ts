@@ -1,16 +1,12 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { browse } from '../../testing/providers';
+import { outcome } from '../../testing/refusal';
 import { aDistrict, applied, imported, settled } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
 import { begin, signOnWith, useProviders } from '../../testing/signOn';
 
 const providers = useProviders();
 const server = useServer(() => providers.clever.settings);
-const outcome = (call) =>
-  call.then(
-    () => 'allowed',
-    (error) => error.code,
-  );
 
 const student = (first) => ({
   id: `c-${first}`,

@@ -9,6 +9,7 @@ import { readConfig } from '../../platform/config';
 import { useService } from '../../testing/outside';
 import { aPerson, PASSWORD } from '../../testing/people';
 import { browse } from '../../testing/providers';
+import { outcome } from '../../testing/refusal';
 import { useServer } from '../../testing/server';
 import { answerTo, begin, beginLinking, signOnWith, useProviders } from '../../testing/signOn';
 import { setVerifiedEmail } from '../accounts/addresses';
@@ -63,11 +64,6 @@ const server = useServer(() => ({
 }));
 beforeAll(() => providers.oidc.allow(server.app.config.publicUrl));
 
-const outcome = (call) =>
-  call.then(
-    () => 'allowed',
-    (error) => error.code,
-  );
 const finish = (body) => server.anonymous('POST /api/sign-on/finish', { body });
 function someone(claims = {}) {
   providers.oidc.person = {
@@ -175,6 +171,16 @@ test('an identity is linked with the password, to one account, and unlinked unle
     'sign_in_again',
     'allowed',
   ]);
+});
+
+test.each([
+  ['google', 'form'],
+  ['microsoft', 'form'],
+  ['school', 'header'],
+])("%s gets the client's secret in the %s", async (provider, place) => {
+  someone();
+  await signOnWith(server, provider);
+  expect(providers.oidc.secretIn).toBe(place);
 });
 
 async function withApple(claims, key = appleKey.privateKey) {

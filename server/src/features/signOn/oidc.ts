@@ -8,6 +8,9 @@ import type { Provider } from './provider';
 
 const TIMEOUT_SECONDS = 10;
 
+/** Google also offers the Basic header, but does not undo its escaping, and so finds no client with dots in its id. */
+const SECRET_IN_FORM = ['google', 'microsoft'];
+
 /** Apple sends the name once, beside the code and unsigned. */
 const AppleUser = type('string.json.parse').to({ name: { 'firstName?': 'string', 'lastName?': 'string' } });
 
@@ -47,10 +50,8 @@ export async function discover(config: OidcConfig): Promise<oidc.Configuration> 
   ];
   const authenticate: oidc.ClientAuth = (server, ...rest) => {
     const offered = server.token_endpoint_auth_methods_supported ?? ['client_secret_basic'];
-    return (offered.includes('client_secret_basic') ? oidc.ClientSecretBasic : oidc.ClientSecretPost)(secret)(
-      server,
-      ...rest,
-    );
+    const inForm = SECRET_IN_FORM.includes(config.id) || !offered.includes('client_secret_basic');
+    return (inForm ? oidc.ClientSecretPost : oidc.ClientSecretBasic)(secret)(server, ...rest);
   };
   return oidc.discovery(new URL(config.issuer), config.clientId, undefined, authenticate, {
     execute,
