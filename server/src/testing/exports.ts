@@ -33,9 +33,3 @@ export const positionOf = async ({ api }, { name }): Promise<string> =>
 export const hold = ({ api }, { studentId }) => api('PUT /api/students/:studentId/hold', { params: { studentId } });
 export const liftHold = ({ api }, { studentId }) =>
   api('DELETE /api/students/:studentId/hold', { params: { studentId } });
-
-export const bar = ({ api }, { id: userId }, { studentId }) =>
-  api('POST /api/students/:studentId/restrictions', {
-    params: { studentId },
-    body: { id: crypto.randomUUID(), userId },
-  });

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { bar, exported, hold, liftHold, positionOf, recordOf } from '../../testing/exports';
+import { exported, hold, liftHold, positionOf, recordOf } from '../../testing/exports';
 import { aClass, aPerson, aSchool, askToJoin, PASSWORD, revoke } from '../../testing/people';
+import { bar } from '../../testing/safety';
 import { useServer } from '../../testing/server';
 
 const server = useServer();
@@ -27,7 +28,7 @@ test('role changes, approvals, restrictions, resets, imports, exports and holds 
   await server.anonymous('POST /api/password-resets/complete', {
     body: { token: link.split('/').at(-1), password: PASSWORD },
   });
-  const [{ id: restrictionId }] = (await bar(principal, room.parents[1], room.parents[1])).items;
+  const restrictionId = await bar(principal, room.parents[1], room.parents[1].studentId);
   await principal.api('DELETE /api/students/:studentId/restrictions/:restrictionId', {
     params: { studentId: room.parents[1].studentId, restrictionId },
   });
@@ -122,6 +123,6 @@ test("a student's entries follow them through merges, and stay hidden from someo
   await merge(kept, second);
 
   expect(await logOf(principal, { search: 'Child2', kind: 'exports' })).toMatchObject([{ about: ['Child2 R.'] }]);
-  await bar(admin, principal, kept);
+  await bar(admin, principal, kept.studentId);
   expect(await logOf(principal)).toEqual([]);
 });

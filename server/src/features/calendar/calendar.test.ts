@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { aJob, anEvent, anOuting, signUp } from '../../testing/classroom';
-import { aClass, aPerson, join, noticesOf, revoke } from '../../testing/people';
+import { aClass, aPerson, aSchool, join, noticesOf, revoke } from '../../testing/people';
 import { NOT_FOUND, refusalOf } from '../../testing/refusal';
 import { useServer } from '../../testing/server';
 import { listen } from '../../testing/socket';
+import { grantRole } from '../accounts/users';
 
 const server = useServer();
 
@@ -157,11 +158,27 @@ test('bad input is named beside its field, and changes nothing', async () => {
   expect(await fieldsOf({ hours: { starts: '10:00', ends: '09:00' } })).toEqual({
     'hours.ends': { problem: 'ends_before_start' },
   });
+  expect(await fieldsOf({ endDay: '2090-12-31' })).toEqual({ endDay: { problem: 'too_many_days', limit: 120 } });
+  expect(await fieldsOf({ ...conferences, hours: { starts: '15:00', ends: '15:15' } })).toEqual({
+    slotMinutes: { problem: 'no_slots' },
+  });
   expect(await fieldsOf({ startDay: '2090-02-30' })).toEqual({ startDay: { problem: 'malformed' } });
   for (const jobs of [[{ ...job, capacity: 1 }], []])
     expect(await fieldsOf({ jobs })).toEqual({ jobs: { problem: 'below_taken', limit: 2 } });
   expect(await refusalOf(anEvent(other, { jobs: [{ ...job, capacity: 9 }] }))).toEqual(NOT_FOUND);
   expect(await eventFor(room.teacher, id)).toEqual(before);
+});
+
+test('one event cannot be for classes in two time zones', async () => {
+  const room = await aClass(server, { parents: 0 });
+  const school = await aSchool(server, { districtId: room.districtId, timeZone: 'America/Denver' });
+  await server.app.write((change) =>
+    grantRole(change, room.teacher.id, { role: 'teacher', schoolId: school.schoolId }),
+  );
+  const west = await aClass(server, { school, teacher: room.teacher, parents: 0 });
+  expect((await refusalOf(anEvent(room, { classIds: [room.classId, west.classId] }))).fields).toEqual({
+    classIds: { problem: 'mixed_time_zones' },
+  });
 });
 
 test('conference slots skip the weekend; a child has one, which can move, and no edit removes it', async () => {

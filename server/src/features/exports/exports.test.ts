@@ -6,9 +6,10 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { MINUTE } from '../../platform/clock';
 import { aJob, anEvent, anItem, aSkill, award, claim, signUp } from '../../testing/classroom';
 import { aStory, aThread, comment, send, upload } from '../../testing/content';
-import { bar, exported, positionOf, recordOf } from '../../testing/exports';
+import { exported, positionOf, recordOf } from '../../testing/exports';
 import { aClass, aPerson, aSchool, join, signedIn } from '../../testing/people';
 import { NOT_FOUND, refusalOf } from '../../testing/refusal';
+import { bar } from '../../testing/safety';
 import { useServer } from '../../testing/server';
 import { grantRole } from '../accounts/users';
 
@@ -236,7 +237,7 @@ test("an export by staff member holds what they did on those days, by the school
 test('a barred adult gets nothing of the child through a copy, their own data, their rank or the audit log', async () => {
   const { room, teacher, mother, father, principal } = await aFamily();
   await award(room, await aSkill(room, 1), [mother.studentId]);
-  await bar(principal, father, mother);
+  await bar(principal, father, mother.studentId);
   expect(await refusalOf(recordOf(principal, mother, { guardianId: father.id }))).toEqual(NOT_FOUND);
   expect((await exported(father, 'POST /api/me/exports')).text).not.toContain('words of');
   expect((await recordOf(principal, mother)).text).toContain('words of the father');

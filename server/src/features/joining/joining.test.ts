@@ -154,6 +154,12 @@ test("a teacher cannot approve her own link, in a colleague's class or her own",
   expect((await rosterOf(own)).pending).toMatchObject([{ canDecide: false }]);
 });
 
+test('one parent can have six requests waiting in a class, and no more', async () => {
+  const [room, parent] = [await aClass(server, { parents: 0 }), await aPerson(server)];
+  for (const name of ['Ana', 'Bo', 'Cy', 'Di', 'Eli', 'Fay']) await askToJoin(parent, room, name);
+  expect(await refusalOf(askToJoin(parent, room, 'Gus'))).toEqual({ error: 'too_many_requests_pending', limit: 6 });
+});
+
 test('a rejected parent is told, sees nothing, and may ask again', async () => {
   const room = await aClass(server);
   const parent = await aPerson(server);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { aSkill, award } from '../../testing/classroom';
 import { aClass, aPerson, aSchool, join } from '../../testing/people';
+import { outcome } from '../../testing/refusal';
 import { aDistrict, applied, aSheet, imported, previewed, rosterOf } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
 
@@ -136,6 +137,14 @@ test('a student who changes school keeps one record', async () => {
   await imported(server, admin, at('Birch'));
   await imported(server, admin, at('Cedar'));
   expect((await admin.api('GET /api/students')).items).toMatchObject([{ sisId: '007', schoolName: 'Cedar' }]);
+});
+
+test('a refused file cannot be applied, and Clever and mail say when they are off', async () => {
+  const { admin } = await aDistrict(server);
+  const refused = await previewed(server, admin, 'Colour,Shape\nred,round');
+  expect(await outcome(applied(server, admin, refused))).toBe('import_not_ready');
+  expect(await outcome(admin.api('POST /api/imports/clever'))).toBe('clever_off');
+  expect(await outcome(admin.api('POST /api/roster-invitations/mail', { body: {} }))).toBe('mail_off');
 });
 
 test('a failure at the last step leaves nothing behind', async () => {

@@ -2,6 +2,7 @@ import { CLOSE_SIGNED_OUT } from '@classroom/contract/live';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../platform/clock';
 import { PASSWORD } from '../../testing/people';
+import { outcome } from '../../testing/refusal';
 import { aDistrict, tokenIn } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
 import { codeFor, turnOnSecondFactor } from '../../testing/signOn';
@@ -9,11 +10,6 @@ import { listen } from '../../testing/socket';
 import { createResetLink } from '../accounts/resets';
 
 const server = useServer();
-const outcome = (call) =>
-  call.then(
-    () => 'allowed',
-    (error) => error.code,
-  );
 const tokenFor = async ({ identifier }) =>
   (await server.anonymous('POST /api/sessions', { body: { identifier, password: PASSWORD } })).token;
 const give = (api, code) => outcome(api('POST /api/sessions/current/second-factor', { body: { code } }));
@@ -43,6 +39,12 @@ test('a password alone opens nothing, and each code works once', async () => {
     await give(next, typed),
     await give(server.as(await tokenFor(principal)), typed),
   ]).toEqual(['wrong_code', 'allowed', 'wrong_code']);
+});
+
+test('a factor that is on cannot be replaced without turning it off', async () => {
+  const { principal } = await aDistrict(server);
+  await turnOnSecondFactor(server, principal);
+  expect(await outcome(turnOnSecondFactor(server, principal))).toBe('second_factor_on');
 });
 
 test('guessing is throttled across logins', async () => {

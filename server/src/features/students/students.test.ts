@@ -4,17 +4,13 @@ import { expect, test } from 'vitest';
 import { aSkill, award } from '../../testing/classroom';
 import { aStory } from '../../testing/content';
 import { aClass, aPerson, aSchool, join, noticesOf, PASSWORD } from '../../testing/people';
+import { outcome } from '../../testing/refusal';
 import { aDistrict, aSheet, imported, rosterOf, tokenIn } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
 import { grantRole } from '../accounts/users';
 import { STUDENT_TABLES } from './merge';
 
 const server = useServer();
-const outcome = (call) =>
-  call.then(
-    () => 'allowed',
-    (error) => error.code,
-  );
 const classIdsOf = async ({ api }) => (await api('GET /api/me')).classes.map(({ id }) => id);
 const slipFor = ({ api }, { id: userId }) => api('POST /api/users/:userId/reset-slips', { params: { userId } });
 const positionOf = async ({ api }, { name }) => (await api('GET /api/staff', { query: { search: name } })).items[0];
@@ -84,6 +80,21 @@ test('a merge joins classes, guardians and points, counts a shared award once, a
   expect(
     (await second.api('GET /api/students/:studentId/points', { params: { studentId: parent.studentId } })).total,
   ).toBe(3);
+});
+
+test('a principal cannot merge a student who also has a class in another school', async () => {
+  const { admin, principal, ...school } = await aDistrict(server);
+  const [kept, duplicate] = (await aClass(server, { school, parents: 2 })).parents;
+  const { classId } = await aClass(server, { school: await aSchool(server, school), parents: 0 });
+  await admin.api('POST /api/students/move', { body: { studentIds: [kept.studentId], classId, leaveClassIds: [] } });
+  const merge = ({ api }) =>
+    outcome(
+      api('POST /api/students/:studentId/merge', {
+        params: { studentId: kept.studentId },
+        body: { duplicateId: duplicate.studentId },
+      }),
+    );
+  expect([await merge(principal), await merge(admin)]).toEqual(['other_school_too', 'allowed']);
 });
 
 test('a merge knows every table that names a student', async () => {
