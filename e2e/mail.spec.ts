@@ -44,6 +44,10 @@ test('by mail, staff are invited, an address is confirmed and a forgotten passwo
   await expectAccessible(phone);
   await button(phone, 'Confirm').click();
   await expect(shown(phone, `${email} is confirmed`)).toBeVisible();
+  await phone.goto('/notifications/settings');
+  await expect(phone.getByRole('switch', { name: /Daily email/ })).toBeChecked();
+  await phone.getByRole('switch', { name: /Daily email/ }).click();
+  await expect.poll(async () => (await parent.api('GET /api/me/digest')).enabled).toBe(false);
 
   const laptop = await open(server);
   await laptop.getByLabel('Email or username').fill(email);

@@ -1,9 +1,9 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { formatAgo } from '@/i18n/format';
 import { BUNDLE_ID } from '../../server/src/testing/appStore';
 import { aReader } from './premium/sellingSchool';
 import { appleAccount, charge } from './premium/storeKit';
-import { openApp, press, screen, waitFor } from './support/app';
+import { openApp, press, restartApp, screen, waitFor } from './support/app';
 
 if (Platform.OS === 'ios') {
   test("a purchase at the store's price is verified and finished, and leads back to the translation", async () => {
@@ -37,6 +37,19 @@ if (Platform.OS === 'ios') {
     expect(screen.queryByText(/Can't reach|waiting for approval|Premium is on/)).toBeNull();
     expect(screen).toHavePathname('/premium');
     expect(await reader.plan()).toBeUndefined();
+  });
+
+  test("restoring one's own purchase turns premium on, and the plan is then managed in the App Store", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    const reader = await aReader('en');
+    await charge(`${BUNDLE_ID}.annual`, reader.id);
+    await openApp('/premium', reader.login);
+    await press('button', 'Restore purchases');
+    await waitFor(async () => expect(await reader.plan()).toBe('annual'));
+
+    await restartApp('/premium');
+    await press('button', /Change or cancel/);
+    await waitFor(() => expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions'));
   });
 
   test("restoring someone else's purchase says whose it is, and leaves it for them", async () => {
