@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { readConfig } from '../server/src/platform/config';
@@ -7,6 +8,9 @@ import { root } from './run';
 
 const read = (path: string): string => readFileSync(join(root, path), 'utf8');
 const captured = (text: string, pattern: RegExp): string[] => [...text.matchAll(pattern)].map(([, part = '']) => part);
+
+const docs = filesUnder(root, 'docs');
+const pages = ['README.md', 'SECURITY.md', 'CHANGELOG.md', 'LOOK.md', ...docs.filter((path) => path.endsWith('.md'))];
 
 const settings = [...read('docs/configuration.md').matchAll(/^\| (`.+?) \| (.+?) \|/gm)].flatMap(
   ([, names = '', byDefault = '']) => captured(names, /`(.+?)`/g).map((name) => ({ name, byDefault })),
@@ -42,6 +46,13 @@ test("the configuration page's defaults are the server's", () => {
   expect(readConfig({ ...services, ...Object.fromEntries(stated) })).toEqual(readConfig(services));
 });
 
+test('the data folder is outside the checkout by default, where no upgrade removes it', () => {
+  expect([readConfig({}).dataDir, readConfig({ XDG_DATA_HOME: '/data' }).dataDir]).toEqual([
+    join(homedir(), '.local/share/classroom'),
+    '/data/classroom',
+  ]);
+});
+
 test('every link in the manual leads to a page and a heading', () => {
   const anchorsOf = (page: string): string[] =>
     captured(read(page), /^#+ (.+)/gm).map((heading) =>
@@ -50,7 +61,6 @@ test('every link in the manual leads to a page and a heading', () => {
         .replaceAll(/\]\(.*\)|[^\w -]/g, '')
         .replaceAll(' ', '-'),
     );
-  const pages = ['README.md', 'SECURITY.md', 'CHANGELOG.md', ...filesUnder(root, 'docs', /\.(png|webp)$/)];
   const broken = pages.flatMap((page) =>
     captured(read(page), /\]\((?!https?:)(.+?)\)/g)
       .filter((link) => {
@@ -61,4 +71,17 @@ test('every link in the manual leads to a page and a heading', () => {
       .map((link) => `${page}: ${link}`),
   );
   expect(broken).toEqual([]);
+});
+
+test('the README leads to every page and picture of the manual', () => {
+  expect(docs.filter((path) => !read('README.md').includes(`](${path})`))).toEqual([]);
+});
+
+test('every source path that the manual names exists', () => {
+  const named = pages.flatMap((page) =>
+    captured(read(page), /`((?:contract|server|client|e2e|bench|faults|scripts)\/[\w./-]*)`/g),
+  );
+  expect(named.length).toBeGreaterThan(30);
+  // `expo prebuild` makes client/ios.
+  expect(named.filter((path) => !path.startsWith('client/ios/') && !existsSync(join(root, path)))).toEqual([]);
 });
