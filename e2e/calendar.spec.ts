@@ -129,12 +129,14 @@ test('a parent answers with guests; the teacher sees who, mends a bad time, move
     await desk.getByRole('radio', { name: ':30' }).click();
     await button(desk, 'Save').click();
   };
+  await desk.getByRole('textbox', { name: 'Location' }).fill('Lincoln Park');
   await button(desk, /^Reminder/).click();
   await desk.getByRole('radio', { name: '2 hours before' }).click();
   await pickEnd(/^1.PM/);
   await expect(shown(desk, 'The end must come after the start.')).toBeVisible();
   await pickEnd(/^4.PM/);
   await expect(shown(phone, /2:00.PM–4:30.PM$/)).toBeVisible();
+  await expect(shown(phone, 'Lincoln Park')).toBeVisible();
   const saved = await room.teacher.api('GET /api/events/:eventId', { params: { eventId: id } });
   expect(saved.reminderMinutes).toBe(120);
 

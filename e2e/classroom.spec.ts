@@ -97,6 +97,8 @@ test('a teacher adds a skill, awards several and the whole class, and exports th
   await button(page, 'Points: more').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Delete Tidy desk')).toBeVisible();
+  await button(page, 'Delete Being kind').click();
+  await expect(button(page, 'Delete Being kind')).toHaveCount(0);
   await expectAccessible(page);
   await button(page, 'Delete Teamwork').click();
   await button(page.getByRole('dialog', { name: 'Delete Teamwork?' }), 'Delete').click();
@@ -146,6 +148,8 @@ test('check 10: a student code works once, and then shows "Code no longer valid.
   await expect(tablet.getByRole('navigation').getByRole('link', { name: /Messages|Calendar|Albums/ })).toHaveCount(0);
   await expect(tablet.getByText(/Like|Comment/)).toHaveCount(0);
   await expectAccessible(tablet);
+  await tablet.goto('/premium');
+  await expect(tablet).toHaveURL('/');
 
   await second.getByLabel('Code', { exact: true }).fill(code);
   await button(second, 'Continue').click();

@@ -53,6 +53,7 @@ test('a message reaches the other browser without a reload, with badges and read
   );
   await expect(shown(phone, 'Unread messages')).toBeVisible();
   await expect(shown(phone, 'Today')).toBeVisible();
+  await expect(button(phone, 'Show translation')).toHaveCount(0);
   await expect(bubbles(desk, 'The form')).toContainText('Read');
 
   await button(phone, 'Add a photo').click();

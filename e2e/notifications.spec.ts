@@ -102,3 +102,28 @@ test('the service worker shows a push while the app is closed', async ({ school,
     )
     .toEqual([alert]);
 });
+
+test('an office thread is assigned to a colleague, and a clerk who takes it too late is told', async ({
+  school,
+  open,
+}) => {
+  const room = await school.aClass();
+  const clerk = await school.aStaffMember('office', `Abe ${room.code}`);
+  const threadId = await aThread(clerk, room.parents[0]!);
+  await send(room.parents[0]!, threadId, 'Is there lunch on Friday?');
+  const path = `/messages/${threadId}`;
+  const desk = await open(await school.aStaffMember('principal'), path);
+  const late = await open(await school.aStaffMember('office'), path);
+
+  const held = [];
+  await late.route('**/assignee', (route) => void held.push(route));
+  await button(desk, 'Assign').click();
+  await button(late, 'Take it').click();
+  await desk.getByRole('radio', { name: clerk.name }).click();
+  await expect(button(desk, `Assigned to ${clerk.name}`)).toBeVisible();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+
+  await expect(shown(late, 'Someone else has just taken this conversation.')).toBeVisible();
+  await expect(button(late, `Assigned to ${clerk.name}`)).toBeVisible();
+});

@@ -149,6 +149,8 @@ test('a parent likes, views and comments privately; the teacher replies, edits a
   await expectAccessible(teacher);
   await button(teacher, 'Send').click();
   await expect(shown(parent, 'The kite')).toBeVisible();
+  await parent.goBack();
+  await expect(parent.getByRole('link', { name: '2 comments' })).toBeVisible();
 
   await button(teacher, 'Story options').click();
   await button(teacher, 'Edit').click();
@@ -291,4 +293,42 @@ test('a teacher removes a photo from an album, and it leaves the open album of a
   await button(desk, 'Remove photo').click();
   await button(desk, 'Remove').click();
   for (const page of [desk, phone]) await expect(shown(page, 'No photos yet')).toBeVisible();
+});
+
+test('an upload that times out is retried three times, and then its story is marked failed', async ({
+  school,
+  open,
+}) => {
+  const { teacher } = await school.aClass();
+  const page = await open(teacher, '/stories/new', { prepare: (tab) => tab.clock.install() });
+  let attempts = 0;
+  await page.route('**/api/photos/*', () => void (attempts += 1));
+  await chooseFiles(page, button(page, 'Gallery'), [{ name: 'one.jpg', buffer: await jpeg() }]);
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  await button(page, 'Post').click();
+
+  for (const attempt of [1, 2, 3, 4]) {
+    await expect.poll(() => attempts, { timeout: 60_000 }).toBe(attempt);
+    await expect(page.getByRole('article')).not.toContainText('Failed');
+    await page.clock.runFor(45_000);
+  }
+  await expect(page.getByRole('article')).toContainText('Failed');
+  expect(attempts).toBe(4);
+});
+
+test('a story is posted without what browsers withhold from a plain-HTTP page', async ({ school, open }) => {
+  const { teacher } = await school.aClass();
+  const page = await open(teacher, '/stories/new', {
+    prepare: (tab) =>
+      tab.addInitScript(() => {
+        for (const name of ['randomUUID', 'subtle']) Reflect.deleteProperty(Crypto.prototype, name);
+        for (const name of ['mediaDevices', 'serviceWorker', 'locks', 'clipboard', 'storage'])
+          Reflect.deleteProperty(Navigator.prototype, name);
+      }),
+  });
+  await words(page).fill('Over the school network');
+  await chooseFiles(page, button(page, 'Camera'), [{ name: 'taken.jpg', buffer: await jpeg() }]);
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  await button(page, 'Post').click();
+  await expectPhotos(page.getByRole('article').filter({ hasText: teacher.name }), 1);
 });

@@ -48,6 +48,9 @@ beforeAll(async () => {
 async function expectWorking(classroom: string, major: number): Promise<void> {
   const options = { cwd: scratch, env: { ...shellWith(major), DATA_DIR: join(dirname(classroom), `data-${major}`) } };
   expect(await succeed([classroom, '--version'], options)).toBe(`${manifest.version}\n`);
+  const help = await succeed([classroom, '--help'], options);
+  for (const command of ['serve', 'demo', 'reset-password', 'import-roster', 'backup', 'restore', 'doctor'])
+    expect(help).toContain(`\n  ${command} `);
   const server = await start([classroom, 'serve'], options);
   expect(await (await fetch(`${server.url}/api/server`)).json()).toMatchObject({ needsSetup: true });
   const page = await (await fetch(`${server.url}/messages`)).text();
