@@ -45,7 +45,8 @@ if (Platform.OS === 'ios') {
     await charge(`${BUNDLE_ID}.annual`, reader.id);
     await openApp('/premium', reader.login);
     await press('button', 'Restore purchases');
-    await waitFor(async () => expect(await reader.plan()).toBe('annual'));
+    await screen.findByText('Premium is on');
+    expect(await reader.plan()).toBe('annual');
 
     await restartApp('/premium');
     await press('button', /Change or cancel/);

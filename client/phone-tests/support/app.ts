@@ -40,6 +40,8 @@ export function newLogin(): Login {
 
 /** Starts the whole app at an address, as a link would, and signed in if a login is given. */
 export async function openApp(path: string, login?: Login): Promise<void> {
+  // Compiled here, or with a cold cache that would use up the test's wait for its first screen.
+  await import('@/shell/laterScreens');
   if (login) await signIn(await api('POST /api/sessions', { body: login }));
   // Compiled here: with a cold cache on a busy machine, it can outlast the wait for a screen.
   await import('@/shell/laterScreens');

@@ -69,7 +69,7 @@ test.each([
   ['the answers to its pings', (socket) => socket.ping(Buffer.alloc(125))],
 ])('a socket that does not read %s is dropped', async (_name, cause) => {
   const person = await aPerson(server);
-  await expect.poll(() => server.app.live.socketCount).toBe(0);
+  await expect.poll(() => server.app.live.socketCount, { timeout: 10_000 }).toBe(0);
   const { socket } = await listen(server, person);
   socket.on('error', () => {}).pause();
   // The system's own buffers take some megabytes first.

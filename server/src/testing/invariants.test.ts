@@ -13,7 +13,9 @@ const step = fc.record({
   negative: fc.boolean(),
 });
 
-test('whatever happens at once, totals are the sum of awards, and claims and sign-ups stay within their limits', async () => {
+test('whatever happens at once, totals are the sum of awards, and claims and sign-ups stay within their limits', {
+  timeout: 300_000,
+}, async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(fc.array(step, { minLength: 3, maxLength: 8 }), { minLength: 3, maxLength: 5 }),

@@ -265,13 +265,16 @@ describe('while the server runs', { timeout: 240_000 }, () => {
     const writers = [1, 2, 3].map(async () => {
       while (writing) await send(school.teacher, threadId, 'Again');
     });
-    const archives = ['one.tar', 'two.tar'].map((name) => join(scratch, name));
-    await Promise.all(archives.map((archive) => backUpToFile(server.app, archive, unwatched))).finally(
-      () => (writing = false),
-    );
+    // Either may get its turn first, and before any write.
+    const finished: string[] = [];
+    const backups = ['one.tar', 'two.tar'].map(async (name) => {
+      await backUpToFile(server.app, join(scratch, name), unwatched);
+      finished.push(join(scratch, name));
+    });
+    await Promise.all(backups).finally(() => (writing = false));
     await Promise.all(writers);
     const target = await emptyPlace();
-    await restoreInto(target, archives[1]);
+    await restoreInto(target, finished[1]);
     const [{ counted, last }] = await withDatabase(target, (query) =>
       query(
         `select (select count(*) from messages where thread_id = t.id) as counted, last_seq as last from threads t where id = '${threadId}'`,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
-import { MINUTE } from '../../platform/clock';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { after, MINUTE } from '../../platform/clock';
 import { aSkill, award } from '../../testing/classroom';
 import { aClass, aPerson, askToJoin, join } from '../../testing/people';
 import { NOT_FOUND, refusalOf } from '../../testing/refusal';
@@ -54,11 +54,12 @@ test('award +2, change the skill to +5, undo twice at 9:59: the total falls by 2
   expect(total).toBe(4);
   expect(await refusalOf(undo(colleague, undone))).toEqual(NOT_FOUND);
 
-  server.clock.set(items[0].createdAt);
-  server.clock.advance(10 * MINUTE - 1_000);
+  // Stopped, since a slow machine would use up the last second.
+  const now = vi.spyOn(server.clock, 'now').mockReturnValue(after(items[0].createdAt, 10 * MINUTE - 1_000));
+  onTestFinished(() => now.mockRestore());
   await Promise.all([undo(teacher, undone), undo(teacher, undone)]);
   await award(room, skillId, [parent.studentId], { id: undone });
-  server.clock.advance(2_000);
+  now.mockReturnValue(after(items[1].createdAt, 10 * MINUTE + 1_000));
   expect(await refusalOf(undo(teacher, kept))).toEqual({ error: 'undo_too_late' });
   expect(await pointsFor(parent)).toMatchObject({ total: 2, items: [{ id: kept, value: 2 }] });
 });

@@ -3,6 +3,7 @@ import { DAY } from '../../platform/clock';
 import { buildWorld } from '../../testing/accessTable';
 import { aThread, send } from '../../testing/content';
 import { aClass, aPerson, signedIn } from '../../testing/people';
+import { outcome } from '../../testing/refusal';
 import { aDistrict, aSheet, imported, rosterOf } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
 import { nextGrade } from './grades';
@@ -123,9 +124,5 @@ test.each(writes)('an archived class refuses %s', async (name) => {
   const caller = await signedIn(server, world.people[rows[name].allowed.find((who) => who !== 'anonymous')]);
   const request = await rows[name].input(world, caller);
   await endYear(world.principal);
-  const outcome = await caller.api(name, request).then(
-    () => 'allowed',
-    (error) => error.code,
-  );
-  expect(['class_archived', 'not_found', 'code_unknown']).toContain(outcome);
+  expect(['class_archived', 'not_found', 'code_unknown']).toContain(await outcome(caller.api(name, request)));
 });
