@@ -9,7 +9,7 @@ export function normalizeIdentifier(typed: string): string {
 }
 
 /** An email address, or a username of three or more characters with no `@` or space. */
-export const Identifier = type(/^\s*([^\s@]+@[^\s@]+\.[^\s@]+|[^\s@]{3,})\s*$/)
+const Identifier = type(/^\s*([^\s@]+@[^\s@]+\.[^\s@]+|[^\s@]{3,})\s*$/)
   .atMostLength(254)
   .pipe(normalizeIdentifier);
 
@@ -17,7 +17,7 @@ export const EmailAddress = type(/^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*
   .atMostLength(254)
   .pipe(normalizeIdentifier);
 
-export const NewPassword = type('string').atLeastLength(limits.passwordMin).atMostLength(limits.passwordMax);
+const NewPassword = type('string').atLeastLength(limits.passwordMin).atMostLength(limits.passwordMax);
 export const TypedPassword = type('string > 0').atMostLength(limits.passwordMax);
 
 export const NewAccount = type({ name: Name, identifier: Identifier, password: NewPassword, 'language?': Language });

@@ -7,7 +7,7 @@ import { initialOf } from './studentNames';
 
 /** A whole last name may be typed; only its initial is kept. */
 const LastInitial = type('string').atMostLength(limits.name).pipe(initialOf);
-export const StudentName = type({ firstName: nameOf(40), lastInitial: LastInitial });
+const StudentName = type({ firstName: nameOf(40), lastInitial: LastInitial });
 
 export const TypedCode = type(/\S/).atMostLength(40);
 

@@ -4,7 +4,7 @@ import { defineEndpoints } from './endpoint';
 import { Id, Instant, LinkToken, Name, QueryNumber, Search } from './fields';
 import { staffRoles } from './roles';
 
-export const StaffRole = type.enumerated(...staffRoles);
+const StaffRole = type.enumerated(...staffRoles);
 
 const Position = type({ role: StaffRole, schoolId: Id.or('null'), schoolName: 'string | null' });
 

@@ -8,7 +8,7 @@ import { endRememberedLogin } from './endingLogin';
 import { isRefusal, NoAnswerError } from './failures';
 import { type Credentials, exchange, headersFor, request } from './request';
 
-export { isNoAnswer, isRefusal, NoAnswerError } from './failures';
+export { isNoAnswer, isRefusal } from './failures';
 
 const UPLOAD_STALL_MS = 45_000;
 

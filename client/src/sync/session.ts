@@ -20,7 +20,6 @@ import { request } from './request';
 import { loadDrafts } from './useDraft';
 import { wipeAccounts, wipeCachedContent } from './wipe';
 
-export type { Session } from './account';
 export { useUnsentCount } from './outbox';
 
 const KEY = 'session';

@@ -9,7 +9,7 @@ import { liveEvents, useEmitted } from './liveEvents';
 import { settleUnsent } from './outbox';
 import { type Pages, queryCacheOf, queryId, type ReadName } from './queryCache';
 
-export { cachedReplies, optimistic, type ReadName, refresh, updateCached } from './queryCache';
+export { cachedReplies, optimistic, refresh, updateCached } from './queryCache';
 
 export interface QueryOptions {
   /** The live channels that make it stale. An event that names another `classId`, `threadId`... than `params` is skipped. */

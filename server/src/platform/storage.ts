@@ -25,7 +25,7 @@ export interface Storage {
   list(folder?: string): AsyncIterable<StoredFile>;
 }
 
-export function isMissingFile(error: unknown): boolean {
+function isMissingFile(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ENOENT';
 }
 
@@ -35,7 +35,7 @@ export function unlessMissing(error: unknown): undefined {
 }
 
 /** A folder of their own, so that listing the files never meets the database or a backup. */
-export function filesFolder(dataDir: string): string {
+function filesFolder(dataDir: string): string {
   return join(dataDir, 'files');
 }
 

@@ -7,7 +7,7 @@ export type Files = Record<string, string>;
 export const zipOf = (files: Files): Uint8Array =>
   zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
 
-export const SHEET_HEADER =
+const SHEET_HEADER =
   'Class,Teacher,Teacher email,Student ID,First name,Last name,Grade,Guardian name,Guardian email,Guardian language';
 
 /** One class of numbered students, each with a guardian. `tag` keeps one test's addresses from another's. */

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-export const AWAY_LIMIT_MS = 5 * 60_000;
+const AWAY_LIMIT_MS = 5 * 60_000;
 
 type Options = {
   locked: boolean;

@@ -13,8 +13,8 @@ import { Outbox } from './Outbox';
 import { type Failure, type Item, laneHeads, type OutboxPhoto } from './queue';
 
 export { dropKeptPhoto, keepPhoto, useKeptPhoto } from '../keptPhotos';
-export type { Contents, Kind } from './kinds';
-export type { Failure, OutboxPhoto } from './queue';
+export type { Kind } from './kinds';
+export type { OutboxPhoto } from './queue';
 
 type KnownItem = Item<Kind, Contents[Kind]>;
 

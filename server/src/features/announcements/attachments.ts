@@ -11,7 +11,7 @@ import { UNUSED_UPLOAD_KEPT_FOR } from '../photos/files';
 /** Readers look for the header this far into a file. */
 const HEADER_WITHIN = 1_024;
 
-export function attachmentPath(id: string): string {
+function attachmentPath(id: string): string {
   return `attachments/${id}.pdf`;
 }
 

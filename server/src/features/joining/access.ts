@@ -21,7 +21,7 @@ export type ParentLink = Selectable<Tables['parentLinks']>;
 const classColumns = ['s.name as schoolName', 's.districtId', 's.timeZone'] as const;
 
 /** A class whose content the actor may read: as its teacher, an approved parent or a student. */
-export function accessClassAsMember(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
+function accessClassAsMember(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
   return db
     .selectFrom('classes as c')
     .innerJoin('schools as s', 's.id', 'c.schoolId')

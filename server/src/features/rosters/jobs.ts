@@ -17,7 +17,7 @@ export function uploadPath(importId: string): string {
 }
 
 /** Whatever goes wrong, the person waiting is told, and nothing stays staged. */
-export async function orRefuse(app: App, job: Import, work: () => Promise<unknown>): Promise<void> {
+async function orRefuse(app: App, job: Import, work: () => Promise<unknown>): Promise<void> {
   try {
     await work();
   } catch (err) {
@@ -27,7 +27,7 @@ export async function orRefuse(app: App, job: Import, work: () => Promise<unknow
 }
 
 /** Reports one stretch of the whole, from `start` to `end`, in steps worth a write. */
-export function progressOf(app: App, job: Import, start: number, end: number): (fraction: number) => void {
+function progressOf(app: App, job: Import, start: number, end: number): (fraction: number) => void {
   let shown = start;
   return (fraction) => {
     const progress = start + fraction * (end - start);

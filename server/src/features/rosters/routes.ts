@@ -38,7 +38,7 @@ async function accessImport(db: Db, actor: Actor, importId: string): Promise<Imp
   return job;
 }
 
-export function presentImport({ config }: App, job: Import): RosterImport {
+function presentImport({ config }: App, job: Import): RosterImport {
   return { ...job, pausesServer: !config.databaseUrl };
 }
 

@@ -8,7 +8,7 @@ import type { Provider } from './provider';
 
 const TIMEOUT_SECONDS = 10;
 
-/** Google also offers the Basic header, but does not undo its escaping, and so finds no client with dots in its id. */
+/** Google also offers the Basic header, but is reported not to undo its escaping of the dots in a client's id. */
 const SECRET_IN_FORM = ['google', 'microsoft'];
 
 /** Apple sends the name once, beside the code and unsigned. */
