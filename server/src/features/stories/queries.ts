@@ -30,11 +30,10 @@ interface StoryRow {
 /** The chosen posts that the viewer may read, grouped by the classes and children that they come through. */
 function readingGroups(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
-    select array_agg(post_id) as post_ids, student_ids, archived,
+    select array_agg(post_id) as post_ids, class_ids, student_ids, archived,
       (select coalesce(json_agg(json_build_object('id', c.id, 'name', c.name) order by ${alphabetical('c.name')}), '[]')
         from classes c where c.id = any (class_ids)) as classes,
-      ${childrenAmong(sql`(select unnest(student_ids))`)} as children,
-      cardinality(class_ids) > 0 as in_class
+      ${childrenAmong(sql`(select unnest(student_ids))`)} as children
     from (
       select post_id, array_remove(array_agg(class_id), null) as class_ids, array_agg(student_id) as student_ids,
         bool_and(archived) as archived
@@ -50,19 +49,18 @@ function storiesAmong(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<u
   return sql`
     with g as materialized (${readingGroups(viewer, chosen)})
     select p.id, story."postedAt", p.pinned, p.urgent, row_to_json(story)::text as json
-    from g, unnest(g.post_ids) wanted (id), lateral (select * from posts where id = wanted.id limit 1) p, lateral (
+    from g, unnest(g.post_ids) wanted (id), lateral (select * from posts where id = wanted.id limit 1) p,
+      lateral (select row_to_json(u) as author from (select id, name from users where id = p.author_id) u limit 1) writer, lateral (
       select p.id, p.text, p.lang, ${isoInstant('p.postedAt')} as "postedAt", p.comments_open as "commentsOpen",
-        p.edited_at is not null as edited, g.classes, g.children, g.archived, likes.*,
-        (select row_to_json(u) from (select id, name from users where id = p.author_id) u) as author,
+        p.edited_at is not null as edited, g.classes, g.children, g.archived, likes.*, writer.author,
         array(select row_to_json(photo) from post_photos pp, lateral (
           select ${photoColumns(sql`pp.description`)} from photos f where f.id = pp.photo_id
         ) photo where pp.post_id = p.id order by pp.position) as photos,
         ${announcementPart(viewer, sql`(select unnest(g.student_ids))`)} as announcement,
         ${lookUp(sql`post_views v where v.post_id = p.id and v.user_id = ${viewer.userId}`)} as seen,
-        case when ${lookUp(sql`comments where post_id = p.id`)} then (
-          select count(distinct c.comment_id) from access.comment_readers c where c.post_id = p.id and ${isActor('c', viewer)}
-        ) else 0 end as "commentCount",
-        json_build_object('react', ${adult} and g.in_class, 'edit', ${staff} and ${editable}, 'oversee', ${staff}) as can
+        (select count(*) from comments c
+          where c.post_id = p.id and access.shows_comment(c, ${viewer.userId}, ${sql.lit(viewer.role)}, g.class_ids)) as "commentCount",
+        json_build_object('react', ${adult} and cardinality(g.class_ids) > 0, 'edit', ${staff} and ${editable}, 'oversee', ${staff}) as can
       from (
         select count(*) as "likeCount", coalesce(bool_or(l.user_id = ${viewer.userId}), false) as liked
         from likes l where l.post_id = p.id and ${adult}

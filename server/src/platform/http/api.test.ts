@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@classroom/contract/endpoints';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { accessRows } from '../../testing/accessRows';
 import { buildWorld } from '../../testing/accessTable';
 import { useServerWithEveryService } from '../../testing/everyService';
 import { aPerson, signedIn } from '../../testing/people';
@@ -57,10 +58,6 @@ test('an unknown address and a malformed id are not found', async () => {
   }
 });
 
-const rows = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('../../features/**/*.access.ts', { eager: true, import: 'default' })),
-);
 const awkward = [
   null,
   '',
@@ -83,7 +80,7 @@ const awkward = [
 ];
 
 test('no endpoint fails on a good request with one field spoiled', { timeout: 900_000 }, async () => {
-  for (const [name, { allowed, input }] of Object.entries(rows)) {
+  for (const [name, { allowed, input }] of accessRows) {
     if (!input) continue;
     const world = await buildWorld(server);
     const caller =

@@ -29,11 +29,16 @@ select a.post_id, s.user_id, s.role
 from post_schools a join access.school_staff s on s.school_id = a.school_id join posts p on p.id = a.post_id
 where s.role = 'district_admin' or (not p.district_wide and (s.role = 'principal' or (s.role = 'office' and p.author_id = s.user_id)));
 
+-- Whether someone who reads a post through these classes reads its comment too. A post to a whole school takes none.
+create function access.shows_comment(c comments, reader uuid, role text, class_ids uuid[]) returns boolean language sql immutable
+return role <> 'student' and cardinality(class_ids) > 0
+  and (c.class_id is null or c.class_id = any (class_ids))
+  and (c.private_to is null or c.private_to = reader or role = 'teacher');
+
 -- Joined to a union, the planner reads all of it. `lateral (select distinct …)` has it look up each row's part.
 create view access.comment_readers as
 select c.id as comment_id, c.post_id, r.user_id, r.role
-from comments c, lateral (select distinct user_id, role, class_id from access.post_readers where post_id = c.post_id) r
--- A post to a whole school takes no comments.
-where r.role <> 'student' and r.class_id is not null
-  and (c.class_id is null or c.class_id = r.class_id)
-  and (c.private_to is null or c.private_to = r.user_id or r.role = 'teacher');
+from comments c, lateral (
+  select distinct user_id, role, class_id from access.post_readers where post_id = c.post_id and class_id is not null
+) r
+where access.shows_comment(c, r.user_id, r.role, array[r.class_id]);

@@ -16,3 +16,6 @@ create index on attendance_notes (author_id);
 
 -- For the adults whom one school knows.
 create index on threads (class_id);
+
+-- A story's photos, in order without a sort.
+create index on post_photos (post_id, position);
