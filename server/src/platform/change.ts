@@ -19,6 +19,8 @@ export interface Change {
   /** Tells the audience's open sockets, after commit. */
   announce(audience: Audience, event: LiveEvent): void;
   notify<Params extends object>(kind: NoticeKind<Params>, notice: Notice<Params>, timing?: Timing): Promise<void>;
+  /** `notify` for a whole class, in one statement. */
+  notifyEach<Params extends object>(kind: NoticeKind<Params>, notices: [Notice<Params>, Timing][]): Promise<void>;
   enqueue<Data extends object>(job: Job<Data>, data: Data, timing?: Timing): Promise<void>;
   /** `enqueue` for thousands, in one statement. */
   enqueueEach<Data extends object>(job: Job<Data>, data: Data[]): Promise<void>;
@@ -31,27 +33,39 @@ export async function commitChange<T>(app: App, work: (change: Change) => Promis
   let storedEvents = false;
 
   const result = await app.db.transaction().execute((tx) => {
-    const store = async (type: 'notice' | 'job', name: string, data: object, timing: Timing = {}): Promise<void> => {
-      const event = { type, name, payload: JSON.stringify(data), dueAt: timing.at ?? now };
-      await tx
-        .insertInto('events')
-        .values({ ...event, key: timing.key ?? null })
-        .onConflict((conflict) => conflict.column('key').doUpdateSet(event))
-        .execute();
+    const store = async (
+      type: 'notice' | 'job',
+      name: string,
+      events: (Timing & { payload: object })[],
+    ): Promise<void> => {
+      await sql`
+        insert into events (type, name, payload, due_at, key)
+        select ${type}, ${name}, e.payload, coalesce(e.at, ${now}), e.key
+        from json_to_recordset(${JSON.stringify(events)}::json) e (payload jsonb, at timestamptz, key text)
+        on conflict (key) do update
+        set type = excluded.type, name = excluded.name, payload = excluded.payload, due_at = excluded.due_at`.execute(
+        tx,
+      );
       storedEvents = true;
     };
     return work({
       tx,
       now,
       announce: (audience, event) => announcements.push([audience, event]),
-      notify: (kind, notice, timing) => store('notice', kind.name, notice, timing),
-      enqueue: (job, data, timing) => store('job', job.name, data, timing),
-      async enqueueEach({ name }, data) {
-        await sql`insert into events (type, name, payload, due_at) select 'job', ${name}, jsonb_array_elements(${JSON.stringify(data)}::jsonb), ${now}`.execute(
-          tx,
-        );
-        storedEvents = true;
-      },
+      notify: ({ name }, payload, timing) => store('notice', name, [{ ...timing, payload }]),
+      notifyEach: ({ name }, notices) =>
+        store(
+          'notice',
+          name,
+          notices.map(([payload, timing]) => ({ ...timing, payload })),
+        ),
+      enqueue: ({ name }, payload, timing) => store('job', name, [{ ...timing, payload }]),
+      enqueueEach: ({ name }, data) =>
+        store(
+          'job',
+          name,
+          data.map((payload) => ({ payload })),
+        ),
       cancel: async (key) => void (await tx.deleteFrom('events').where('key', '=', key).execute()),
     });
   });

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@classroom/contract/endpoints';
 import { expect, test, vi } from 'vitest';
 import { accessRows, callerFor } from './accessRows';
-import { buildWorld } from './accessTable';
+import { buildWorld, CLASS_ONLY } from './accessTable';
 import { announce, aSlip, note, sign } from './announcements';
 import { aJob, anEvent, anItem, aSkill, award, claim, signUp } from './classroom';
 import { aStory, aThread, comment, send, upload } from './content';
 import { useServerWithEveryService } from './everyService';
+import { hold } from './exports';
 import { aClass, aPerson, aSchool, askToJoin, join } from './people';
+import { consent, report } from './safety';
 
 const server = useServerWithEveryService();
 
@@ -43,12 +45,21 @@ async function statementsBehind(calls) {
   return counts;
 }
 
+/** Rows of the access table whose request adds to a list. */
+const ADDING = [
+  'POST /api/albums',
+  'POST /api/staff/invitations',
+  'POST /api/invitations/sign-up',
+  'POST /api/imports',
+  'PUT /api/scheduled/:sendId',
+];
+
 /** One more family, and one more of everything that a list can hold. */
 async function grow(world) {
   const { room, teacher, classId, story } = world;
   const newcomer = await join(await aPerson(server), room, { firstName: 'Ben' });
   await askToJoin(await aPerson(server), room);
-  await aSchool(server, room);
+  await join(world.parent, await aClass(server, { school: await aSchool(server, room) }), { firstName: 'Max' });
   const sibling = await aClass(server, { school: room, teacher });
   await join(world.parent, sibling, { firstName: 'Eva' });
 
@@ -68,12 +79,23 @@ async function grow(world) {
     await signUp(parent, job.id);
     await note(parent, server.clock.now().slice(0, 10));
   }
+  await report(teacher, 'comment', (await comment(newcomer, story.id, 'Rude')).id);
+  await consent(newcomer, newcomer.studentId, false);
+  await aPerson(server, { role: 'office', schoolId: world.schoolId });
+  for (const { id: albumId } of (await teacher.api('GET /api/albums', { query: { classId } })).items)
+    await teacher.api('POST /api/albums/:albumId/photos', { params: { albumId }, body: { photos } });
+  await hold(world.districtAdmin, newcomer);
+  await send(teacher, world.threadId, CLASS_ONLY);
+  for (const [name, { allowed, input }] of accessRows.filter(([each]) => ADDING.includes(each))) {
+    const caller = await callerFor(world, allowed[0]);
+    await caller.api(name, await input(world, caller));
+  }
 }
 
 test('no read makes more statements as classes, families and their content grow', async () => {
   const world = await buildWorld(server);
   await grow(world);
-  const calls = {};
+  const [calls, lengths] = [{}, {}];
   for (const [name, { allowed, input = () => ({}) }] of accessRows) {
     if (!name.startsWith('GET') || endpoints[name].fromProvider) continue;
     // One person of each role.
@@ -83,6 +105,7 @@ test('no read makes more statements as classes, families and their content grow'
       calls[`${name} as ${who}`] = async () => {
         const reply = await (caller.token ? caller.api : server.anonymous)(name, request);
         if (reply instanceof Response) await reply.arrayBuffer();
+        if (reply?.items) lengths[name] = Math.max(lengths[name] ?? 0, reply.items.length);
       };
     }
   }
@@ -92,9 +115,18 @@ test('no read makes more statements as classes, families and their content grow'
     'GET /api/threads/:threadId/messages as parent': 2,
   });
 
+  const lengthsBefore = { ...lengths };
   for (let round = 0; round < 2; round++) await grow(world);
   expect(await statementsBehind(calls)).toEqual(before);
-}, 240_000);
+  const unchanged = Object.keys(lengths).filter((name) => lengths[name] === lengthsBefore[name]);
+  expect(unchanged.sort(), 'lists that `grow` leaves out').toEqual([
+    'GET /api/languages',
+    'GET /api/me/identities',
+    'GET /api/students/:studentId/restrictions',
+    'GET /api/time-zones',
+    'GET /api/year-end',
+  ]);
+}, 480_000);
 
 test('writing to a class takes as many statements for one family and photo as for eight', async () => {
   async function writesTo(size) {
@@ -103,11 +135,17 @@ test('writing to a class takes as many statements for one family and photo as fo
     const photos = [];
     for (const _ of parents) photos.push({ id: (await upload(teacher, { classId })).id });
     const threadId = await aThread(teacher, parent);
-    const story = await aStory(room);
+    const [story, skill] = [await aStory(room), await aSkill(room, 1)];
     return statementsBehind({
       story: () => aStory(room, { photos }),
       slip: () => announce(teacher, { classIds: [classId], photos, ask: aSlip }),
       event: () => anEvent(room, { jobs: parents.map(() => aJob(2)) }),
+      award: () =>
+        award(
+          room,
+          skill,
+          parents.map(({ studentId }) => studentId),
+        ),
       item: () => anItem(room, 3, randomUUID()),
       comment: () => comment(teacher, story.id, 'Thank you all'),
       message: () => send(teacher, threadId, 'Hello'),

@@ -7,7 +7,7 @@ import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
-import { sendMessage } from './send';
+import { type Draft, sendMessage } from './send';
 import { openThreadWith } from './threads';
 
 /** The same for every retry, so that one cut short halfway finishes without repeating itself. */
@@ -37,12 +37,10 @@ export async function broadcast(
   if (recipients.length === 0) throw invalidField('userIds', 'no_recipients');
   if (recipients.length > limits.recipients) throw invalidField('userIds', 'too_many', limits.recipients);
 
-  for (const userId of recipients) {
-    await sendMessage(app, actor, {
-      id: copyId(id, userId),
-      body,
-      threadId: await openThreadWith(app.db, actor, userId),
-    });
-  }
+  const drafts: Draft[] = [];
+  for (const userId of recipients)
+    drafts.push({ id: copyId(id, userId), body, threadId: await openThreadWith(app.db, actor, userId) });
+  // Sent together, they share one statement.
+  await Promise.all(drafts.map((draft) => sendMessage(app, actor, draft)));
   return recipients.length;
 }

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { aThread, send, upload } from '../../testing/content';
 import { aClass, aPerson, join, noticesOf, revoke } from '../../testing/people';
 import { NOT_FOUND, refusalOf } from '../../testing/refusal';
-import { useServer } from '../../testing/server';
+import { onPostgres, useServer } from '../../testing/server';
 import { listen } from '../../testing/socket';
 
 const server = useServer();
@@ -208,4 +208,25 @@ test("a parent sees a teacher's working hours, in the school's zone", async () =
   expect(instants.map((instant) => isWithinHours(workingHours, instant))).toEqual([true, false, false, false]);
   await set(null);
   expect((await thread(parent)).workingHours).toBeNull();
+});
+
+test.runIf(onPostgres)('a message waits for its own locked thread, and holds up no other', async () => {
+  const [locked, free] = [await aConversation(), await aConversation()];
+  const { waiting } = await server.app.write(async ({ tx }) => {
+    await sql`select from threads where id = ${locked.threadId} for update`.execute(tx);
+    const waiting = send(locked.teacher, locked.threadId, 'Later');
+    const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect.poll(async () => (await blocked.execute(server.app.db)).rows, { timeout: 20_000 }).toHaveLength(1);
+    expect(await send(free.teacher, free.threadId, 'Now')).toMatchObject({ seq: 1, body: 'Now' });
+    return { waiting };
+  });
+  expect(await waiting).toMatchObject({ seq: 1, body: 'Later' });
+});
+
+test("text that looks like a photo's place in a page gets no signed link", async () => {
+  const { teacher, parent, classId, threadId, page } = await aConversation();
+  const { id } = await upload(teacher, { classId });
+  const body = `","links":"${id}" \\"links":"${id}`;
+  await send(parent, threadId, body);
+  expect((await page(parent)).items).toMatchObject([{ body, photo: null }]);
 });

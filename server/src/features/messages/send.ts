@@ -1,7 +1,7 @@
 import { ApiError } from '@classroom/contract/errors';
 import type { Message } from '@classroom/contract/messages';
 import { recognizeLanguage } from '@classroom/contract/phrases/recognize';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
 import type { Actor } from '../../platform/auth/tokens';
 import { batched } from '../../platform/batches';
@@ -39,12 +39,22 @@ export interface Draft {
 
 type Stored = MessageRow & { readerIds: string[] };
 
+interface Send {
+  actor: Actor;
+  draft: Draft;
+}
+
+interface Batch {
+  drafts: string;
+  now: string;
+}
+
 /**
  * The hot path, as one statement for a batch: check access, take each thread's next number, store the message and its
  * event row. Threads are locked in id order, so that two servers cannot deadlock, and a failure gives the numbers back.
  */
-const insertMessages = prepared<{ drafts: string; now: string }, Stored>(
-  ({ drafts, now }) => sql`
+function insertion({ drafts, now }: Batch, whenLocked: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
     with draft as materialized (
       select d.*, d.role = 'parent' as from_family
       from json_to_recordset(${drafts}::json)
@@ -60,7 +70,7 @@ const insertMessages = prepared<{ drafts: string; now: string }, Stored>(
         staff_read_seq = staff_read_seq + (not d.from_family and staff_read_seq = last_seq)::int
       from draft d
       where t.id = d.thread_id and t.id = any (array(
-        select id from threads where id = any (array(select thread_id from draft)) order by id for no key update
+        select id from threads where id = any (array(select thread_id from draft)) order by id for no key update ${whenLocked}
       ))
       returning t.id, t.parent_id, t.last_seq, d.id as message_id, d.user_id, d.body, d.recognized, d.photo_id, d.notice
     ), sender as materialized (
@@ -77,8 +87,11 @@ const insertMessages = prepared<{ drafts: string; now: string }, Stored>(
       from t join sender using (message_id)
     )
     select ${messageColumns}, to_json(array(select user_id from access.thread_readers where thread_id = t.id)) as "readerIds"
-    from m join t on t.message_id = m.id join sender using (message_id)`,
-);
+    from m join t on t.message_id = m.id join sender using (message_id)`;
+}
+
+const insertUnlessLocked = prepared<Batch, Stored>((batch) => insertion(batch, sql`skip locked`));
+const insertOnceUnlocked = prepared<Batch, Stored>((batch) => insertion(batch, sql``));
 
 function rowOf({ userId, role }: Actor, { id, threadId, body, photoId }: Draft): object {
   const notice: Omit<Notice, 'params'> = {
@@ -98,17 +111,23 @@ function rowOf({ userId, role }: Actor, { id, threadId, body, photoId }: Draft):
   };
 }
 
+function batchOf({ clock }: App, sends: Send[]): Batch {
+  return { drafts: JSON.stringify(sends.map(({ actor, draft }) => rowOf(actor, draft))), now: clock.now() };
+}
+
 /** Each is answered after its commit. A thread has one message in a batch. */
-const insertMessage = batched(
-  async (app: App, sends: { actor: Actor; draft: Draft }[]): Promise<(Stored | undefined)[]> => {
-    const drafts = JSON.stringify(sends.map(({ actor, draft }) => rowOf(actor, draft)));
-    const stored = new Map(
-      (await insertMessages(app, { drafts, now: app.clock.now() })).map((row) => [row.threadId, row]),
-    );
+const insertWithOthers = batched(
+  async (app: App, sends: Send[]): Promise<(Stored | undefined)[]> => {
+    const stored = new Map((await insertUnlessLocked(app, batchOf(app, sends))).map((row) => [row.threadId, row]));
     return sends.map(({ draft }) => stored.get(draft.threadId));
   },
   ({ draft }) => draft.threadId,
 );
+
+/** A message whose thread is locked waits by itself, and holds up nobody else's. */
+async function insertMessage(app: App, send: Send): Promise<Stored | undefined> {
+  return (await insertWithOthers(app, send)) ?? (await insertOnceUnlocked(app, batchOf(app, [send])))[0];
+}
 
 /** Nothing was stored: either this is a repeat, which gets the first result, or it is refused. */
 async function firstResult(app: App, actor: Actor, { id, threadId }: Draft): Promise<MessageRow> {

@@ -52,14 +52,15 @@ export async function rewriteSummaries(
       bool_and((a.created_at at time zone ${timeZone})::date = (a.summary_at at time zone ${timeZone})::date) as today
     from students s left join awards a on a.student_id = s.id and a.summary_at = ${at} and not a.undone
     where s.id = any (${studentIds}) group by s.id`.execute(change.tx);
-  for (const { id, awards, ...params } of rows) {
-    const key = `points ${id} ${at}`;
-    if (awards === 0) await change.cancel(key);
-    else
-      await change.notify(
-        pointsSummary,
-        { audience: { kind: 'student_parents', id }, link: { type: 'points', id }, params },
-        { at, key },
-      );
-  }
+  const keyOf = (id: string): string => `points ${id} ${at}`;
+  for (const { id } of rows.filter(({ awards }) => awards === 0)) await change.cancel(keyOf(id));
+  await change.notifyEach(
+    pointsSummary,
+    rows
+      .filter(({ awards }) => awards > 0)
+      .map(({ id, child, points, today }) => [
+        { audience: { kind: 'student_parents', id }, link: { type: 'points', id }, params: { child, points, today } },
+        { at, key: keyOf(id) },
+      ]),
+  );
 }

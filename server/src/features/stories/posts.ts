@@ -85,7 +85,7 @@ export async function storePost(
       .values(schoolIds.map((schoolId) => ({ postId: id, schoolId, postedAt: now })))
       .execute();
   if (pinned || urgent) await keepOnTop(tx, id);
-  await setPhotos(change, actor, id, photos);
+  if (photos.length > 0) await setPhotos(change, actor, id, photos);
   announceStory(change, id);
   return true;
 }

@@ -1,7 +1,6 @@
 -- An export or a deletion finds one person's rows without reading everyone's.
 create index on messages (sender_id);
 create index on threads (assignee_id) where assignee_id is not null;
-create index on posts (author_id);
 create index on photos (owner_id);
 create index on likes (user_id);
 create index on post_views (user_id);
