@@ -118,6 +118,7 @@ test("an award's toast hides nothing below the title, and its Undo goes after te
     await button(page, 'Whole class').boundingBox(),
   ];
   expect(toast!.y + toast!.height).toBeLessThan(content!.y);
+  expect(toast!.x).toBeLessThan((await title(page, 'Points').boundingBox())!.x);
 
   const undo = button(page, 'Undo Being kind for Ana R.');
   await expect(undo).toBeVisible();

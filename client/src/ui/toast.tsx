@@ -6,7 +6,7 @@ import { errorMessage } from './errorMessage';
 import { Icon } from './icons/Icon';
 import { Text } from './Text';
 import { topBarHeight } from './TopBar';
-import { floatingShadow, radius, space, touchTarget } from './theme/metrics';
+import { floatingShadow, radius, space, touchTarget, useIsWide } from './theme/metrics';
 import { makeStyles } from './theme/theme';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -25,14 +25,19 @@ export function toastError(error: unknown): void {
 
 function Slip({ text1, isVisible, hide, props: { action, failed } = {} }: ToastConfigParams<Options | undefined>) {
   const styles = useStyles();
+  const narrow = !useIsWide();
   // The live region stays mounted, since browsers announce only changes to one that is already there.
   return (
-    <View role="status" style={[styles.region, action && styles.betweenButtons]} pointerEvents="box-none">
+    <View
+      role="status"
+      style={[styles.region, narrow && styles.across, narrow && action && styles.shortOfTheEnd]}
+      pointerEvents="box-none"
+    >
       {isVisible && (
         <View
           testID="toast"
           style={[styles.slip, failed && styles.failed, action && styles.withAction]}
-          pointerEvents={action ? 'auto' : 'none'}
+          pointerEvents={action ? 'box-none' : 'none'}
         >
           {failed && <Icon name="alert-circle-outline" color="error" />}
           <Text variant="label" color={failed ? 'onErrorContainer' : 'onPrimaryContainer'} style={styles.text}>
@@ -66,8 +71,10 @@ export function ToastHost() {
 
 const useStyles = makeStyles((colors) => ({
   region: { maxWidth: 560, paddingHorizontal: space.s },
-  // One that takes presses leaves Back and the last of the bar's buttons free.
-  betweenButtons: { paddingHorizontal: touchTarget + space.s },
+  // Or the title's first letters would show beside it.
+  across: { width: '100%' },
+  // Only its button takes presses, and that must not lie on the last of the bar's.
+  shortOfTheEnd: { paddingEnd: touchTarget + space.s },
   slip: {
     minHeight: topBarHeight - 2 * space.xs,
     flexDirection: 'row',
@@ -81,6 +88,6 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: floatingShadow,
   },
   failed: { backgroundColor: colors.errorContainer },
-  withAction: { gap: 0, paddingStart: space.m, paddingEnd: 0 },
-  text: { flexShrink: 1, paddingVertical: space.xs },
+  withAction: { gap: 0, paddingEnd: space.xs },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs, pointerEvents: 'none' },
 }));
