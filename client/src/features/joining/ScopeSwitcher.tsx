@@ -74,8 +74,8 @@ export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
   const { choices } = useScope();
   const largeText = useWindowDimensions().fontScale > 1.3;
   if (useIsWide() || choices.length === 0) return null;
-  // Class names are longer than children's, and more than two would take a line each.
-  const most = choices[1]?.filter.studentId ? MOST_CHIPS : 3;
+  // Class names are longer than children's, and more than three would take too many lines.
+  const most = choices[1]?.filter.studentId ? MOST_CHIPS : 4;
   return (
     <View style={styles.chips}>
       {choices.length > most || largeText ? <ChoiceList oneOnly={oneOnly} /> : <Choices oneOnly={oneOnly} />}
