@@ -14,4 +14,5 @@ test.each([
 test('an initial keeps its stop, and each part of a line its place', () => {
   expect(withDirectionMarks('Ana R. · 3:28 ص')).toBe('Ana R.\u200E\u200F · \u200F3:28 ص');
   expect(withDirectionMarks('ana@home.example')).toBe('ana@home.example');
+  expect(withDirectionMarks('من App Store.')).toBe('من App Store.');
 });

@@ -27,5 +27,5 @@ export function isAllLeftToRight(text: string): boolean {
 
 /** For a right-to-left line: "Ana R." keeps its stop, and a time does not join the Latin name before it. */
 export function withDirectionMarks(text: string): string {
-  return text.replace(/([A-Za-z\u00C0-\u024F]\.)(?=$|[\s,])/g, '$1\u200E').replaceAll(' · ', '\u200F · \u200F');
+  return text.replace(/(\s[A-Z\u00C0-\u024F]\.)(?=$|[\s,])/g, '$1\u200E').replaceAll(' · ', '\u200F · \u200F');
 }
