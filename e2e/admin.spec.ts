@@ -89,6 +89,13 @@ test('from an empty district, through import and invitations, to a parent readin
   await button(desk, 'Send').click();
   await expect(shown(desk, 'No recent backup')).toBeVisible();
   await expect(steps).toBeHidden();
+
+  await desk.getByRole('link', { name: 'Students', exact: true }).click();
+  await desk.getByLabel('Search students').fill('minh');
+  await expect(desk.getByRole('row')).toHaveCount(2);
+  await desk.getByRole('cell', { name: 'Minh Tran' }).click();
+  await button(desk, 'Print an invitation').click();
+  await expect(printout(desk)).toContainText(/Minh Tran.*Join Owls/s);
 });
 
 test('a file that is cut short needs its own confirmation', async ({ school, open }) => {

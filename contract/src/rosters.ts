@@ -46,6 +46,7 @@ export const ImportRefusal = type({
     'sheet_only',
     'several_classes',
     'id_reused',
+    'id_rounded',
     'confirmation_needed',
     'clever_paused',
     'clever_failed',

@@ -18,3 +18,7 @@ test('an address lies in one destination only', () => {
     ['/classes'],
   ]);
 });
+
+test("the district's own screens keep its tab marked", () => {
+  expect(['/import', '/year-end', '/audit', '/staff'].filter((path) => !isWithin('/admin', path))).toEqual(['/staff']);
+});

@@ -6,8 +6,17 @@ export function splitTabs<T>(all: readonly T[]): { tabs: T[]; more: T[] } {
   return { tabs: all.slice(0, count), more: all.slice(count) };
 }
 
-/** Whether an address lies in a destination. A story belongs to Home, or for those who have none to Announcements. */
+/** Screens with no tab of their own. A story belongs to Home, or for those who have none to Announcements. */
+const belongsTo: Record<string, string[]> = {
+  '/stories': ['/', '/announcements'],
+  '/scheduled': ['/', '/announcements'],
+  '/import': ['/admin'],
+  '/year-end': ['/admin'],
+  '/audit': ['/admin'],
+};
+
+/** Whether an address lies in a destination. */
 export function isWithin(href: string, pathname: string): boolean {
   const section = `/${pathname.split('/')[1]}`;
-  return section === href || (['/', '/announcements'].includes(href) && section === '/stories');
+  return (belongsTo[section] ?? [section]).includes(href);
 }

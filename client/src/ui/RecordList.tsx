@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { Inline } from './layout';
 import { Row } from './Row';
-import { Section, useIsFlush } from './Sheet';
-import { Table, type TableColumn } from './Table';
+import { Section } from './Sheet';
+import { Table, type TableColumn, useFitsTable } from './Table';
 import { space } from './theme/metrics';
 
 type Props<T> = {
@@ -38,7 +38,7 @@ export function RecordList<T extends { id: string }>({
     onPress: () => onOpen(row),
     ...(checked && ({ role: 'checkbox', 'aria-checked': checked(row) } as const)),
   });
-  if (useIsFlush()) {
+  if (!useFitsTable()) {
     return (
       <Section>
         {rows.map((row) => (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { Sheet } from './Sheet';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Sheet, useIsFlush } from './Sheet';
 import { Text } from './Text';
 import { space } from './theme/metrics';
 import { makeStyles } from './theme/theme';
@@ -15,6 +15,15 @@ type Props<T> = {
   /** For a pointer, anywhere on the row. A cell must hold a control that does the same, for keyboards and screen readers. */
   onRowPress?: (row: T) => void;
 };
+
+/** Beside the sidebar of an upright tablet, four columns would break words in two. */
+const ROOMY_FROM = 1000;
+
+/** Whether a list of records has room to be a table. If not, it is shown as rows. */
+export function useFitsTable(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return !useIsFlush() && width / fontScale >= ROOMY_FROM;
+}
 
 function BodyRow({ onPress, children }: { onPress?: () => void; children: ReactNode }) {
   const styles = useStyles();
@@ -81,7 +90,7 @@ const useStyles = makeStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.l,
+    gap: space.m,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },

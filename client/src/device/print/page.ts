@@ -13,8 +13,8 @@ export function pageOf(title: string, body: Markup): string {
       @page { margin: 16mm }
       body { font: 13pt/1.45 system-ui, sans-serif; color: #1c2622; margin: 0; overflow-wrap: break-word }
       h1, h2 { font-family: Georgia, serif; margin: 0 0 4mm }
-      table { width: 100%; border-collapse: collapse }
-      th, td { text-align: start; padding: 2mm; border-bottom: 1px solid #999 }
+      table { width: 100%; border-collapse: collapse; font-size: 11pt }
+      th, td { text-align: start; padding: 0.8mm 2mm; border-bottom: 1px solid #999 }
     </style>
     <body>${body}</body>`.text;
 }

@@ -14,7 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
 import { Select } from '@/ui/Select';
 import { Section, useIsFlush } from '@/ui/Sheet';
-import { Table } from '@/ui/Table';
+import { Table, useFitsTable } from '@/ui/Table';
 import { space } from '@/ui/theme/metrics';
 import { useTableSearch } from '@/ui/useTableSearch';
 import { roleName } from '../accounts/roleNames';
@@ -38,7 +38,7 @@ function Lines({ lines }: { lines: AuditLine[] }) {
   const when = ({ at }: AuditLine) => `${formatDate(at)}, ${formatTime(at)}`;
   const who = ({ actorName }: AuditLine) => (actorName === null ? t`The server` : personName(actorName));
   const what = ({ action }: AuditLine) => t(actionNames[action]);
-  if (useIsFlush()) {
+  if (!useFitsTable()) {
     return (
       <Section>
         {lines.map((line) => (

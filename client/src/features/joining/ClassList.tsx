@@ -19,8 +19,8 @@ import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
 import { Segmented } from '@/ui/Segmented';
 import { Select } from '@/ui/Select';
-import { Section, useIsFlush } from '@/ui/Sheet';
-import { Table } from '@/ui/Table';
+import { Section } from '@/ui/Sheet';
+import { Table, useFitsTable } from '@/ui/Table';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme/metrics';
 import { useTableSearch } from '@/ui/useTableSearch';
@@ -59,7 +59,7 @@ function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) 
   const { role, schools } = useMe();
   const teaches = role === 'teacher';
   const manySchools = role === 'district_admin' || schools.length > 1;
-  if (!useIsFlush()) {
+  if (useFitsTable()) {
     return (
       <Table
         label={t`Classes`}
@@ -83,9 +83,10 @@ function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) 
           },
           { title: t`School`, flex: 2, cell: ({ schoolName }) => (manySchools ? schoolName : '') },
           { title: t`Teachers`, flex: 2, cell: ({ teacherNames }) => teacherNames.join(', ') },
-          { title: t`Students`, cell: ({ studentCount }) => formatNumber(studentCount) },
+          { title: t`Students`, flex: 1.3, cell: ({ studentCount }) => formatNumber(studentCount) },
           {
             title: t`Requests`,
+            flex: 1.4,
             cell: ({ pendingCount }) =>
               pendingCount === 0 ? (
                 ''
@@ -101,13 +102,14 @@ function Classes({ items, openId }: { items: ClassSummary[]; openId?: string }) 
   }
   return (
     <Section>
-      {items.map(({ id, name, studentCount, teacherNames, pendingCount }) => (
+      {items.map(({ id, name, schoolName, studentCount, teacherNames, pendingCount }) => (
         <Row
           key={id}
           title={name}
           detail={[
             plural(studentCount, { one: '# student', other: '# students' }),
             ...(teaches ? [] : teacherNames),
+            ...(manySchools ? [schoolName] : []),
           ].join(' · ')}
           end={pendingCount > 0 ? <Waiting count={pendingCount} /> : undefined}
           href={`/classes/${id}`}

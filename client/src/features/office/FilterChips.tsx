@@ -7,7 +7,7 @@ import { space } from '@/ui/theme/metrics';
 export function FilterChips({ value, onChange }: { value: InboxFilter; onChange: (filter: InboxFilter) => void }) {
   const { t } = useLingui();
   const labels: Record<InboxFilter, string> = {
-    open: t`Open`,
+    open: t({ message: 'Open', context: 'conversations' }),
     mine: t`Mine`,
     unassigned: t`Unassigned`,
     done: t`Done`,

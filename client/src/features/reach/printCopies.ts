@@ -7,6 +7,7 @@ import { msg, t } from '@lingui/core/macro';
 import { print } from '@/device/print';
 import { html, type Markup } from '@/device/print/page';
 import { server } from '@/device/server';
+import { withDirectionMarks } from '@/i18n/direction';
 import { i18nIn, languages } from '@/i18n/languages';
 import { allPages } from '@/sync/allPages';
 import { api } from '@/sync/api';
@@ -65,10 +66,13 @@ async function pageIn(story: Story, language: string): Promise<{ page: Page; asW
       : '';
 
   const page: Page = ({ children, className }) => {
-    const names = children.map(displayName).join(', ');
+    const listed = children.map(displayName).join(', ');
+    const names = languages[own].direction === 'rtl' ? withDirectionMarks(listed) : listed;
+    // It comes back cut off, so it says what it answers and for whom.
     const slip =
       ask &&
-      html`<div style="border-top:1px dashed #555;margin-top:8mm;padding-top:4mm;break-inside:avoid"><p><b>${i18n._(msg`Due ${day}`)}</b></p>
+      html`<div style="border-top:1px dashed #555;margin-top:8mm;padding-top:4mm;break-inside:avoid">
+        <p><bdi>${title}</bdi> · <bdi>${listed}</bdi> · <bdi>${className}</bdi><br><b>${i18n._(msg`Due ${day}`)}</b></p>
         ${ask.kind === 'permission' ? children.map(({ firstName }) => choice(firstName)) : html`<p>☐ ${i18n._(msg`I have read this`)}</p>`}
         ${questions.map((question) => html`<div dir="auto">${question}</div>${line}`)}<div>${i18n._(msg`Signature`)}</div>${line}</div>`;
     return html`<div lang="${own}" dir="${languages[own].direction}" style="break-before:page">
@@ -79,6 +83,8 @@ async function pageIn(story: Story, language: string): Promise<{ page: Page; asW
   return { page, asWritten: !translated && language !== '' && !sameLanguage(story.lang, language) };
 }
 
+const placeOf = ({ className, children }: MissedFamily): string => [className, ...children.map(displayName)].join('\t');
+
 /** A page for each family that has not seen a post. Answers with the languages that it could not be translated into. */
 export async function printCopies(storyId: string): Promise<string[]> {
   // Afresh, since the links to its photos expire.
@@ -86,6 +92,8 @@ export async function printCopies(storyId: string): Promise<string[]> {
   const families = await allPages((offset) =>
     api('GET /api/stories/:storyId/reach', { params: { storyId }, query: { offset } }),
   );
+  // By class and then by name, to be handed out.
+  families.sort((a, b) => placeOf(a).localeCompare(placeOf(b), undefined, { numeric: true }));
   const wanted = [...new Set(families.map(({ language }) => language))];
   const pages = new Map(
     await Promise.all(wanted.map(async (language) => [language, await pageIn(story, language)] as const)),

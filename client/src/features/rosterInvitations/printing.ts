@@ -1,9 +1,12 @@
+import { ApiError } from '@classroom/contract/errors';
 import { msg, t } from '@lingui/core/macro';
 import { printSlips } from '@/features/joining/personalSlips';
 import { api } from '@/sync/api';
 
 export async function printInvitations(classId: string, className: string, userIds?: string[]): Promise<void> {
   const { items } = await api('POST /api/classes/:classId/invitations', { params: { classId }, body: { userIds } });
+  // They have joined meanwhile, or their link to the class has ended.
+  if (items.length === 0) throw new ApiError('not_found');
   await printSlips(
     t`Invitations`,
     items.map(({ childNames, expiresAt, ...person }) => ({

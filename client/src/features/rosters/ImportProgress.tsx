@@ -11,7 +11,7 @@ import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { toastError } from '@/ui/toast';
 import { CheckboxRow } from '@/ui/toggles';
-import { Changes, Findings } from './Preview';
+import { Changes, Findings, Problems } from './Preview';
 import { describeRefusal } from './words';
 
 /** With no `value`, nothing can tell how far it has got. */
@@ -102,6 +102,7 @@ export function ImportProgress({ job, onChange }: { job: RosterImport; onChange:
         </Column>
       )}
       <Changes {...{ reading, plan }} />
+      <Problems reading={reading} />
       {status === 'previewed' && <Apply {...{ job, onChange }} />}
       <Findings {...{ reading, plan }} />
     </>

@@ -36,10 +36,10 @@ export function Changes({ reading, plan }: { reading: RosterReading; plan: Impor
       rows={(Object.keys(countNames) as Kind[]).filter((kind) => reading.counts[kind] > 0 || withdrawn[kind])}
       keyOf={String}
       columns={[
-        { title: t`What`, flex: 3, cell: (kind) => t(countNames[kind]) },
-        { title: t`Added`, flex: 2, cell: figure(plan.added) },
-        { title: t`Changed`, flex: 2.5, cell: figure(plan.changed) },
-        { title: t`Withdrawn`, flex: 3, cell: figure(withdrawn) },
+        { title: t`What`, flex: 9, cell: (kind) => t(countNames[kind]) },
+        { title: t`Added`, flex: 5.6, cell: figure(plan.added) },
+        { title: t`Changed`, flex: 6.6, cell: figure(plan.changed) },
+        { title: t`Withdrawn`, flex: 8, cell: figure(withdrawn) },
       ]}
     />
   );
@@ -97,13 +97,24 @@ function Additions({ plan }: { plan: ImportPlan }) {
   );
 }
 
-export function Findings({
-  reading: { problems, problemCount, skipped },
-  plan,
-}: {
-  reading: RosterReading;
-  plan: ImportPlan;
-}) {
+export function Problems({ reading: { problems, problemCount } }: { reading: RosterReading }) {
+  const { t } = useLingui();
+  const listed = problems.length;
+  return (
+    <LongList
+      title={plural(problemCount, { one: '# problem', other: '# problems' })}
+      hint={listed < problemCount ? t`The first ${listed} are listed.` : undefined}
+      rows={problems.map((problem, at) => {
+        const { file, row } = problem;
+        return (
+          <Row key={at} icon="alert-circle-outline" title={t`${file}, row ${row}`} detail={describeProblem(problem)} />
+        );
+      })}
+    />
+  );
+}
+
+export function Findings({ reading: { skipped }, plan }: { reading: RosterReading; plan: ImportPlan }) {
   const { t } = useLingui();
   const languageName = useLanguageName();
   const partOf = (listed: number, all: number) => (listed < all ? t`The first ${listed} are listed.` : undefined);
@@ -126,21 +137,6 @@ export function Findings({
         rows={plan.withdrawals.map(({ studentName, className }, at) => (
           <Row key={at} title={studentName} detail={className} />
         ))}
-      />
-      <LongList
-        title={plural(problemCount, { one: '# problem', other: '# problems' })}
-        hint={partOf(problems.length, problemCount)}
-        rows={problems.map((problem, at) => {
-          const { file, row } = problem;
-          return (
-            <Row
-              key={at}
-              icon="alert-circle-outline"
-              title={t`${file}, row ${row}`}
-              detail={describeProblem(problem)}
-            />
-          );
-        })}
       />
       {skipped.endedEnrollments + skipped.otherContacts > 0 && (
         <Section title={t`Skipped`}>

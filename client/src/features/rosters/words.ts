@@ -65,6 +65,8 @@ const refusals: Record<ImportRefusal['cause'], (value: string) => string> = {
     t`The sheet holds several classes. Keep this class's rows only, or set its class column to "Not imported".`,
   id_reused: (value) =>
     t`A student id now names another child (${value}). Give each child an id of their own, or first rename the student in the app.`,
+  id_rounded: (value) =>
+    t`A spreadsheet has rounded a student id (${value}). Format that column as text, and export it again.`,
   confirmation_needed: () => t`The roster changed since the preview. Upload the file again.`,
   clever_paused: () => t`Clever has paused this district's data, so it may be last year's.`,
   clever_failed: (value) => t`Clever's roster could not be read (${value}).`,

@@ -46,9 +46,9 @@ export function Schools() {
                 plural(school.studentCount, { one: '# student', other: '# students' }),
               ]}
               columns={[
-                { title: t`Principal`, flex: 3, cell: principalsOf },
+                { title: t`Principal`, flex: 2.5, cell: principalsOf },
                 { title: t`Classes`, cell: ({ classCount }) => formatNumber(classCount) },
-                { title: t`Students`, cell: ({ studentCount }) => formatNumber(studentCount) },
+                { title: t`Students`, flex: 1.4, cell: ({ studentCount }) => formatNumber(studentCount) },
               ]}
               onOpen={setOpen}
             />

@@ -31,7 +31,7 @@ export function HomeScreen() {
       <Greeting />
       <JoinStatus />
       {steps && <TeacherChecklist steps={steps} />}
-      {role !== 'student' && <TodoList />}
+      {(role === 'teacher' || role === 'parent') && <TodoList />}
       {[...unsent].reverse().map((story) => (
         <View key={story.id}>
           <UnsentStory story={story} />

@@ -26,9 +26,9 @@ function printCards({ name, students }: Roster, cards: StudentCard[]): Promise<v
   const cells = cards.map(
     (
       card,
-    ) => html`<div style="display:inline-block;box-sizing:border-box;width:33%;padding:4mm;border:1px dashed #777;text-align:center;vertical-align:top;break-inside:avoid">
+    ) => html`<div style="display:inline-block;box-sizing:border-box;width:33%;padding:2.5mm;border:1px dashed #777;text-align:center;vertical-align:top;break-inside:avoid">
       <h2 dir="auto" style="font-size:15pt;margin:0">${nameInClass(card, students)}</h2>
-      ${printedQr(card.link, 36)}
+      ${printedQr(card.link, 30)}
       <div dir="ltr" style="font:bold 17pt monospace">${spaced(card.code)}</div>
       <div style="font-size:8pt;overflow-wrap:anywhere">${card.link.replace(/^\w+:\/\/|\/[^/]+$/g, '')}<br>${t`Works once, within 24 hours`}</div>
     </div>`,

@@ -55,9 +55,11 @@ export function MoveDialog(props: Props) {
   const classes = useQuery('GET /api/classes', { query }, { keepPrevious: true });
   const [to, setTo] = useState<ClassSummary>();
   if (to) return <Confirmation {...props} to={to} />;
+  const isAMove = ({ id }: ClassSummary) =>
+    props.students.some(({ classes: own }) => own.length > 1 || own[0]?.id !== id);
   return (
     <SearchDialog title={t`Move to a class`} search={search} onClose={props.onClose}>
-      {classes.data?.items.map((each) => (
+      {classes.data?.items.filter(isAMove).map((each) => (
         <Row
           key={each.id}
           title={each.name}

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { Dialog } from '@/ui/Dialog';
+import { hasMouse } from '@/ui/hasMouse';
 import { Row } from '@/ui/Row';
 import { SearchBar } from '@/ui/SearchBar';
 import { Ruled } from '@/ui/Sheet';
@@ -17,7 +18,7 @@ export function SearchDialog({ title, search, onClose, children }: Props) {
   const { t } = useLingui();
   return (
     <Dialog title={title} onClose={onClose} flush tall>
-      <SearchBar label={t`Search`} {...search} />
+      <SearchBar label={t`Search`} autoFocus={hasMouse()} {...search} />
       <Ruled>{children?.length === 0 ? <Row title={t`Nothing matches that search.`} /> : children}</Ruled>
     </Dialog>
   );

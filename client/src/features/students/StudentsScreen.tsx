@@ -25,7 +25,13 @@ function NoStudents({ searched }: { searched: boolean }) {
   const { t } = useLingui();
   const imports = useMe().role === 'district_admin';
   if (searched)
-    return <EmptyState doodle="magnifier" title={t`Nobody found`} text={t`Try a first name or a student id.`} />;
+    return (
+      <EmptyState
+        doodle="magnifier"
+        title={t`Nobody found`}
+        text={t`Try a first name, a student id or a guardian's name.`}
+      />
+    );
   return (
     <EmptyState
       doodle="pencil"
@@ -103,7 +109,7 @@ export function StudentsScreen() {
                 detailOf={factsOf}
                 checked={picked && isPicked}
                 columns={[
-                  { title: t`Student id`, flex: 1.5, cell: ({ sisId }) => sisId ?? '' },
+                  { title: t`Student id`, flex: 2, cell: ({ sisId }) => sisId ?? '' },
                   { title: t`Grade`, cell: ({ grade }) => grade ?? '' },
                   { title: t`Classes`, flex: 3, cell: classesOf },
                   {

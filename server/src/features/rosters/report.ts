@@ -40,6 +40,8 @@ const refusalTexts: Record<ImportRefusal['cause'], (value: string) => string> = 
   several_classes: (count) => `The sheet holds ${count} classes.`,
   id_reused: (who) =>
     `A student id now names another child (${who}); give each child an id of their own, or first rename the student in the app.`,
+  id_rounded: (where) =>
+    `A spreadsheet has rounded a student id (${where}); format that column as text, and export it again.`,
   confirmation_needed: (count) =>
     `This would end ${count} enrollments or links to guardians, so the files may be cut short; if it is right, add --confirm-withdrawals.`,
   clever_paused: () => "Clever has paused this district's data, so it may be last year's.",

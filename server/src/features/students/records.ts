@@ -27,19 +27,29 @@ export async function accessStudents(tx: Db, actor: Actor, ids: string[]): Promi
   if (found.length < new Set(ids).size) throw notFound();
 }
 
-/** The page is chosen first, so that only its rows look up their classes and guardians. */
-export async function studentsPage(
-  db: Db,
-  actor: Actor,
-  { search, offset = 0 }: Query<'GET /api/students'>,
-): Promise<Reply<'GET /api/students'>> {
-  const schools = administeredSchools(actor);
+type StudentsPage = Reply<'GET /api/students'>;
+
+function isNamed(search: string): RawBuilder<boolean> {
   // Only the initial is kept, so "Ana Reyes" is looked for as "Ana R" too.
-  const shortened = search?.replace(/^(.+\s\p{L})[\p{L}'’-]*\.?$/u, '$1');
+  const shortened = search.replace(/^(.+\s\p{L})[\p{L}'’-]*\.?$/u, '$1');
   const inFirstName = shortened === search ? sql`false` : contains(search, 'st.firstName');
-  const matches = search
-    ? sql`(${contains(shortened, 'st.firstName', 'st.lastInitial')} or ${inFirstName} or ${contains(search, 'st.sisId')})`
-    : sql`st.left_at is null`;
+  return sql`(${contains(shortened, 'st.firstName', 'st.lastInitial')} or ${inFirstName} or ${contains(search, 'st.sisId')})`;
+}
+
+/** From the start of a word, or looking for an Ana would list every Dana's children. */
+function hasGuardianNamed(search: string): RawBuilder<boolean> {
+  return sql`st.id in (
+    with adults as (select u.id from users u where ${contains(` ${search}`, sql`' ' || u.name`)})
+    select student_id from (
+      select student_id, user_id from access.guardians where user_id in (select id from adults)
+      union select student_id, user_id from guardianships where user_id in (select id from adults)
+      except select student_id, user_id from restrictions
+    ) family)`;
+}
+
+/** The page is chosen first, so that only its rows look up their classes and guardians. */
+async function pageWhere(db: Db, actor: Actor, matches: RawBuilder<boolean>, offset: number): Promise<StudentsPage> {
+  const schools = administeredSchools(actor);
   const { rows } = await sql<StudentRecord & { total: number }>`
     select st.id, st.first_name, st.last_initial, st.grade, st.sis_id, st.left_at is not null as withdrawn, st.total,
       (select name from schools where id = st.school_id) as school_name,
@@ -57,4 +67,15 @@ export async function studentsPage(
       order by sort_name, st.last_initial, st.id limit ${sql.lit(pageSizes.table)} offset ${offset}
     ) st order by sort_name, st.last_initial, st.id`.execute(db);
   return tableOf(rows);
+}
+
+/** A search that names no student is tried on their guardians. */
+export async function studentsPage(
+  db: Db,
+  actor: Actor,
+  { search, offset = 0 }: Query<'GET /api/students'>,
+): Promise<StudentsPage> {
+  if (!search) return pageWhere(db, actor, sql`st.left_at is null`, offset);
+  const named = await pageWhere(db, actor, isNamed(search), offset);
+  return named.total > 0 ? named : pageWhere(db, actor, hasGuardianNamed(search), offset);
 }

@@ -34,6 +34,23 @@ test("the school's roster pages, and is searched by name or id, within the viewe
   expect((await search(elsewhere, {})).total).toBe(0);
 });
 
+test("a student is found by a guardian's name, unless that adult is barred", async () => {
+  const { admin, principal } = await aDistrict(server);
+  await imported(server, admin, 'Class,Student,Parent\nOwls,Zoe Tran,Dana Núñez\nOwls,Bao Cole,Zoe Cole');
+  const found = async (search) => (await principal.api('GET /api/students', { query: { search } })).items;
+  expect(await found('zoe')).toMatchObject([{ firstName: 'Zoe' }]);
+  expect(await found('zoe cole')).toMatchObject([{ firstName: 'Bao' }]);
+  expect(await found('ana')).toEqual([]);
+  const [zoe, ...others] = await found('nunez');
+  expect([zoe.firstName, others]).toEqual(['Zoe', []]);
+
+  await principal.api('POST /api/students/:studentId/restrictions', {
+    params: { studentId: zoe.id },
+    body: { id: randomUUID(), userId: zoe.guardians[0].id },
+  });
+  expect(await found('nunez')).toEqual([]);
+});
+
 test('a moved student takes their guardians to the new teacher, and a withdrawn one can come back', async () => {
   const { principal, ...school } = await aDistrict(server);
   const [from, to] = [await aClass(server, { school }), await aClass(server, { school, parents: 0 })];

@@ -215,7 +215,14 @@ class OneRosterReader {
     const { roster } = this;
     const [classKey, userKey, role] = [row.get('classSourcedId'), row.get('userSourcedId'), fold(row.get('role'))];
     if (!roster.requires(row, { classSourcedId: classKey, userSourcedId: userKey, role })) return;
-    if (role !== 'student' && role !== 'teacher') return;
+    if (role !== 'student' && role !== 'teacher') {
+      // Passed over in silence, a student's mistyped role would take them out of the class.
+      if (roster.records.student.has(userKey) && !['aide', 'proctor'].includes(role)) {
+        roster.problem(row, 'role_mismatch', userKey);
+        if (roster.records.class.has(classKey)) roster.pair('enrollment', classKey, userKey, 'unsure');
+      }
+      return;
+    }
     const pairKind = role === 'student' ? 'enrollment' : 'teaching';
     if (isDeleted(row)) roster.pair(pairKind, classKey, userKey, 'removed');
     else if (roster.absent[role].get(userKey) === 'removed' && !roster.records[role].has(userKey)) return;

@@ -99,6 +99,37 @@ describe('a plain sheet', () => {
     ]);
   });
 
+  test('a number is the same id, grade or room however a spreadsheet formats it', async () => {
+    const sheet = (...numbers) => read(`ID;Grade;Room;Student\n${numbers.join(';')};Ana Reyes`);
+    const plain = await sheet('1204551', '2', '101');
+    expect(plain.records.students).toMatchObject([{ sisId: '1204551', grade: '2' }]);
+    expect(await sheet('1204551.0', '2.0', '101.0')).toEqual(plain);
+    expect(await sheet('1,204,551.00', '２', '101')).toEqual(plain);
+  });
+
+  test('an id that a spreadsheet rounded is refused by its row', async () => {
+    expect(await refusalOf('ID,Student\n12E4,Bao Tran\n1.20455E+11,Ana Reyes')).toMatchObject({
+      cause: 'id_rounded',
+      value: 'roster.csv:3, 1.20455E+11',
+    });
+  });
+
+  test('a row of totals is not a student', async () => {
+    const list = 'Student\nAna Reyes\nTotali Bao';
+    expect((await read(list)).counts.students).toBe(2);
+    expect(await read(`${list}\nTotal: 2 students`)).toEqual(await read(list));
+  });
+
+  test('curly apostrophes and dashes make no other student, class or teacher', async () => {
+    const pairsIn = async (row) => {
+      const { enrollments, teaching } = (await read(`Class,Teacher,Student\n${row}`)).records;
+      return [...enrollments, ...teaching];
+    };
+    const straight = await pairsIn("K-1,Tom O'Berg,Ana O'Neil");
+    expect(straight).toHaveLength(2);
+    expect(await pairsIn('K–1,Tom O’Berg,Ana O’Neil')).toEqual(straight);
+  });
+
   test('a faulty row is named, and the others are read', async () => {
     const result = await read('ID,First name,Last name,Parent email\n1,Ana,R,nope\n2,,T,\n1,Leo,S,\n3,Eli,C,');
     expect(causes(result)).toEqual([
@@ -174,6 +205,11 @@ describe('OneRoster', () => {
     });
     expect(JSON.stringify(result)).not.toContain('hunter2');
     expect((await read(files, { asOf: '2027-01-14' })).counts.enrollments).toBe(2);
+  });
+
+  test("a student's mistyped role is named, and an administrator's place in a class is passed over", async () => {
+    const enrollments = 'classSourcedId,userSourcedId,role\nc,ana,studnet\nc,t,administrator\nc,leo,aide';
+    expect(causes(await read({ ...v11, 'enrollments.csv': enrollments }))).toEqual(['enrollments.csv:2 role_mismatch']);
   });
 
   test('a date that may be past or future is named, and one that cannot is read', async () => {

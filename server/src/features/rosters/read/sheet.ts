@@ -23,7 +23,19 @@ const keyOf = (name: string): string =>
   name
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Pd}/gu, '-')
     .replace(/[.,;]$/, '');
+
+/** An id, grade or room that a spreadsheet formatted as `1,204.00` is still 1204. */
+function withoutNumberFormat(text: string): string {
+  const [, digits] = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/.exec(text.normalize('NFKC')) ?? [];
+  return digits?.replaceAll(',', '') ?? text;
+}
+
+/** How Excel saves a long number. Its last digits are gone. */
+const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
+const TOTAL = /^(grand |sub)?totals?\b/i;
 
 /** Each guardian's columns: those whose headings name the same guardian, else in the order that they come. */
 function guardianPositions(headings: SheetHeading[]): Positions[] {
@@ -56,7 +68,8 @@ class SheetReader {
 
     await table.eachRow((cells, row) => {
       const place = { file: table.file, row };
-      const cell: Cell = (column, among = positions) => cellText(cells[among[column] ?? -1]);
+      const cell: Cell = (column, among = positions) => withoutNumberFormat(cellText(cells[among[column] ?? -1]));
+      if ((['studentId', 'firstName', 'fullName'] as const).some((column) => TOTAL.test(cell(column)))) return;
       for (const group of [
         ['school', 'class', 'teacher', 'teacherEmail'],
         ['class', 'teacher', 'teacherEmail'],
@@ -117,6 +130,8 @@ class SheetReader {
       ? { firstName: cell('firstName'), lastName: cell('lastName') }
       : splitFullName(cell('fullName'));
     const sisId = cell('studentId');
+    // Leaving out the row would withdraw the student whose id it was.
+    if (ROUNDED.test(sisId)) throw new Refused('id_rounded', `${place.file}:${place.row}, ${sisId}`);
     // With no id, a student is known by name within one class. The last name is not kept, so the key is a digest.
     const key = sisId
       ? `${schoolKey}\t${sisId}`
