@@ -1,5 +1,5 @@
 import type { Message } from '@classroom/contract/messages';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { type Account, useAccount } from './account';
 import { api } from './api';
@@ -25,7 +25,6 @@ export interface ThreadMessages {
   error: unknown;
   /** Nothing up to this `seq` is missing, so it is safe to mark as read. */
   completeThrough: number;
-  hasOlder: boolean;
   isLoadingOlder: boolean;
   olderError: unknown;
   loadOlder(): void;
@@ -65,7 +64,7 @@ function readerFor(account: Account, threadId: string): ThreadReader {
 export function useThreadMessages(threadId: string): ThreadMessages {
   const account = useAccount();
   const reader = useMemo(() => readerFor(account, threadId), [account, threadId]);
-  const { log, error, isLoadingOlder, olderError, reachedStart, lookingBack } = useStore(reader.state);
+  const { log, error, isLoadingOlder, olderError, lookingBack } = useStore(reader.state);
   const outbox = useOutbox('message');
 
   useEffect(() => {
@@ -95,13 +94,19 @@ export function useThreadMessages(threadId: string): ThreadMessages {
     return notYetIn(log, ofThread);
   }, [log, outbox, threadId]);
 
+  const send = useCallback(
+    async (body: string, photoId?: string) => {
+      await enqueue('message', { threadId, body }, photoId ? [{ id: photoId }] : []);
+    },
+    [threadId],
+  );
+
   return {
     messages: log.messages,
     unsent,
     isLoading: log.through === null && !error,
     error,
     completeThrough: log.through ?? 0,
-    hasOlder: !reachedStart && (log.messages[0]?.seq ?? 1) > 1,
     isLoadingOlder,
     olderError,
     loadOlder: () => inBackground(reader.loadOlder()),
@@ -110,8 +115,6 @@ export function useThreadMessages(threadId: string): ThreadMessages {
     reach: (seq) => reader.reach(seq),
     reachLatest: () => reader.reachLatest(),
     refresh: reader.catchUp,
-    async send(body, photoId) {
-      await enqueue('message', { threadId, body }, photoId ? [{ id: photoId }] : []);
-    },
+    send,
   };
 }

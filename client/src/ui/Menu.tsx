@@ -6,10 +6,14 @@ import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Ruled } from './Sheet';
 import { space } from './theme/metrics';
+import { useStateAbout } from './useStateAbout';
 
 export type MenuItem = { label: string; icon?: IconName; danger?: boolean; onPress: () => unknown };
 
 type Props = {
+  /** In a row that a list reuses, the id of what it shows. The menu closes when that changes. */
+  about?: string;
+
   /** Names the button and what it is for, such as "Options for Ana R." */
   label: string;
   icon?: IconName;
@@ -20,11 +24,11 @@ type Props = {
 const menuWidth = 280;
 
 /** A button that opens a short list of actions: beside it on wide screens, from the bottom on phones. */
-export function Menu({ label, icon = 'dots-vertical', items }: Props) {
+export function Menu({ label, icon = 'dots-vertical', about, items }: Props) {
   const button = useRef<View>(null);
   const chosen = useRef<MenuItem>(undefined);
   // Undefined until it is first opened: each row of a long list has a menu, and a closed overlay is not free.
-  const [open, setOpen] = useState<boolean>();
+  const [open, setOpen] = useStateAbout<boolean | undefined>(about, undefined);
   const [anchor, setAnchor] = useState<ViewStyle>();
   const shown = items.filter((item) => !!item);
   if (shown.length === 0) return null;

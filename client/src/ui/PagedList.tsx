@@ -15,6 +15,7 @@ type Paged<T> = {
   items: T[] | undefined;
   error: unknown;
   hasMore: boolean;
+  isLoadingMore: boolean;
   moreError: unknown;
   loadMore(): void;
   refresh(): Promise<void>;
@@ -43,7 +44,7 @@ export function PagedList<T extends { id: string }>(props: Props<T>) {
   const { query, row, rowHeight, extraData, header, empty, skeleton = <Skeleton />, separator = Rule } = props;
   const { t } = useLingui();
   const column = useColumnStyle();
-  const { items, error, hasMore, moreError, loadMore, refresh } = query;
+  const { items, error, hasMore, isLoadingMore, moreError, loadMore, refresh } = query;
   const refreshControl = usePullToRefresh(refresh);
 
   if (!items?.length) {
@@ -60,7 +61,12 @@ export function PagedList<T extends { id: string }>(props: Props<T>) {
     );
   }
 
-  const more = moreError ? <Button label={t`Load more`} variant="tonal" onPress={loadMore} /> : <Spinner />;
+  // A spinner costs work on every frame, even far off screen.
+  const more = moreError ? (
+    <Button label={t`Load more`} variant="tonal" onPress={loadMore} />
+  ) : (
+    isLoadingMore && <Spinner />
+  );
   return (
     <List
       data={items}

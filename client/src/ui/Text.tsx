@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, StyleSheet } from 'react-native';
 import { directionOfText, isAllLeftToRight, useDirection, withDirectionMarks } from '@/i18n/direction';
 import type { ColorName } from './theme/palettes';
-import { useColors } from './theme/theme';
+import { makeStyles } from './theme/theme';
 
 const slab = Platform.select({ web: 'Bitter-SemiBold, Georgia, serif', default: 'Bitter-SemiBold' });
 
@@ -19,6 +19,11 @@ export const typeScale = StyleSheet.create({
 
 const centeredStyle = { textAlign: 'center', ...(Platform.OS === 'web' && { textWrap: 'balance' }) } as const;
 
+// In a browser, a style from a sheet is a cached class, while any other is worked out on every render.
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof typeScale;
   /** Defaults to pencil for `detail` and `caption`, and to ink for the rest. */
@@ -29,7 +34,7 @@ export type TextProps = NativeTextProps & {
 };
 
 export function Text({ variant = 'body', color, level, centered, style, children, ...props }: TextProps) {
-  const colors = useColors();
+  const inks = useInks();
   const direction = useDirection();
   const quiet = variant === 'detail' || variant === 'caption';
   const rtlText = direction === 'rtl' && typeof children === 'string' ? children : undefined;
@@ -41,7 +46,7 @@ export function Text({ variant = 'body', color, level, centered, style, children
       {...(Platform.OS === 'web' && { dir: keepsItsStart ? 'ltr' : direction })}
       style={[
         typeScale[variant],
-        { color: colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')] },
+        inks[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')],
         keepsItsStart && { textAlign: 'right' },
         centered && centeredStyle,
         style,

@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme/metrics';
 
 type Props = ViewProps & { gap?: keyof typeof space; padded?: boolean };
 
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
+
 /** Things one under another. */
 export function Column({ gap = 'l', padded, style, ...props }: Props) {
-  return <View style={[{ gap: space[gap] }, padded && { padding: space.l }, style]} {...props} />;
+  return <View style={[gaps[gap], padded && { padding: space.l }, style]} {...props} />;
 }
 
 /** Things side by side. With `wrap`, they flow onto further lines when the text is large. */
 export function Inline({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return (
-    <Column
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...props}
-    />
-  );
+  return <Column gap={gap} style={[styles.inline, wrap && styles.wrap, style]} {...props} />;
 }
 
 /** Two fields side by side, or stacked where there is no room. */

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, usePathname } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { ChildAvatar } from '@/ui/Avatar';
@@ -62,15 +62,15 @@ function Choices({ stacked, oneOnly, onChosen }: Props & { stacked?: boolean }) 
 }
 
 /** For Home's top bar on phones. Wider screens have it in the sidebar. */
-export function JoinButton() {
+export const JoinButton = memo(function JoinButton() {
   const { t } = useLingui();
   const { role } = useMe();
   if (useIsWide() || role !== 'parent') return null;
   return <IconButton icon="account-plus-outline" label={t`Join a class`} href="/join" />;
-}
+});
 
 /** The switcher on phones, for a screen's toolbar. */
-export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
+export const ScopeChips = memo(function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
   const { choices } = useScope();
   const largeText = useWindowDimensions().fontScale > 1.3;
   if (useIsWide() || choices.length === 0) return null;
@@ -81,7 +81,7 @@ export function ScopeChips({ oneOnly }: { oneOnly?: boolean }) {
       {choices.length > most || largeText ? <ChoiceList oneOnly={oneOnly} /> : <Choices oneOnly={oneOnly} />}
     </View>
   );
-}
+});
 
 /** The switcher in the sidebar. A choice made on a screen that it does not filter leads to Home. */
 export function SidebarSwitcher() {

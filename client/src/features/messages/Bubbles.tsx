@@ -1,6 +1,6 @@
 import type { Message } from '@classroom/contract/messages';
 import { useLingui } from '@lingui/react/macro';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatTime } from '@/i18n/format';
 import { api } from '@/sync/api';
@@ -19,6 +19,7 @@ import { space } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import { toastError } from '@/ui/toast';
 import { unsentStatus } from '@/ui/unsentStatus';
+import { useStateAbout } from '@/ui/useStateAbout';
 import { ReportOnDemand } from '../moderation/onDemand';
 import { KeptPhotoView, PhotoView } from '../photos/PhotoView';
 import { PhotoViewer } from '../photos/PhotoViewer';
@@ -67,13 +68,14 @@ function Bubble({ ours, author, photo, children, caption, icon, beside, below }:
 
 type MessageProps = { message: Message /** Given for one's own side. */; read?: boolean; named?: boolean };
 
+/** The list reuses a bubble for another message as it scrolls, so nothing that one has open may pass to the next. */
 export const MessageBubble = memo(function MessageBubble({ message, read, named }: MessageProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const me = useMe();
-  const [viewing, setViewing] = useState(false);
-  const [reporting, setReporting] = useState(false);
   const { id, threadId, photo, unsent } = message;
+  const [viewing, setViewing] = useStateAbout(id, false);
+  const [reporting, setReporting] = useStateAbout(id, false);
   const ours = message.fromFamily === (me.role === 'parent');
   const mine = message.senderId === me.id;
   const status = ours && read !== undefined ? (read ? t`Read` : t`Sent`) : undefined;
@@ -101,6 +103,7 @@ export const MessageBubble = memo(function MessageBubble({ message, read, named 
         (mine || !ours) && (
           <View style={styles.menu}>
             <Menu
+              about={id}
               label={t`Message options`}
               items={[
                 mine
@@ -114,7 +117,7 @@ export const MessageBubble = memo(function MessageBubble({ message, read, named 
       }
       photo={
         photo && (
-          <Touchable aria-label={t`Open photo`} onPress={() => setViewing(true)} style={styles.photo}>
+          <Touchable key={id} aria-label={t`Open photo`} onPress={() => setViewing(true)} style={styles.photo}>
             <PhotoView
               photo={photo}
               size="medium"

@@ -3,6 +3,7 @@ import { limits } from '@classroom/contract/limits';
 import type { Thread } from '@classroom/contract/messages';
 import { isStaff } from '@classroom/contract/roles';
 import { useLingui } from '@lingui/react/macro';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { dropKeptPhoto } from '@/sync/outbox';
 import { useMe } from '@/sync/session';
@@ -38,7 +39,7 @@ function HoursNote({ hours, name }: { hours: NonNullable<Thread['workingHours']>
 }
 
 /** The draft lives here and not in the screen, so that a keystroke draws no row of the list. */
-export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessages['send'] }) {
+export const MessageBox = memo(function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessages['send'] }) {
   const { t } = useLingui();
   const [text, setText] = useDraft(`message ${thread.id}`);
   const [photoId, setPhotoId, clearPhoto] = useDraft(`message photo ${thread.id}`);
@@ -97,4 +98,4 @@ export function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessa
       }
     />
   );
-}
+});

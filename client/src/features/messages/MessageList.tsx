@@ -48,7 +48,7 @@ export function MessageList({ thread, log, opening }: Props) {
   const isParent = useMe().role === 'parent';
   const list = useRef<LegendListRef>(null);
   const isReady = useRef(false);
-  const { messages, unsent, hasOlder, hasNewer, olderError, loadOlder } = log;
+  const { messages, unsent, isLoadingOlder, hasNewer, olderError, loadOlder } = log;
   const [startIndex] = useState(() => messages.findIndex(({ seq }) => seq >= (opening?.startSeq ?? Infinity)));
   // Unknown until a list that starts further up has been laid out.
   const [atEnd, setAtEnd] = useState(startIndex < 0 ? true : undefined);
@@ -102,12 +102,7 @@ export function MessageList({ thread, log, opening }: Props) {
         {startsDay && <Marker label={formatDay(item.sentAt)} />}
         {item.id === markerId && <Marker label={t`Unread messages`} waiting />}
         <View testID={found ? 'found' : undefined} style={found && { backgroundColor: colors.tertiaryContainer }}>
-          <MessageBubble
-            key={item.id}
-            message={item}
-            read={item.seq <= thread.otherReadSeq}
-            named={thread.kind === 'office'}
-          />
+          <MessageBubble message={item} read={item.seq <= thread.otherReadSeq} named={thread.kind === 'office'} />
         </View>
       </View>
     );
@@ -116,7 +111,7 @@ export function MessageList({ thread, log, opening }: Props) {
   const older = olderError ? (
     <Button label={t`Load earlier messages`} variant="text" compact onPress={loadOlder} />
   ) : (
-    hasOlder && <Spinner />
+    isLoadingOlder && <Spinner />
   );
   return (
     <>

@@ -1,11 +1,12 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/ui/Badge';
 import { IconButton } from '@/ui/Button';
 import { useNotifications } from './useNotifications';
 
-export function Bell() {
+export const Bell = memo(function Bell() {
   const { t } = useLingui();
   const unread = useNotifications().data?.unread ?? 0;
   return (
@@ -22,4 +23,4 @@ export function Bell() {
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Photo } from '@classroom/contract/photos';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { Text } from '@/ui/Text';
@@ -27,7 +27,7 @@ function shapeOf([first, ...others]: Photo[]): number {
 }
 
 /** Photos side by side. Each opens the viewer. */
-export function Mosaic({ photos }: { photos: Photo[] }) {
+export const Mosaic = memo(function Mosaic({ photos }: { photos: Photo[] }) {
   const { t } = useLingui();
   const [opened, setOpened] = useState<number>();
   const columns = columnsFor[Math.min(photos.length, MOST_SHOWN) - 1];
@@ -63,7 +63,7 @@ export function Mosaic({ photos }: { photos: Photo[] }) {
       {opened !== undefined && <PhotoViewer photos={photos} start={opened} onClose={() => setOpened(undefined)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 2, width: '100%' },

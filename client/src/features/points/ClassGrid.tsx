@@ -1,5 +1,6 @@
 import type { ClassPoints, Skill } from '@classroom/contract/points';
 import { plural } from '@lingui/core/macro';
+import { useLingui as useLanguageChanges } from '@lingui/react';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { memo, useCallback, useMemo, useState } from 'react';
@@ -40,6 +41,8 @@ type TileProps = Student & { selected?: boolean; onPress: (student: Student) => 
 
 /** Takes the student's fields one by one, so that an award draws only the tiles that it changed. */
 const StudentTile = memo(function StudentTile({ selected, onPress, ...student }: TileProps) {
+  // So that its label follows a change of language.
+  useLanguageChanges();
   const styles = useStyles();
   const { name } = student;
   return (

@@ -43,7 +43,7 @@ const AwardRow = memo(function AwardRow({ award, who }: { award: ClassPoints['re
   );
 });
 
-export function LatestAwards({ recent, students }: Pick<ClassPoints, 'recent' | 'students'>) {
+export const LatestAwards = memo(function LatestAwards({ recent, students }: Pick<ClassPoints, 'recent' | 'students'>) {
   const { t } = useLingui();
   if (recent.length === 0) return null;
   return (
@@ -58,4 +58,4 @@ export function LatestAwards({ recent, students }: Pick<ClassPoints, 'recent' | 
       })}
     </Section>
   );
-}
+});

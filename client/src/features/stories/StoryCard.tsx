@@ -2,6 +2,7 @@ import type { Story } from '@classroom/contract/stories';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo, formatNumber } from '@/i18n/format';
 import { personName } from '@/i18n/personName';
@@ -187,7 +188,7 @@ function Whose({ story: { children } }: { story: Story }) {
   );
 }
 
-export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean }) {
+export const StoryCard = memo(function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean }) {
   const { t } = useLingui();
   const me = useMe();
   const { author, classes, children, can, announcement } = story;
@@ -234,7 +235,7 @@ export function StoryCard({ story, inFeed }: { story: Story; inFeed?: boolean })
       {can.oversee && <SeenBy story={story} />}
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingVertical: space.m, paddingStart: space.l, paddingEnd: space.s },

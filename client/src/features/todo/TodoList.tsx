@@ -1,7 +1,7 @@
 import type { Todo } from '@classroom/contract/todo';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
@@ -24,7 +24,7 @@ function oneEach(todo: Todo): Todo[] {
 }
 
 /** The top of Home: what someone owes or awaits across all of their classes, whatever the switcher shows. */
-export function TodoList() {
+export const TodoList = memo(function TodoList() {
   const { t } = useLingui();
   const { role, classes } = useMe();
   const [all, setAll] = useState(false);
@@ -82,4 +82,4 @@ export function TodoList() {
       )}
     </>
   );
-}
+});

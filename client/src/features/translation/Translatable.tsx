@@ -139,7 +139,8 @@ export function Translatable(props: Props) {
   const { role, language } = useMe();
   const { lang, title = '', text } = props.source;
   const hasWords = /\p{L}/u.test(title + text);
-  if (hasWords && !props.own && role !== 'student' && !sameLanguage(lang, language)) return <Foreign {...props} />;
+  if (hasWords && !props.own && role !== 'student' && !sameLanguage(lang, language))
+    return <Foreign key={props.source.id} {...props} />;
   return props.children({ title, text, translated: false, toggle: null });
 }
 
