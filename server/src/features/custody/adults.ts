@@ -13,8 +13,8 @@ import { identifierOf } from '../accounts/users';
 import { administeredSchools } from '../schools/access';
 import { shieldedGuardians } from './barred';
 
-function knownTo(actor: Actor): RawBuilder<string> {
-  const isTheirs = sql`school_id = any (array${administeredSchools(actor)})`;
+function knownTo(actor: Actor, which: RawBuilder<unknown> = sql`true`): RawBuilder<string> {
+  const isTheirs = sql`school_id = any (array${administeredSchools(actor)}) and ${which}`;
   return sql`(
     select user_id from access.known_parents where ${isTheirs}
     union all select user_id from access.roles where ${isTheirs}
@@ -32,7 +32,7 @@ const adultColumns = (actor: Actor): RawBuilder<unknown> =>
 /** A parent or member of staff whom one of the actor's schools knows. */
 export async function accessAdult(db: Db, actor: Actor, userId: string): Promise<Adult> {
   const { rows } = await sql<Adult>`
-    select ${adultColumns(actor)} from users u where u.id = ${userId} and u.id = any (array${knownTo(actor)})`.execute(
+    select ${adultColumns(actor)} from users u where u.id = any (array${knownTo(actor, sql`user_id = ${userId}`)})`.execute(
     db,
   );
   if (!rows[0]) throw notFound();
