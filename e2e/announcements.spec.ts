@@ -111,9 +111,11 @@ test('an absence note takes three taps, and the office confirms it in another la
   await expect(office.getByRole('heading', { name: /^(Absent \(2\)|Early pickup \(1\))$/ })).toHaveCount(2);
   await expectAccessible(office);
   await button(office, 'Confirm all').click();
+  await expect(office.getByRole('group', { name: 'Absent' })).toBeFocused();
   await expect(rosa.getByText('Confirmado por la oficina')).toBeVisible();
   await button(office, 'Confirm').click();
   await expect(office.getByText('Confirmed', { exact: true })).toHaveCount(3);
+  await expect(office.getByRole('group', { name: 'Early pickup' }).getByRole('group', { name: 'Bao T' })).toBeFocused();
 });
 
 test("a principal's urgent alert is translated without premium, and its reach shows by class and language", async ({

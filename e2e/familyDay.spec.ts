@@ -71,3 +71,23 @@ test('in Arabic, a long Latin name is cut at its end', async ({ school, open }) 
   });
   expect(overhang).toEqual({ start: false, end: true });
 });
+
+test("a busy parent's to-do list leaves a small phone room for the latest story", async ({ school, open }) => {
+  const room = await school.aClass();
+  const blank = { location: '', notes: '', hours: null, reminderMinutes: null, jobs: [], slotMinutes: null };
+  const day = new Date(Date.now() + 10 * 86_400_000).toISOString().slice(0, 10);
+  for (const title of ['Picnic', 'Concert', 'Book fair', 'Open house'])
+    await room.teacher.api('POST /api/events', {
+      body: { ...blank, id: randomUUID(), classIds: [room.classId], type: 'party', title, startDay: day, endDay: day },
+    });
+  await aStory(room, 'We planted beans.');
+  const page = await open(room.parents[0]!, '/', {
+    prepare: (tab) => tab.setViewportSize({ width: 360, height: 740 }),
+  });
+  const todo = page.getByRole('region', { name: 'To do' });
+  await expect(todo.getByRole('link')).toHaveCount(2);
+  await expect(page.getByRole('article')).toBeInViewport();
+  await button(todo, 'Show 2 more').click();
+  await expect(todo.getByRole('link')).toHaveCount(4);
+  await expect(todo).toBeFocused();
+});

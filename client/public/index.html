@@ -46,14 +46,15 @@
         display: flex;
       }
       /* Two tones, so that the ring shows on the board and on paper alike. Fields draw their own. */
-      #root :focus-visible:not(input, textarea, h1),
+      #root :focus-visible:not(input, textarea, h1, [data-holds-focus]),
       [aria-modal] :focus-visible:not(input, textarea) {
         outline: 2px solid #17453a;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #ffd45e;
       }
-      /* A screen's title takes the focus for screen readers, and is no control. */
-      h1:focus-visible {
+      /* A screen's title or a group takes the focus for screen readers, and is no control. */
+      h1:focus-visible,
+      [data-holds-focus] {
         outline: none;
       }
       @media (prefers-color-scheme: dark) {

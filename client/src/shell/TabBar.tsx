@@ -43,13 +43,7 @@ function Tab({ href, label, icon, holds }: TabProps) {
             <Icon name={icon} color={color} />
             <Badge count={count} style={styles.badge} />
           </View>
-          <Text
-            variant="caption"
-            color={color}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={current && styles.bold}
-          >
+          <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
         </NavLink>
@@ -63,5 +57,4 @@ const useStyles = makeStyles((colors) => ({
   mark: { width: 36, height: 3, marginBottom: 6, borderBottomStartRadius: 3, borderBottomEndRadius: 3 },
   currentMark: { backgroundColor: colors.yellow },
   badge: { position: 'absolute', top: -6, start: 16 },
-  bold: { fontWeight: '600' },
 }));

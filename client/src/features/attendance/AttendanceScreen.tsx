@@ -81,16 +81,18 @@ function NotesOfKind({ kind, notes }: { kind: NoteKind; notes: AttendanceNote[] 
   // Who takes a child home is checked one note at a time.
   const waiting = kind === 'pickup' ? [] : notes.filter(({ can }) => can.confirm);
   return (
-    <Section
-      title={`${t(kindLooks[kind].label)} (${formatNumber(notes.length)})`}
-      action={
-        waiting.length > 1 && <Button label={t`Confirm all`} compact onPress={() => confirmNotes(waiting, name)} />
-      }
-    >
-      {notes.map((note) => (
-        <NoteRow key={note.id} note={note} />
-      ))}
-    </Section>
+    <View role="group" aria-label={t(kindLooks[kind].label)}>
+      <Section
+        title={`${t(kindLooks[kind].label)} (${formatNumber(notes.length)})`}
+        action={
+          waiting.length > 1 && <Button label={t`Confirm all`} compact onPress={() => confirmNotes(waiting, name)} />
+        }
+      >
+        {notes.map((note) => (
+          <NoteRow key={note.id} note={note} />
+        ))}
+      </Section>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { AttendanceNote } from '@classroom/contract/attendance';
 import { displayName } from '@classroom/contract/studentNames';
 import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
 import { formatDateTime, formatPlainDay, formatTimeOfDay } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
@@ -55,28 +56,30 @@ export function NoteRow({ note }: { note: AttendanceNote }) {
     confirmedBy && <Tag label={t`Confirmed`} tone="good" />
   );
   return (
-    <Row
-      start={<ChildAvatar id={child.id} size={40} />}
-      title={name}
-      bold
-      detail={lines
-        .map((parts) => parts.filter(Boolean).join(' · '))
-        .filter(Boolean)
-        .join('\n')}
-      end={can.withdraw ? null : status}
-      actions={
-        can.confirm ? (
-          <RowButton label={t`Confirm`} variant="tonal" onPress={() => confirmNotes([note], me.name)} />
-        ) : (
-          can.withdraw && (
-            <IconButton
-              icon="delete-outline"
-              label={t`Withdraw the note for ${name}`}
-              onPress={() => withdraw().catch(toastError)}
-            />
+    <View role="group" aria-label={name}>
+      <Row
+        start={<ChildAvatar id={child.id} size={40} />}
+        title={name}
+        bold
+        detail={lines
+          .map((parts) => parts.filter(Boolean).join(' · '))
+          .filter(Boolean)
+          .join('\n')}
+        end={can.withdraw ? null : status}
+        actions={
+          can.confirm ? (
+            <RowButton label={t`Confirm`} variant="tonal" onPress={() => confirmNotes([note], me.name)} />
+          ) : (
+            can.withdraw && (
+              <IconButton
+                icon="delete-outline"
+                label={t`Withdraw the note for ${name}`}
+                onPress={() => withdraw().catch(toastError)}
+              />
+            )
           )
-        )
-      }
-    />
+        }
+      />
+    </View>
   );
 }

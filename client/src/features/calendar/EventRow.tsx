@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
-  date: { minWidth: 52, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius },
+  date: { minWidth: 52, alignItems: 'center', padding: space.xs, borderRadius: radius },
   words: { flex: 1 },
   status: { flexDirection: 'row', marginTop: space.xs },
   struck: { textDecorationLine: 'line-through' },

@@ -6,17 +6,15 @@ import { View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
 import { Button } from '@/ui/Button';
+import { focusGroup } from '@/ui/focus/focusGroup';
 import { onDemand } from '@/ui/onDemand';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
-import { space } from '@/ui/theme/metrics';
+import { space, useIsWide } from '@/ui/theme/metrics';
 import { TodoRow } from './TodoRow';
 import { useTeacherRows } from './useTeacherRows';
 
 const AnswerDialog = onDemand(async () => (await import('../announcements/parts')).AnswerDialog);
-
-/** Any more would push the stories off a small screen. */
-const SHOWN_AT_FIRST = 3;
 
 /** A slip is signed for one child at a time. */
 function oneEach(todo: Todo): Todo[] {
@@ -46,7 +44,9 @@ export const TodoList = memo(function TodoList() {
         />
       )),
   ];
-  const more = all || rows.length === SHOWN_AT_FIRST + 1 ? 0 : rows.length - SHOWN_AT_FIRST;
+  // A parent's rows are tall, and any more would push the stories off a phone's screen.
+  const atFirst = !useIsWide() && role === 'parent' ? 2 : 3;
+  const more = all || rows.length === atFirst + 1 ? 0 : rows.length - atFirst;
   const spaced = { marginBottom: space.m };
 
   return (
@@ -54,13 +54,16 @@ export const TodoList = memo(function TodoList() {
       {rows.length > 0 && (
         <View role="region" aria-label={t`To do`} style={[spaced, { marginTop: space.m }]}>
           <Section title={t`To do`}>
-            {more > 0 ? rows.slice(0, SHOWN_AT_FIRST) : rows}
+            {more > 0 ? rows.slice(0, atFirst) : rows}
             {more > 0 && (
               <Button
                 label={plural(more, { one: 'Show # more', other: 'Show # more' })}
                 variant="text"
                 compact
-                onPress={() => setAll(true)}
+                onPress={() => {
+                  focusGroup();
+                  setAll(true);
+                }}
               />
             )}
           </Section>

@@ -1,0 +1,2 @@
+/** A phone's screen reader moves to a neighbour by itself. */
+export function focusGroup(): void {}
