@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+import { afterPaint } from '@/ui/afterPaint';
 import { Icon } from '@/ui/icons/Icon';
 
 const STARS = [0, 1, 2, 3, 4, 5].map((index) => (index * Math.PI) / 3);
@@ -15,8 +16,9 @@ export function Cheer({ points, children }: { points: number; children: ReactNod
     const rose = points > before.current;
     before.current = points;
     if (!rose) return;
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
-      if (still) return;
+    // The new number shows first.
+    return afterPaint(async () => {
+      if (await AccessibilityInfo.isReduceMotionEnabled()) return;
       setCheering(true);
       progress.setValue(0);
       Animated.timing(progress, {

@@ -3,7 +3,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui as useLanguageChanges } from '@lingui/react';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, type Ref, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { formatSigned } from '@/i18n/format';
 import { useQuery } from '@/sync/useQuery';
@@ -27,7 +27,7 @@ import { nameInClass } from '../joining/matching';
 import { ScopeChips } from '../joining/ScopeSwitcher';
 import { useScope } from '../joining/scope';
 import { UnsentAwards } from '../watch/UnsentAwards';
-import { giveAward } from './awarding';
+import { giveAward, usePointsJustGiven } from './awarding';
 import { Cheer } from './Cheer';
 import { LatestAwards } from './LatestAwards';
 import { PointsPill } from './PointsPill';
@@ -45,19 +45,20 @@ const StudentTile = memo(function StudentTile({ selected, onPress, ...student }:
   useLanguageChanges();
   const styles = useStyles();
   const { name } = student;
+  const points = student.subtotal + usePointsJustGiven(student.id);
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={`${name}, ${plural(student.subtotal, { one: '# point', other: '# points' })}`}
+      aria-label={`${name}, ${plural(points, { one: '# point', other: '# points' })}`}
       onPress={() => onPress(student)}
       style={[styles.tile, selected && styles.selected]}
     >
       <View>
-        <Cheer points={student.subtotal}>
+        <Cheer points={points}>
           <ChildAvatar id={student.id} size={60} />
         </Cheer>
-        <PointsPill total value={student.subtotal} style={styles.count} />
+        <PointsPill total value={points} style={styles.count} />
       </View>
       <Inline gap="xs" style={styles.name}>
         {selected && <Icon name="check" size={18} color="primary" />}
@@ -130,6 +131,22 @@ function AwardDialog({
   );
 }
 
+type Awarder = { open(students: Student[]): void };
+type AwarderProps = { ref: Ref<Awarder>; classId: string; skills: Skill[]; onAwarded: () => void };
+
+/** Holds whom the dialog is open for, so that opening it does not draw the class again. */
+function AwardDialogHost({ ref, onAwarded, ...props }: AwarderProps) {
+  const [students, setStudents] = useState<Student[]>();
+  useImperativeHandle(ref, () => ({ open: setStudents }), []);
+
+  function close(awarded: boolean) {
+    setStudents(undefined);
+    if (awarded) onAwarded();
+  }
+
+  return students && <AwardDialog {...props} students={students} onClose={close} />;
+}
+
 export function ClassGrid({ classId, className }: { classId: string; className: string }) {
   const { t } = useLingui();
   const query = useQuery(
@@ -143,14 +160,14 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
     [roster],
   );
   const [selection, setSelection] = useState<string[]>();
-  const [awarding, setAwarding] = useState<Student[]>();
+  const awarder = useRef<Awarder>(null);
   const wide = useIsWide();
   const switcherNamesIt = useScope({ oneOnly: true }).choices.length > 0 && !wide;
   const [tool, setTool] = useState<'skills' | 'report'>();
 
   const press = useCallback(
     (student: Student) => {
-      if (!selection) setAwarding([student]);
+      if (!selection) awarder.current?.open([student]);
       else
         setSelection(
           selection.includes(student.id) ? selection.filter((id) => id !== student.id) : [...selection, student.id],
@@ -158,11 +175,6 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
     },
     [selection],
   );
-
-  function closeAward(awarded: boolean) {
-    setAwarding(undefined);
-    if (awarded) setSelection(undefined);
-  }
 
   const chosen = students.filter(({ id }) => selection?.includes(id));
   return (
@@ -185,7 +197,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
           ? {
               label: plural(chosen.length, { one: 'Award # student', other: 'Award # students' }),
               icon: 'star-outline',
-              onPress: () => setAwarding(chosen),
+              onPress: () => awarder.current?.open(chosen),
             }
           : undefined
       }
@@ -209,7 +221,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
                   icon="account-group-outline"
                   variant="tonal"
                   compact
-                  onPress={() => setAwarding(students)}
+                  onPress={() => awarder.current?.open(students)}
                 />
                 <Button
                   label={selection ? t`Cancel` : t`Select several`}
@@ -233,7 +245,7 @@ export function ClassGrid({ classId, className }: { classId: string; className: 
         }
       </Loaded>
       <LatestAwards {...{ recent, students }} />
-      {awarding && <AwardDialog {...{ classId, skills }} students={awarding} onClose={closeAward} />}
+      <AwardDialogHost ref={awarder} {...{ classId, skills }} onAwarded={() => setSelection(undefined)} />
       {tool === 'skills' && (
         <SkillsDialog {...{ classId, skills }} onChange={query.set} onClose={() => setTool(undefined)} />
       )}

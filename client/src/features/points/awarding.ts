@@ -1,13 +1,24 @@
 import type { ClassPoints, Skill } from '@classroom/contract/points';
 import { t } from '@lingui/core/macro';
+import { create } from 'zustand';
 import { feel } from '@/device/haptics';
 import { newId } from '@/device/ids';
 import { formatSigned } from '@/i18n/format';
 import { api, isNoAnswer } from '@/sync/api';
 import { optimistic, refresh } from '@/sync/useQuery';
+import { afterPaint } from '@/ui/afterPaint';
 import { errorMessage } from '@/ui/errorMessage';
 import { toast, toastError } from '@/ui/toast';
 import { skillLabel } from './skillLabel';
+
+const useJustGiven = create<{ studentIds: string[]; value: number }[]>(() => []);
+
+/** A student's points that the cache does not hold yet. They show first, since the cache draws the whole screen again. */
+export function usePointsJustGiven(studentId: string): number {
+  return useJustGiven((awards) =>
+    awards.reduce((sum, { studentIds, value }) => (studentIds.includes(studentId) ? sum + value : sum), 0),
+  );
+}
 
 export function undoAward(awardId: string): Promise<void> {
   return api('DELETE /api/awards/:awardId', { params: { awardId } }).then(
@@ -33,6 +44,11 @@ export async function giveAward(
           ),
         }
       : points;
+  const given = { studentIds, value: skill.value };
+  useJustGiven.setState((awards) => [...awards, given], true);
+  await new Promise<void>(afterPaint);
+  // In the same turn as the cache gains it, so that it never shows twice or not at all.
+  useJustGiven.setState((awards) => awards.filter((each) => each !== given), true);
   try {
     await optimistic({ 'GET /api/classes/:classId/points': raise }, () =>
       api('POST /api/classes/:classId/awards', { params: { classId }, body: { id, skillId: skill.id, studentIds } }),

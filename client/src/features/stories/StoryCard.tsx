@@ -2,7 +2,7 @@ import type { Story } from '@classroom/contract/stories';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo, formatNumber } from '@/i18n/format';
 import { personName } from '@/i18n/personName';
@@ -10,6 +10,7 @@ import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
 import { optimistic, refresh, useQuery } from '@/sync/useQuery';
 import { AdultAvatar, ChildAvatar } from '@/ui/Avatar';
+import { afterPaint } from '@/ui/afterPaint';
 import { Tag } from '@/ui/Badge';
 import { confirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icons/Icon';
@@ -32,22 +33,36 @@ const AnnouncementParts = onDemand(async () => (await import('../announcements/p
 /** A longer story is cut short in the feed. */
 const FEED_LENGTH = 500;
 
-function toggleLike({ id, liked: was }: Story): Promise<unknown> {
+function saveLike(id: string, liked: boolean): Promise<unknown> {
   const flip = (story: Story): Story =>
-    story.id === id && story.liked === was
-      ? { ...story, liked: !was, likeCount: story.likeCount + (was ? -1 : 1) }
+    story.id === id && story.liked !== liked
+      ? { ...story, liked, likeCount: story.likeCount + (liked ? 1 : -1) }
       : story;
   return optimistic(
     { 'GET /api/stories/:storyId': flip, 'GET /api/stories': (page) => ({ ...page, items: page.items.map(flip) }) },
-    () => api('PUT /api/stories/:storyId/like', { params: { storyId: id }, body: { liked: !was } }),
+    () => api('PUT /api/stories/:storyId/like', { params: { storyId: id }, body: { liked } }),
   ).catch(toastError);
 }
 
 function Reactions({ story, inFeed }: { story: Story; inFeed?: boolean }) {
   const { t } = useLingui();
-  const { liked, likeCount, commentCount } = story;
+  // The heart answers by itself first, since a change to the cache draws the whole feed again.
+  const [wanted, setWanted] = useState<{ liked: boolean }>();
+  const { liked } = wanted ?? story;
+  const likeCount = story.likeCount + Number(liked) - Number(story.liked);
+  const { commentCount } = story;
   const likes = plural(likeCount, { one: '# like', other: '# likes' });
   const comments = commentCount === 0 ? t`Comment` : plural(commentCount, { one: '# comment', other: '# comments' });
+
+  function toggleLike() {
+    const next = { liked: !liked };
+    setWanted(next);
+    afterPaint(async () => {
+      await saveLike(story.id, next.liked);
+      setWanted((latest) => (latest === next ? undefined : latest));
+    });
+  }
+
   return (
     <Inline gap="xs" style={styles.reactions}>
       <Touchable
@@ -55,7 +70,7 @@ function Reactions({ story, inFeed }: { story: Story; inFeed?: boolean }) {
         aria-checked={liked}
         disabled={story.archived}
         aria-label={t`Like, ${likes}`}
-        onPress={() => toggleLike(story)}
+        onPress={toggleLike}
         style={styles.reaction}
       >
         <Icon name={liked ? 'heart' : 'heart-outline'} color={liked ? 'error' : undefined} />
@@ -231,7 +246,7 @@ export const StoryCard = memo(function StoryCard({ story, inFeed }: { story: Sto
       {announcement && (announcement.ask || announcement.attachments.length > 0) && (
         <AnnouncementParts {...{ story, announcement }} />
       )}
-      {can.react && <Reactions {...{ story, inFeed }} />}
+      {can.react && <Reactions key={story.id} {...{ story, inFeed }} />}
       {can.oversee && <SeenBy story={story} />}
     </Sheet>
   );
