@@ -17,8 +17,6 @@ const REREAD_EVERY_MS = 60_000;
 export interface ThreadMessages {
   /** Oldest first. */
   messages: Message[];
-  /** This thread's outbox items, to show below `messages`. Each keeps its id when it moves there. */
-  unsent: Unsent<'message'>[];
   /** There is nothing to show yet, and no error. */
   isLoading: boolean;
   /** Why the last read failed. What was cached stays readable beside it, except after `not_found`. */
@@ -60,12 +58,20 @@ function readerFor(account: Account, threadId: string): ThreadReader {
   });
 }
 
+/** A thread's outbox items, to show below its `messages`. Each keeps its id when it moves there. */
+export function useUnsentMessages(threadId: string, messages: Message[]): Unsent<'message'>[] {
+  const outbox = useOutbox('message');
+  return useMemo(() => {
+    const ofThread = outbox.filter(({ content }) => content.threadId === threadId);
+    return notYetIn({ messages }, ofThread);
+  }, [messages, outbox, threadId]);
+}
+
 /** One thread's messages, kept live and complete, each once however it arrived. */
 export function useThreadMessages(threadId: string): ThreadMessages {
   const account = useAccount();
   const reader = useMemo(() => readerFor(account, threadId), [account, threadId]);
   const { log, error, isLoadingOlder, olderError, lookingBack } = useStore(reader.state);
-  const outbox = useOutbox('message');
 
   useEffect(() => {
     inBackground(reader.catchUp());
@@ -89,11 +95,6 @@ export function useThreadMessages(threadId: string): ThreadMessages {
     inBackground(reader.reread(message.seq));
   });
 
-  const unsent = useMemo(() => {
-    const ofThread = outbox.filter(({ content }) => content.threadId === threadId);
-    return notYetIn(log, ofThread);
-  }, [log, outbox, threadId]);
-
   const send = useCallback(
     async (body: string, photoId?: string) => {
       await enqueue('message', { threadId, body }, photoId ? [{ id: photoId }] : []);
@@ -103,7 +104,6 @@ export function useThreadMessages(threadId: string): ThreadMessages {
 
   return {
     messages: log.messages,
-    unsent,
     isLoading: log.through === null && !error,
     error,
     completeThrough: log.through ?? 0,

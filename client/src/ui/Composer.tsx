@@ -25,6 +25,9 @@ type Props = {
 
 const growsWithText = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
+// A browser would move the focus to the button, which closes a phone's keyboard and lays the screen out again.
+const leavesFocus = Platform.select<object>({ web: { onMouseDown: (event: MouseEvent) => event.preventDefault() } });
+
 /** One growing line and a Send button, for a screen's footer. With a mouse at hand, Enter sends. */
 export function Composer({ label, value, onChange, limit, onSend, attached, error, autoFocus, above, start }: Props) {
   const { t } = useLingui();
@@ -65,7 +68,15 @@ export function Composer({ label, value, onChange, limit, onSend, attached, erro
             style={[styles.input, growsWithText]}
           />
         </View>
-        <IconButton icon="send" label={t`Send`} filled disabled={!sendable} onPress={send} style={styles.button} />
+        <IconButton
+          icon="send"
+          label={t`Send`}
+          filled
+          disabled={!sendable}
+          onPress={send}
+          {...leavesFocus}
+          style={styles.button}
+        />
       </View>
     </Column>
   );

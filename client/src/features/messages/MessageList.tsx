@@ -40,15 +40,15 @@ function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: bool
   }, [due, threadId, seq]);
 }
 
-type Props = { thread: Thread; log: ThreadMessages; opening: Opening | undefined };
+type Props = { thread: Thread; log: ThreadMessages; unsent: Unsent<'message'>[]; opening: Opening | undefined };
 
-export function MessageList({ thread, log, opening }: Props) {
+export function MessageList({ thread, log, unsent, opening }: Props) {
   const { t } = useLingui();
   const colors = useColors();
   const isParent = useMe().role === 'parent';
   const list = useRef<LegendListRef>(null);
   const isReady = useRef(false);
-  const { messages, unsent, isLoadingOlder, hasNewer, olderError, loadOlder } = log;
+  const { messages, isLoadingOlder, hasNewer, olderError, loadOlder } = log;
   const [startIndex] = useState(() => messages.findIndex(({ seq }) => seq >= (opening?.startSeq ?? Infinity)));
   // Unknown until a list that starts further up has been laid out.
   const [atEnd, setAtEnd] = useState(startIndex < 0 ? true : undefined);
@@ -73,7 +73,11 @@ export function MessageList({ thread, log, opening }: Props) {
 
   const lastUnsentId = unsent.at(-1)?.id;
   const [unsentAtFirst] = useState(() => new Set(unsent.map(({ id }) => id)));
-  const onWritten = useEffectEvent(jumpToLatest);
+  const onWritten = useEffectEvent(() => {
+    if (hasNewer) jumpToLatest();
+    // The list places the new row in a render of its own, right after this one.
+    else queueMicrotask(() => void list.current?.scrollToEnd({ animated: false }));
+  });
   useEffect(() => {
     if (lastUnsentId && !unsentAtFirst.has(lastUnsentId)) onWritten();
   }, [lastUnsentId, unsentAtFirst]);

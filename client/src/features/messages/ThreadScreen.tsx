@@ -5,7 +5,7 @@ import { personName } from '@/i18n/personName';
 import { useLanguageName } from '@/sync/language';
 import { useMe } from '@/sync/session';
 import { cachedReplies, useQuery } from '@/sync/useQuery';
-import { useThreadMessages } from '@/sync/useThreadMessages';
+import { type ThreadMessages, useThreadMessages, useUnsentMessages } from '@/sync/useThreadMessages';
 import { AdultAvatar } from '@/ui/Avatar';
 import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Loaded';
@@ -17,7 +17,7 @@ import { DeskBar } from '../office/DeskBar';
 import { MessageBox } from './MessageBox';
 import { MessageList } from './MessageList';
 import { OfficeAvatar } from './ThreadRow';
-import { useOpening } from './useOpening';
+import { type Opening, useOpening } from './useOpening';
 import { connectionOf, isWithOffice } from './words';
 
 /** The inbox's copy opens a thread at once, and lets one that was never opened be written to offline. */
@@ -25,6 +25,30 @@ function fromInbox(threadId: string): Thread | undefined {
   return cachedReplies('GET /api/threads')
     .flatMap(({ items }) => items)
     .find(({ id }) => id === threadId);
+}
+
+type ConversationProps = { thread: Thread; log: ThreadMessages; opening: Opening | undefined; waiting: boolean };
+
+/** It watches the outbox in place of the screen, so that a queued message does not draw the bars again. */
+function Conversation({ thread, log, opening, waiting }: ConversationProps) {
+  const { t } = useLingui();
+  const unsent = useUnsentMessages(thread.id, log.messages);
+  if (waiting) return <Skeleton />;
+  if (log.messages.length + unsent.length > 0)
+    return <MessageList key={opening?.startSeq} {...{ thread, log, unsent, opening }} />;
+  if (log.isLoading) return <Skeleton />;
+  if (log.error && thread.lastSeq > 0) return <Failure error={log.error} onRetry={log.refresh} />;
+  return (
+    <EmptyState
+      doodle="plane"
+      title={t`Say hello`}
+      text={
+        thread.kind === 'office'
+          ? t`The principal and the office staff share this conversation.`
+          : t`This conversation is private.`
+      }
+    />
+  );
 }
 
 export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSeq?: number }) {
@@ -62,25 +86,6 @@ export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSe
     </Column>
   );
 
-  function content(shown: Thread) {
-    if (waiting) return <Skeleton />;
-    if (log.messages.length + log.unsent.length > 0)
-      return <MessageList key={opening?.startSeq} thread={shown} log={log} opening={opening} />;
-    if (log.isLoading) return <Skeleton />;
-    if (log.error && shown.lastSeq > 0) return <Failure error={log.error} onRetry={log.refresh} />;
-    return (
-      <EmptyState
-        doodle="plane"
-        title={t`Say hello`}
-        text={
-          shown.kind === 'office'
-            ? t`The principal and the office staff share this conversation.`
-            : t`This conversation is private.`
-        }
-      />
-    );
-  }
-
   return (
     <Screen
       title={withOffice ? t`School office` : personName(other.name)}
@@ -91,7 +96,7 @@ export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSe
       toolbar={desk && <DeskBar thread={thread} desk={desk} onChange={query.set} />}
       footer={thread.can.write ? <MessageBox thread={thread} send={log.send} /> : closed}
     >
-      {content(thread)}
+      <Conversation {...{ thread, log, opening, waiting }} />
     </Screen>
   );
 }

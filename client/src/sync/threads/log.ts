@@ -87,6 +87,6 @@ export function latestOf(log: Log, count: number): Log {
 }
 
 /** The outbox items that need a bubble of their own, because the log does not hold them yet. */
-export function notYetIn<T extends { id: string }>(log: Log, unsent: T[]): T[] {
+export function notYetIn<T extends { id: string }>(log: Pick<Log, 'messages'>, unsent: T[]): T[] {
   return unsent.filter(({ id }) => !log.messages.some((message) => message.id === id));
 }
