@@ -61,6 +61,7 @@ test('a message reaches the other browser without a reload, with badges and read
   await expect(button(phone, 'Remove photo')).toBeVisible();
   await type(phone, 'Signed');
   await expectPhotos(bubbles(desk, 'Signed'), 1);
+  await expect(box(phone)).toBeFocused();
   await expectAccessible(phone);
   await expectAccessible(desk);
 });

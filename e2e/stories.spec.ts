@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import type { Route } from '@playwright/test';
 import { aStory, button, chooseFiles, expect, expectAccessible, expectPhotos, jpeg, shown, test } from './support';
 
 const words = (page) => page.getByRole('textbox', { name: "What's happening in class?" });
@@ -167,6 +168,20 @@ test('a parent likes, views and comments privately; the teacher replies, edits a
   await button(teacher.getByRole('dialog', { name: 'Delete this story?' }), 'Delete').click();
   await expect(shown(teacher, 'No posts yet.')).toBeVisible();
   await expect(shown(other, 'Nothing here')).toBeVisible();
+});
+
+test('a like shows before the server answers, and is taken back if it fails', async ({ school, open }) => {
+  const room = await school.aClass();
+  await aStory(room, 'Art day');
+  const page = await open(room.parents[0]!);
+  const held: Route[] = [];
+  await page.route('**/like', (route) => void held.push(route));
+
+  await page.getByRole('checkbox', { name: 'Like, 0 likes' }).press('Space');
+  await expect.poll(() => held.length).toBe(1);
+  await expect(page.getByRole('checkbox', { name: 'Like, 1 like' })).toBeChecked();
+  await held[0]!.abort();
+  await expect(page.getByRole('checkbox', { name: 'Like, 0 likes' })).not.toBeChecked();
 });
 
 test('the feed pages as it scrolls', async ({ school, open }) => {
