@@ -9,10 +9,10 @@ export const providers = { clever: undefined, oidc: undefined };
 /** Starts both for one test file. Call it before `useServer`, and `oidc.allow` after. */
 export function useProviders(): typeof providers {
   beforeAll(async () => {
-    Object.assign(providers, { clever: await startClever(), oidc: await startOidc() });
+    const { clever, oidc } = Object.assign(providers, { clever: await startClever(), oidc: await startOidc() });
     return () => {
-      providers.clever.stop();
-      providers.oidc.stop();
+      clever.stop();
+      oidc.stop();
     };
   });
   return providers;
