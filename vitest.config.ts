@@ -9,8 +9,12 @@ const server = {
     include: ['server/src/**/*.test.ts'],
     setupFiles: 'server/src/cli/schemaSettings.ts',
     globalSetup: 'server/src/testing/globalSetup.ts',
-    // Far from UTC, and on opposite sides in the two runs, so that a date on the wrong day shows.
-    env: { TZ: embedded ? 'Pacific/Auckland' : 'America/Los_Angeles' },
+    env: {
+      // Far from UTC, and on opposite sides in the two runs, so that a date on the wrong day shows.
+      TZ: embedded ? 'Pacific/Auckland' : 'America/Los_Angeles',
+      // The same Wednesday morning, so that no test passes or fails by the hour at which it is run.
+      TEST_CLOCK: '2026-10-07T14:07:00Z',
+    },
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -17,8 +17,8 @@ import { type RunningServer, startServer } from '../platform/server';
 /** False on the embedded database, whose transactions never overlap and which only one process can open. */
 export const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
 
-/** Every run starts on the same Wednesday morning, so no test passes or fails by the hour at which it is run. */
-const CLOCK_SHIFT = Date.parse('2026-10-07T14:07:00Z') - Date.now();
+/** None in suites that hand their data to a real process, whose clock cannot be moved. */
+const CLOCK_SHIFT = process.env.TEST_CLOCK ? Date.parse(process.env.TEST_CLOCK) - Date.now() : 0;
 
 const exactReplies = new Map<Name, Type>();
 
