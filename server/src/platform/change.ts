@@ -42,7 +42,7 @@ export async function commitChange<T>(app: App, work: (change: Change) => Promis
         insert into events (type, name, payload, due_at, key)
         select ${type}, ${name}, e.payload, coalesce(e.at, ${now}), e.key
         from json_to_recordset(${JSON.stringify(events)}::json) e (payload jsonb, at timestamptz, key text)
-        on conflict (key) do update
+        on conflict (key) where key is not null do update
         set type = excluded.type, name = excluded.name, payload = excluded.payload, due_at = excluded.due_at`.execute(
         tx,
       );

@@ -80,18 +80,8 @@ export class Dispatcher {
   }
 
   async #takeDue({ tx, now }: Change): Promise<DueEvent[]> {
-    const due = tx.selectFrom('events').select('id').where('dueAt', '<=', now).orderBy('dueAt').orderBy('id');
-    const events = await tx
-      .with(
-        (cte) => cte('due').materialized(),
-        () => due.limit(sql.lit(BATCH)).forUpdate().skipLocked(),
-      )
-      .deleteFrom('events')
-      .using('due')
-      .whereRef('events.id', '=', 'due.id')
-      .returning(['events.id', 'type', 'name', 'payload'])
-      .execute();
-    return events.sort((a, b) => a.id - b.id);
+    const taking = sql<DueEvent>`select id, type, name, payload from take_due_events(${now}, ${BATCH}) order by id`;
+    return (await taking.execute(tx)).rows;
   }
 
   /** Answers with the jobs that it queued. */
