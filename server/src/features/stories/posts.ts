@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
-import { loadUser } from '../accounts/users';
 import { addToAlbum, findAlbumToEdit } from '../albums/albums';
 import { releaseAttachments } from '../announcements/attachments';
 import { accessClassAsTeacher } from '../joining/access';
@@ -48,46 +47,34 @@ export interface NewPost extends StoryContent {
   districtWide?: boolean;
 }
 
-/** The caller has checked the audience. Answers false for a repeat, which stores nothing. */
+/** The caller has checked the audience. A repeat stores and answers nothing. */
 export async function storePost(
   change: Change,
   actor: Actor,
-  { id, title = '', text, photos, commentsOpen = false, pinned, urgent, districtWide }: NewPost,
+  { id, title = '', text, photos, commentsOpen = false, pinned = false, urgent = false, districtWide = false }: NewPost,
   { classIds, schoolIds = [] }: { classIds: string[]; schoolIds?: string[] },
-): Promise<boolean> {
+): Promise<{ author: string } | undefined> {
   const { tx, now } = change;
   requireContent({ title, text, photos });
   const lang = writtenIn(`${title}\n${text}`, actor.userId);
-  const created = await tx
-    .insertInto('posts')
-    .values({
-      id,
-      authorId: actor.userId,
-      title,
-      text,
-      lang,
-      commentsOpen,
-      pinned,
-      urgent,
-      districtWide,
-      postedAt: now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!created) return false;
+  const { rows } = await sql<{ author: string }>`
+    with post as (
+      insert into posts (id, author_id, title, text, lang, comments_open, pinned, urgent, district_wide, posted_at)
+      values (${id}, ${actor.userId}, ${title}, ${text}, ${lang}, ${commentsOpen}, ${pinned}, ${urgent}, ${districtWide}, ${now})
+      on conflict do nothing returning *
+    ), to_classes as (
+      insert into post_audiences (post_id, class_id, posted_at, for_adults)
+      select id, unnest(${classIds}::uuid[]), posted_at, title <> '' from post
+    ), to_schools as (
+      insert into post_schools (post_id, school_id, posted_at) select id, unnest(${schoolIds}::uuid[]), posted_at from post
+    )
+    select u.name as author from post join users u on u.id = post.author_id`.execute(tx);
+  if (!rows[0]) return undefined;
 
-  await sql`insert into post_audiences (post_id, class_id, posted_at, for_adults)
-    select ${id}, unnest(${classIds}::uuid[]), ${now}, ${title !== ''}`.execute(tx);
-  if (schoolIds.length > 0)
-    await tx
-      .insertInto('postSchools')
-      .values(schoolIds.map((schoolId) => ({ postId: id, schoolId, postedAt: now })))
-      .execute();
   if (pinned || urgent) await keepOnTop(tx, id);
   if (photos.length > 0) await setPhotos(change, actor, id, photos);
   announceStory(change, id);
-  return true;
+  return rows[0];
 }
 
 export async function createStory(change: Change, actor: Actor, story: NewStory & { id: string }): Promise<void> {
@@ -95,14 +82,15 @@ export async function createStory(change: Change, actor: Actor, story: NewStory 
   const { id, photos } = story;
   const classIds = [...new Set(story.classIds)];
   for (const classId of classIds) await accessClassAsTeacher(tx, actor, classId);
-  if (!(await storePost(change, actor, story, { classIds }))) return;
+  const stored = await storePost(change, actor, story, { classIds });
+  if (!stored) return;
   // An album that was deleted while the story waited in a queue must not stop the story.
   const album = story.albumId && (await findAlbumToEdit(tx, actor, story.albumId));
   if (album && classIds.includes(album.classId)) await addToAlbum(change, actor, album, photos);
   await change.notify(storyPosted, {
     audience: { kind: 'post_parents', id },
     link: { type: 'story', id },
-    params: { author: (await loadUser(tx, actor.userId)).name },
+    params: stored,
     actorId: actor.userId,
   });
 }

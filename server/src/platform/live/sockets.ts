@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import { limits } from '@classroom/contract/limits';
 import { CLOSE_SIGNED_OUT, type ClientFrame, type LiveEvent, type ServerFrame } from '@classroom/contract/live';
 import { type } from 'arktype';
-import { type WebSocket, WebSocketServer } from 'ws';
+import { Sender, type WebSocket, WebSocketServer } from 'ws';
 import type { Actor } from '../auth/tokens';
 
 const HEARTBEAT_MS = 30_000;
@@ -11,6 +11,7 @@ const HEARTBEAT_MS = 30_000;
 const MOST_BUFFERED_BYTES = 1024 * 1024;
 const CLOSE_GOING_AWAY = 1001;
 const CLOSE_BAD_FRAME = 1008;
+const TEXT_FRAME = 1;
 const GOODBYE_MS = 1_000;
 
 const Frame = type('string.json.parse').to(
@@ -34,6 +35,11 @@ function wants({ subscription }: Listener, event: LiveEvent): boolean {
   return subscription.some((to) => to.channel === event.channel && (!to.threadId || to.threadId === threadId));
 }
 
+/** Made once for all of an event's readers. Nothing is compressed, so ws holds back no frame that this could overtake. */
+function frameOf(event: LiveEvent): Buffer {
+  return Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(event)), { fin: true, opcode: TEXT_FRAME }));
+}
+
 function dropIfBehind(socket: WebSocket): void {
   if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
 }
@@ -51,7 +57,7 @@ export class Sockets {
     maxPayload: limits.socketFrameBytes,
   });
   readonly #byUser = new Map<string, Set<Listener>>();
-  readonly #corked: Duplex[] = [];
+  readonly #unwritten = new Map<Listener, Buffer[]>();
   readonly #heartbeat = setInterval(() => this.#dropSilent(), HEARTBEAT_MS).unref();
 
   get isEmpty(): boolean {
@@ -75,7 +81,7 @@ export class Sockets {
     let frame: Buffer | undefined;
     for (const userId of userIds) {
       for (const listener of this.#byUser.get(userId) ?? []) {
-        frame ??= Buffer.from(JSON.stringify(event));
+        frame ??= frameOf(event);
         if (listener.socket.bufferedAmount > MOST_BUFFERED_BYTES) listener.socket.terminate();
         else if (wants(listener, event)) this.#write(listener, frame);
       }
@@ -101,16 +107,16 @@ export class Sockets {
   }
 
   /** Events for one socket in the same turn, such as a batch of notifications, leave in one system call. */
-  #write({ socket, stream }: Listener, frame: Buffer): void {
-    if (!stream.writableCorked) {
-      stream.cork();
-      if (this.#corked.push(stream) === 1) queueMicrotask(() => this.#flush());
-    }
-    socket.send(frame, { binary: false });
+  #write(listener: Listener, frame: Buffer): void {
+    if (this.#unwritten.size === 0) queueMicrotask(() => this.#flush());
+    if (!this.#unwritten.get(listener)?.push(frame)) this.#unwritten.set(listener, [frame]);
   }
 
   #flush(): void {
-    for (const stream of this.#corked.splice(0)) stream.uncork();
+    for (const [{ socket, stream }, frames] of this.#unwritten) {
+      if (socket.readyState === socket.OPEN) stream.write(frames.length === 1 ? frames[0] : Buffer.concat(frames));
+    }
+    this.#unwritten.clear();
   }
 
   #all(): Listener[] {
