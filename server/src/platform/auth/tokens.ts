@@ -1,4 +1,4 @@
-import { createHmac, createSecretKey, hkdfSync, type KeyObject, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey, hash, hkdfSync, type KeyObject, timingSafeEqual } from 'node:crypto';
 import type { Role } from '@classroom/contract/roles';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -17,12 +17,14 @@ export type Viewer = Pick<Actor, 'userId' | 'role'>;
 export class Tokens {
   readonly #sessionKey: KeyObject;
   readonly #linkKey: KeyObject;
+  readonly #threeLinksKey: string;
   readonly #verified = new LRUCache<string, Promise<Actor | undefined>>({ max: 20_000 });
 
   constructor(secret: string) {
     const keyFor = (use: string): KeyObject => createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', use, 32)));
     this.#sessionKey = keyFor('sessions');
     this.#linkKey = keyFor('links');
+    this.#threeLinksKey = keyFor('three links').export().toString('base64url');
   }
 
   issue({ userId, role, loginId }: Actor): Promise<string> {
@@ -60,9 +62,12 @@ export class Tokens {
     return isSameSignature(this.signLink(parts), signature);
   }
 
-  /** Three signatures of 168 bits for the price of one. None tells anything of the others. */
+  /**
+   * Three signatures of 168 bits for the price of one. None tells anything of the others. SHA-3 cannot be extended, so
+   * a key in front makes it a MAC, at a fraction of what setting up an HMAC costs.
+   */
   signThreeLinks(parts: string[]): [string, string, string] {
-    const whole = createHmac('sha512', this.#linkKey).update(JSON.stringify(parts)).digest('base64url');
+    const whole = hash('sha3-512', this.#threeLinksKey + JSON.stringify(parts), 'base64url');
     return [whole.slice(0, 28), whole.slice(28, 56), whole.slice(56, 84)];
   }
 }
