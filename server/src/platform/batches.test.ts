@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { batched } from './batches';
 
-function doubler() {
+function doubler(width = 1) {
   const batches = [];
   const double = batched(
     async (_owner, items) => {
@@ -9,7 +9,7 @@ function doubler() {
       if (items.some(({ value }) => value < 0)) throw new Error('negative');
       return items.map(({ value }) => value * 2);
     },
-    ({ lane }) => lane,
+    () => ({ width, laneOf: ({ lane }) => lane }),
   );
   return { batches, double: (lane, value) => double(batches, { lane, value }) };
 }
@@ -26,4 +26,11 @@ test('a bad item fails alone', async () => {
   const { double } = doubler();
   const results = await Promise.allSettled([double('a', 1), double('b', -1), double('c', 3)]);
   expect(results.map(({ value, reason }) => value ?? reason.message)).toEqual([2, 'negative', 6]);
+});
+
+test('a crowd is split evenly among batches that run side by side, and a lane is in one of them at a time', async () => {
+  const { batches, double } = doubler(2);
+  const crowd = Array.from({ length: 11 }, (_, value) => double(`lane ${value}`, value));
+  await Promise.all([...crowd, double('lane 0', 99)]);
+  expect(batches).toEqual([[0, 1, 2, 3, 4, 5], [6, 7, 8, 9, 10], [99]]);
 });

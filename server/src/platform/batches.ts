@@ -1,7 +1,10 @@
 const MOST_AT_ONCE = 200;
+/** Fewer are not worth a statement of their own while others are waiting. */
+const FEWEST = 4;
 
 interface Waiting<Item, Result> {
   item: Item;
+  lane: string | undefined;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
@@ -9,46 +12,59 @@ interface Waiting<Item, Result> {
 /** Answers for each item, in order. It must change nothing if it throws. */
 type BatchWork<Item, Result> = (items: Item[]) => Promise<Result[]>;
 
+interface Sharing<Item> {
+  /** How many batches run side by side. With one, this process and the database take turns to wait for each other. */
+  width?: number;
+  /** Items in the same lane run one at a time, in order. */
+  laneOf?(item: Item): string;
+}
+
 /**
- * What arrives while a statement runs shares the next one, so that a busy server makes fewer trips and commits, and an
+ * What arrives while statements run shares the next one, so that a busy server makes fewer trips and commits, and an
  * idle one waits for nothing. No item is answered from a statement that began before it arrived.
  */
 class Batches<Item, Result> {
   readonly #work: BatchWork<Item, Result>;
-  readonly #laneOf: ((item: Item) => string) | undefined;
+  readonly #sharing: Sharing<Item>;
+  readonly #busyLanes = new Set<string | undefined>();
+  readonly #running = new Set<Waiting<Item, Result>[]>();
   #waiting: Waiting<Item, Result>[] = [];
-  #running = false;
+  #unanswered = 0;
 
-  /** Items in the same lane never share a batch, and keep their order. */
-  constructor(work: BatchWork<Item, Result>, laneOf?: (item: Item) => string) {
+  constructor(work: BatchWork<Item, Result>, sharing: Sharing<Item>) {
     this.#work = work;
-    this.#laneOf = laneOf;
+    this.#sharing = sharing;
   }
 
   add(item: Item): Promise<Result> {
     return new Promise((resolve, reject) => {
-      this.#waiting.push({ item, resolve, reject });
-      if (this.#running) return;
-      this.#running = true;
+      this.#unanswered += 1;
+      this.#waiting.push({ item, lane: this.#sharing.laneOf?.(item), resolve, reject });
       // After this turn of the event loop, which may hold more requests.
-      setImmediate(() => void this.#drain());
+      setImmediate(() => this.#start());
     });
   }
 
-  #take(): Waiting<Item, Result>[] {
-    const [lanes, batch, left] = [new Set<string>(), [] as Waiting<Item, Result>[], [] as Waiting<Item, Result>[]];
+  #start(): void {
+    const { width = 1 } = this.#sharing;
+    const share = Math.min(MOST_AT_ONCE, Math.max(FEWEST, Math.ceil(this.#unanswered / width)));
+    while (this.#running.size < width) {
+      const batch = this.#take(share);
+      if (batch.length === 0) return;
+      this.#running.add(batch);
+      void this.#run(batch).then(() => this.#finish(batch));
+    }
+  }
+
+  #take(most: number): Waiting<Item, Result>[] {
+    const [batch, left] = [[] as Waiting<Item, Result>[], [] as Waiting<Item, Result>[]];
     for (const each of this.#waiting) {
-      const lane = this.#laneOf?.(each.item);
-      (batch.length >= MOST_AT_ONCE || (lane !== undefined && lanes.has(lane)) ? left : batch).push(each);
-      if (lane !== undefined) lanes.add(lane);
+      const waits = batch.length >= most || this.#busyLanes.has(each.lane);
+      (waits ? left : batch).push(each);
+      if (!waits && each.lane !== undefined) this.#busyLanes.add(each.lane);
     }
     this.#waiting = left;
     return batch;
-  }
-
-  async #drain(): Promise<void> {
-    while (this.#waiting.length > 0) await this.#run(this.#take());
-    this.#running = false;
   }
 
   async #run(batch: Waiting<Item, Result>[]): Promise<void> {
@@ -61,16 +77,23 @@ class Batches<Item, Result> {
       else batch[0]?.reject(error);
     }
   }
+
+  #finish(batch: Waiting<Item, Result>[]): void {
+    this.#running.delete(batch);
+    this.#unanswered -= batch.length;
+    for (const { lane } of batch) this.#busyLanes.delete(lane);
+    this.#start();
+  }
 }
 
 /** One queue of batches for each server. */
 export function batched<Owner extends object, Item, Result>(
   work: (owner: Owner, items: Item[]) => Promise<Result[]>,
-  laneOf?: (item: Item) => string,
+  sharingOf: (owner: Owner) => Sharing<Item> = () => ({}),
 ): (owner: Owner, item: Item) => Promise<Result> {
   const queues = new WeakMap<Owner, Batches<Item, Result>>();
   return (owner, item) => {
-    const queue = queues.get(owner) ?? new Batches<Item, Result>((items) => work(owner, items), laneOf);
+    const queue = queues.get(owner) ?? new Batches<Item, Result>((items) => work(owner, items), sharingOf(owner));
     queues.set(owner, queue);
     return queue.add(item);
   };

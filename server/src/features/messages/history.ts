@@ -3,9 +3,10 @@ import { pageSizes } from '@classroom/contract/limits';
 import type { Message } from '@classroom/contract/messages';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
-import type { Actor, Viewer } from '../../platform/auth/tokens';
+import type { Actor } from '../../platform/auth/tokens';
 import { pageOf, past } from '../../platform/database/paging';
-import { isoInstant, prepared } from '../../platform/database/prepared';
+import { isoInstant } from '../../platform/database/prepared';
+import { sharedRead } from '../../platform/database/sharedRead';
 import { type JsonText, notFound } from '../../platform/http/route';
 import { presentPhoto, type StoredPhoto, storedPhoto, withPhotoLinks } from '../photos/links';
 import { isReader, readableThreadIds, sideOf } from './access';
@@ -29,20 +30,19 @@ export function presentMessage<Row extends MessageRow>(app: App, actor: Actor, r
   return (row.photo ? { ...row, photo: presentPhoto(app, actor, row.photo) } : row) as Omit<Row, 'photo'> & Message;
 }
 
-type PageWanted = Viewer & { threadId: string; before?: number; after?: number };
-
 /** Sequence numbers have no gaps, so a page is a range of them, at the same cost in a thread of any length. */
-const readPage = prepared<PageWanted, { json: string }>(
-  ({ threadId, userId, role, before, after }) => sql`
+const readPage = sharedRead(
+  { threadId: 'uuid', userId: 'uuid', role: 'text', before: 'int', after: 'int' },
+  ({ threadId, userId, role, before, after }) => sql<{ json: string }>`
     select row_to_json(answer)::text as json from (select t.last_seq as "lastSeq",
       array(select seq from messages where thread_id = t.id and unsent_at is not null) as "unsentSeqs",
       (select coalesce(json_agg(message), '[]') from (
         select ${messageColumns} from messages m, lateral (select name from users where id = m.sender_id limit 1) sender
-        where m.thread_id = t.id and m.seq > coalesce(${after}::int, page.last - ${sql.lit(pageSizes.messages)}) and m.seq <= page.last
+        where m.thread_id = t.id and m.seq > coalesce(${after}, page.last - ${sql.lit(pageSizes.messages)}) and m.seq <= page.last
         order by m.seq limit ${sql.lit(pageSizes.messages)}
       ) message) as items
-    from threads t, lateral (select least(t.last_seq, ${before}::int - 1, ${after}::int + ${sql.lit(pageSizes.messages)}) as last) page
-    where t.id = ${threadId} and ${isReader(sql`t.id`, sql`${userId}`, sql`${role}`)}) answer`,
+    from threads t, lateral (select least(t.last_seq, ${before} - 1, ${after} + ${sql.lit(pageSizes.messages)}) as last) page
+    where t.id = ${threadId} and ${isReader(sql`t.id`, userId, role)}) answer`,
 );
 
 export async function messagesPage(app: App, actor: Actor, threadId: string, query: Query<Page>): Promise<JsonText> {

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isWithinHours } from '@classroom/contract/hours';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { IDLE_LIMIT } from '../../platform/auth/logins';
 import { aThread, send, upload } from '../../testing/content';
 import { aClass, aPerson, join, noticesOf, revoke } from '../../testing/people';
-import { NOT_FOUND, refusalOf } from '../../testing/refusal';
+import { NOT_FOUND, outcome, refusalOf } from '../../testing/refusal';
 import { onPostgres, useServer } from '../../testing/server';
 import { listen } from '../../testing/socket';
 
@@ -229,4 +230,28 @@ test("text that looks like a photo's place in a page gets no signed link", async
   const body = `","links":"${id}" \\"links":"${id}`;
   await send(parent, threadId, body);
   expect((await page(parent)).items).toMatchObject([{ body, photo: null }]);
+});
+
+test('pages that are read at the same moment each go to their own reader', async () => {
+  const [one, other] = [await aConversation(), await aConversation()];
+  await send(one.teacher, one.threadId, 'One');
+  await send(other.teacher, other.threadId, 'Other');
+  const reads = () => [one.page(one.parent), one.page(other.parent), other.page(other.parent)];
+  const results = await Promise.allSettled([...reads(), ...reads(), ...reads()]);
+  expect(results.map(({ value, reason }) => value?.items.map(({ body }) => body).join() ?? reason.code)).toEqual(
+    Array(3).fill(['One', 'not_found', 'Other']).flat(),
+  );
+});
+
+test('a login that has ended, lapsed or lost its role sends nothing', async () => {
+  const { teacher, parents, threadId, page } = await aConversation();
+  const otherId = await aThread(teacher, parents[1]);
+  await parents[0].api('DELETE /api/sessions/current');
+  expect(await outcome(send(parents[0], threadId, 'Ended'))).toBe('signed_out');
+  await sql`update memberships set ended_at = created_at where user_id = ${parents[1].id}`.execute(server.app.db);
+  expect(await outcome(send(parents[1], otherId, 'No role'))).toBe('signed_out');
+  server.clock.advance(IDLE_LIMIT);
+  expect(await outcome(send(teacher, threadId, 'Lapsed'))).toBe('signed_out');
+  server.clock.advance(-IDLE_LIMIT);
+  expect((await page(teacher)).items).toEqual([]);
 });

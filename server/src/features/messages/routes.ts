@@ -9,7 +9,7 @@ import { broadcast } from './broadcast';
 import { contactsPage } from './contacts';
 import { hideMessage } from './hiding';
 import { messagesPage, searchMessages } from './history';
-import { messageSent, sendMessage } from './send';
+import { messageSent, sendMessage, trySending } from './send';
 import { describeThread, inboxPage, openThreadWith, unreadTotal } from './threads';
 
 function adult(actor: Actor): Actor {
@@ -68,8 +68,10 @@ export const messages: Feature = {
       messagesPage(app, actor, params.threadId, query),
     ),
 
-    route('POST /api/threads/:threadId/messages', ({ app, actor, params, body }) =>
-      sendMessage(app, actor, { ...body, threadId: params.threadId }),
+    route(
+      'POST /api/threads/:threadId/messages',
+      ({ app, actor, params, body }) => sendMessage(app, actor, { ...body, threadId: params.threadId }),
+      { shortCut: ({ app, actor, params, body }) => trySending(app, actor, { ...body, threadId: params.threadId }) },
     ),
 
     route('PUT /api/threads/:threadId/read', ({ app, actor, params, body }) =>

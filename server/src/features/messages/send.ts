@@ -3,6 +3,7 @@ import type { Message } from '@classroom/contract/messages';
 import { recognizeLanguage } from '@classroom/contract/phrases/recognize';
 import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
+import { loginMayWrite } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import { batched } from '../../platform/batches';
 import { isUniqueViolation } from '../../platform/database/database';
@@ -53,13 +54,17 @@ interface Batch {
  * The hot path, as one statement for a batch: check access, take each thread's next number, store the message and its
  * event row. Threads are locked in id order, so that two servers cannot deadlock, and a failure gives the numbers back.
  */
-function insertion({ drafts, now }: Batch, whenLocked: RawBuilder<unknown>): RawBuilder<unknown> {
+function insertion(
+  { drafts, now }: Batch,
+  signedIn: RawBuilder<unknown>,
+  whenLocked: RawBuilder<unknown>,
+): RawBuilder<unknown> {
   return sql`
     with draft as materialized (
       select d.*, d.role = 'parent' as from_family
       from json_to_recordset(${drafts}::json)
-        d (id uuid, thread_id uuid, user_id uuid, role text, body text, recognized text, photo_id uuid, notice jsonb)
-      where ${isReader(sql`d.thread_id`, sql`d.user_id`, sql`d.role`)}
+        d (id uuid, thread_id uuid, user_id uuid, login_id uuid, role text, body text, recognized text, photo_id uuid, notice jsonb)
+      where ${signedIn} and ${isReader(sql`d.thread_id`, sql`d.user_id`, sql`d.role`)}
         and ${lookUp(sql`access.open_threads o where o.thread_id = d.thread_id`)}
         and not ${lookUp(sql`messages where id = d.id`)}
         and (d.photo_id is null or ${lookUp(sql`photos where id = d.photo_id and owner_id = d.user_id`)})
@@ -90,10 +95,13 @@ function insertion({ drafts, now }: Batch, whenLocked: RawBuilder<unknown>): Raw
     from m join t on t.message_id = m.id join sender using (message_id)`;
 }
 
-const insertUnlessLocked = prepared<Batch, Stored>((batch) => insertion(batch, sql`skip locked`));
-const insertOnceUnlocked = prepared<Batch, Stored>((batch) => insertion(batch, sql``));
+const claimed = { userId: sql`d.user_id`, loginId: sql`d.login_id`, role: sql`d.role` };
+const insertUnlessLocked = prepared<Batch, Stored>((batch) =>
+  insertion(batch, loginMayWrite(claimed, batch.now), sql`skip locked`),
+);
+const insertOnceUnlocked = prepared<Batch, Stored>((batch) => insertion(batch, sql`true`, sql``));
 
-function rowOf({ userId, role }: Actor, { id, threadId, body, photoId }: Draft): object {
+function rowOf({ userId, loginId, role }: Actor, { id, threadId, body, photoId }: Draft): object {
   const notice: Omit<Notice, 'params'> = {
     audience: { kind: role === 'parent' ? 'thread_answerers' : 'thread_family', id: threadId },
     link: { type: 'thread', id: threadId },
@@ -103,6 +111,7 @@ function rowOf({ userId, role }: Actor, { id, threadId, body, photoId }: Draft):
     id,
     thread_id: threadId,
     user_id: userId,
+    login_id: loginId,
     role,
     body,
     recognized: recognizeLanguage(body),
@@ -121,13 +130,8 @@ const insertWithOthers = batched(
     const stored = new Map((await insertUnlessLocked(app, batchOf(app, sends))).map((row) => [row.threadId, row]));
     return sends.map(({ draft }) => stored.get(draft.threadId));
   },
-  ({ draft }) => draft.threadId,
+  ({ driver }) => ({ width: driver.width, laneOf: ({ draft }) => draft.threadId }),
 );
-
-/** A message whose thread is locked waits by itself, and holds up nobody else's. */
-async function insertMessage(app: App, send: Send): Promise<Stored | undefined> {
-  return (await insertWithOthers(app, send)) ?? (await insertOnceUnlocked(app, batchOf(app, [send])))[0];
-}
 
 /** Nothing was stored: either this is a repeat, which gets the first result, or it is refused. */
 async function firstResult(app: App, actor: Actor, { id, threadId }: Draft): Promise<MessageRow> {
@@ -140,16 +144,12 @@ async function firstResult(app: App, actor: Actor, { id, threadId }: Draft): Pro
   throw thread.can.write ? notFound() : new ApiError('thread_closed');
 }
 
-export async function sendMessage(app: App, actor: Actor, draft: Draft): Promise<Message> {
-  if (!draft.body && !draft.photoId) throw invalidField('body', 'required');
-  const stored = await insertMessage(app, { actor, draft }).catch((error: unknown) => {
-    // The same message, sent twice at the same moment.
-    if (isUniqueViolation(error)) return undefined;
-    throw error;
-  });
-  if (!stored) return presentMessage(app, actor, await firstResult(app, actor, draft));
+/** For the same message, sent twice at the same moment. */
+function unlessRepeated(error: unknown): undefined {
+  if (!isUniqueViolation(error)) throw error;
+}
 
-  const { readerIds, ...row } = stored;
+function deliver(app: App, actor: Actor, { readerIds, ...row }: Stored): Message {
   const message = presentMessage(app, actor, row);
   const { threadId, seq } = message;
   // A photo's links are signed for one login, so each reader fetches such a message for themselves.
@@ -157,4 +157,20 @@ export async function sendMessage(app: App, actor: Actor, draft: Draft): Promise
   app.live.publish({ kind: 'thread', id: threadId }, event, readerIds);
   app.dispatcher.wake();
   return message;
+}
+
+/** Sends in one statement, which checks the login too. Answers nothing if anything stands in the way. */
+export async function trySending(app: App, actor: Actor, draft: Draft): Promise<Message | undefined> {
+  if (!draft.body && !draft.photoId) throw invalidField('body', 'required');
+  const stored = await insertWithOthers(app, { actor, draft }).catch(unlessRepeated);
+  return stored && deliver(app, actor, stored);
+}
+
+/** For an actor who has been let in, or a message that was scheduled. */
+export async function sendMessage(app: App, actor: Actor, draft: Draft): Promise<Message> {
+  const sent = await trySending(app, actor, draft);
+  if (sent) return sent;
+  // A message whose thread is locked waits by itself, and holds up nobody else's.
+  const [stored] = (await insertOnceUnlocked(app, batchOf(app, [{ actor, draft }])).catch(unlessRepeated)) ?? [];
+  return stored ? deliver(app, actor, stored) : presentMessage(app, actor, await firstResult(app, actor, draft));
 }

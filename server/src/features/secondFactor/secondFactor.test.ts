@@ -1,7 +1,8 @@
 import { CLOSE_SIGNED_OUT } from '@classroom/contract/live';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../platform/clock';
-import { PASSWORD } from '../../testing/people';
+import { aThread, send } from '../../testing/content';
+import { aClass, PASSWORD } from '../../testing/people';
 import { outcome } from '../../testing/refusal';
 import { aDistrict, tokenIn } from '../../testing/rosters';
 import { useServer } from '../../testing/server';
@@ -39,6 +40,15 @@ test('a password alone opens nothing, and each code works once', async () => {
     await give(next, typed),
     await give(server.as(await tokenFor(principal)), typed),
   ]).toEqual(['wrong_code', 'allowed', 'wrong_code']);
+});
+
+test('a password alone sends no message', async () => {
+  const { teacher, parent } = await aClass(server);
+  const threadId = await aThread(teacher, parent);
+  await turnOnSecondFactor(server, teacher);
+  const halfIn = { api: server.as(await tokenFor(teacher)) };
+  expect(await outcome(send(halfIn, threadId, 'Hello'))).toBe('second_factor_needed');
+  expect(await send(teacher, threadId, 'Hello')).toMatchObject({ seq: 1 });
 });
 
 test('a factor that is on cannot be replaced without turning it off', async () => {

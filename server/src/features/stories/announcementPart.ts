@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Viewer } from '../../platform/auth/tokens';
+import type { SqlViewer } from '../../platform/auth/logins';
 
-function askOf({ userId }: Viewer, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
+function askOf({ userId }: SqlViewer, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     select json_build_object(
       'kind', k.kind, 'dueDay', k.due_day,
@@ -18,7 +18,7 @@ function askOf({ userId }: Viewer, childIds: RawBuilder<unknown>): RawBuilder<un
 }
 
 /** What makes the post `p` an announcement, or null. `childIds` gives the viewer's children whom it concerns. */
-export function announcementPart(actor: Viewer, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
+export function announcementPart(actor: SqlViewer, childIds: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`case when p.title <> '' then json_build_object(
     'title', p.title, 'urgent', p.urgent, 'pinned', p.pinned,
     'to', (select case when p.district_wide then d.name else s.name end

@@ -4,11 +4,12 @@ import { pageSizes } from '@classroom/contract/limits';
 import { isStaff, type Role, roles } from '@classroom/contract/roles';
 import { type RawBuilder, sql } from 'kysely';
 import type { App } from '../../platform/app';
-import { isActor } from '../../platform/auth/logins';
-import type { Actor, Viewer } from '../../platform/auth/tokens';
+import { isActor, type SqlViewer } from '../../platform/auth/logins';
+import type { Actor } from '../../platform/auth/tokens';
 import { after } from '../../platform/clock';
 import { alphabetical, pageOf, readCursor } from '../../platform/database/paging';
-import { isoInstant, lookUp, prepared } from '../../platform/database/prepared';
+import { isoInstant, lookUp } from '../../platform/database/prepared';
+import { type Columns, sharedRead } from '../../platform/database/sharedRead';
 import { type JsonText, notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
 import { photoColumns, withPhotoLinks } from '../photos/links';
@@ -28,7 +29,7 @@ interface StoryRow {
 }
 
 /** The chosen posts that the viewer may read, grouped by the classes and children that they come through. */
-function readingGroups(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<unknown> {
+function readingGroups(viewer: SqlViewer, chosen: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     select array_agg(post_id) as post_ids, class_ids, student_ids, archived,
       (select coalesce(json_agg(json_build_object('id', c.id, 'name', c.name) order by ${alphabetical('c.name')}), '[]')
@@ -43,7 +44,7 @@ function readingGroups(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<
 }
 
 /** Of the posts whose ids `chosen` gives, those that the viewer may read, newest first. */
-function storiesAmong(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<unknown> {
+function storiesAmong(viewer: SqlViewer, chosen: RawBuilder<unknown>): RawBuilder<StoryRow> {
   const [adult, staff] = [sql.lit(viewer.role !== 'student'), sql.lit(isStaff(viewer.role))];
   const editable = lookUp(sql`access.post_editors e where e.post_id = p.id and ${isActor('e', viewer)}`);
   return sql`
@@ -70,19 +71,20 @@ function storiesAmong(viewer: Viewer, chosen: RawBuilder<unknown>): RawBuilder<u
 }
 
 /** A statement for each role, since each reads by its own branch of the views. */
-function storyReader<Values extends object>(
-  choose: (viewer: Viewer, values: Values) => RawBuilder<unknown>,
-): (app: App, actor: Actor, values: Values) => Promise<StoryRow[]> {
+function storyReader<Name extends string>(
+  types: Record<Name, string>,
+  choose: (viewer: SqlViewer, values: Columns<Name>) => RawBuilder<unknown>,
+): (app: App, actor: Actor, values: Partial<Record<Name, string>>) => Promise<StoryRow[]> {
   const readAs = (role: Role) =>
-    prepared<Values & Viewer, StoryRow>((values) => {
+    sharedRead<Name | 'userId', StoryRow>({ ...types, userId: 'uuid' }, (values) => {
       const viewer = { userId: values.userId, role };
       return storiesAmong(viewer, choose(viewer, values));
     });
   const readers = new Map(roles.map((role) => [role, readAs(role)]));
-  return async (app, actor, values) => (await readers.get(actor.role)?.(app, { ...values, ...actor })) ?? [];
+  return async (app, { userId, role }, values) => (await readers.get(role)?.(app, { ...values, userId })) ?? [];
 }
 
-const readStory = storyReader<{ postId: string }>((_viewer, { postId }) => sql`select ${postId}::uuid`);
+const readStory = storyReader({ postId: 'uuid' }, (_viewer, { postId }) => sql`select ${postId}`);
 
 export async function accessStory(app: App, actor: Actor, postId: string): Promise<JsonText> {
   const [story] = await readStory(app, actor, { postId });
@@ -90,14 +92,16 @@ export async function accessStory(app: App, actor: Actor, postId: string): Promi
   return withPhotoLinks(app, actor, story.json);
 }
 
-function classesOf(viewer: Viewer, { classId, studentId }: ScopeQuery): RawBuilder<unknown> {
+type Scope = Partial<Record<keyof ScopeQuery, unknown>>;
+
+function classesOf(viewer: SqlViewer, { classId, studentId }: Scope): RawBuilder<unknown> {
   return sql`
     select distinct m.class_id from access.class_members m where ${isActor('m', viewer)}
       and coalesce(m.class_id = ${classId ?? null}::uuid, true)
       and (${studentId ?? null}::uuid is null or m.student_id = ${studentId ?? null}::uuid)`;
 }
 
-function schoolsOf(viewer: Viewer, { classId, studentId }: ScopeQuery): RawBuilder<unknown> {
+function schoolsOf(viewer: SqlViewer, { classId, studentId }: Scope): RawBuilder<unknown> {
   const all =
     viewer.role === 'parent'
       ? sql`access.school_families s where s.user_id = ${viewer.userId}`
@@ -107,8 +111,10 @@ function schoolsOf(viewer: Viewer, { classId, studentId }: ScopeQuery): RawBuild
       or s.school_id = any (array(select (select school_id from classes where id = class_id) from my_classes)))`;
 }
 
+const FEED_REQUEST = { classId: 'uuid', studentId: 'uuid', instant: 'timestamptz', id: 'uuid', now: 'timestamptz' };
+
 /** Takes a page's worth from each class and school and merges them, so the cost does not grow with their history. */
-const readFeed = storyReader<ScopeQuery & { instant: string; id: string; now?: string }>((viewer, values) => {
+const readFeed = storyReader(FEED_REQUEST, (viewer, values) => {
   const newest = (among: RawBuilder<unknown>, most: number): RawBuilder<unknown> => {
     const first = sql`order by posted_at desc, post_id desc limit ${sql.lit(most)}`;
     return sql`(select post_id from (
@@ -126,7 +132,7 @@ const readFeed = storyReader<ScopeQuery & { instant: string; id: string; now?: s
   const onTop = sql`on_top_until > ${values.now} offset 0`;
   return sql`
     with my_classes as materialized (${classesOf(viewer, values)}), my_schools as materialized (${schoolsOf(viewer, values)})
-    ${newest(sql`(posted_at, post_id) < (${values.instant}::timestamptz, ${values.id}::uuid)`, pageSizes.feed + 1)}
+    ${newest(sql`(posted_at, post_id) < (${values.instant}, ${values.id})`, pageSizes.feed + 1)}
     union all ${newest(onTop, MOST_PINNED)}`;
 });
 

@@ -8,13 +8,19 @@ import type { Change } from '../change';
 import { after, DAY, MINUTE } from '../clock';
 import type { Db } from '../database/database';
 import { lookUp, prepared } from '../database/prepared';
-import type { Actor, Viewer } from './tokens';
+import type { Actor } from './tokens';
 
 export const IDLE_LIMIT = 90 * DAY;
 const TIME_FOR_CODE = 15 * MINUTE;
 
+/** A viewer whose id may be a column's. */
+export interface SqlViewer {
+  userId: string | RawBuilder<unknown>;
+  role: Role;
+}
+
 /** The rows of an access view that are about this actor: `.where(isActor('m', actor))`. */
-export function isActor(view: string, { userId, role }: Viewer): RawBuilder<SqlBool> {
+export function isActor(view: string, { userId, role }: SqlViewer): RawBuilder<SqlBool> {
   // The role is in the statement's text, so that its plan leaves out the other roles' branches.
   return sql`(${sql.ref(`${view}.userId`)} = ${userId} and ${sql.ref(`${view}.role`)} = ${sql.lit(role)})`;
 }
@@ -32,20 +38,32 @@ interface Held {
   writingStopped: boolean;
 }
 
-const readLogins = prepared<{ claims: string; now: string }, Omit<Held, 'actor'> & { userId: string | null }>(
-  ({ claims, now }) => sql`
+type Part = RawBuilder<unknown>;
+
+/** A row while both the login and the membership are live: whose it is, and whatever still holds it back. */
+function liveLogin(loginId: Part, role: Part, now: string): Part {
+  return sql`(
     select l.user_id as "userId", case
         when l.awaits_code then 'second_factor_needed'
         -- Only these roles can be required to have one, so the others' requests do not pay for the check.
-        when c.role in ('district_admin', 'principal') and ${lookUp(sql`access.second_factor_required q where q.user_id = l.user_id and q.role = c.role`)}
-          and not ${lookUp(sql`second_factors f where f.user_id = l.user_id and f.confirmed`)} then 'second_factor_required'
+        when ${role} in ('district_admin', 'principal') and access.lacks_second_factor(l.user_id, ${role}) then 'second_factor_required'
       end as hold,
-      ${lookUp(sql`writing_stops w where w.user_id = l.user_id and w.role = c.role`)} as "writingStopped"
+      ${lookUp(sql`writing_stops w where w.user_id = l.user_id and w.role = ${role}`)} as "writingStopped"
+    from logins l where l.id = ${loginId} and l.expires_at > ${now}
+      and ${lookUp(sql`access.roles r where r.user_id = l.user_id and r.role = ${role}`)} limit 1)`;
+}
+
+/** For the statement of a route's `shortCut`: whether `authenticate` would let this login write. */
+export function loginMayWrite(actor: Record<keyof Actor, Part>, now: string): RawBuilder<boolean> {
+  return lookUp(sql`${liveLogin(actor.loginId, actor.role, now)} login
+    where login."userId" = ${actor.userId} and login.hold is null and not login."writingStopped"`);
+}
+
+const readLogins = prepared<{ claims: string; now: string }, Omit<Held, 'actor'> & { userId: string | null }>(
+  ({ claims, now }) => sql`
+    select login.*
     from rows from (json_to_recordset(${claims}::json) as ("loginId" uuid, role text)) with ordinality c (login_id, role, at)
-    left join lateral (
-      select * from logins l where l.id = c.login_id and l.expires_at > ${now}
-        and ${lookUp(sql`access.roles r where r.user_id = l.user_id and r.role = c.role`)} limit 1
-    ) l on true
+    left join lateral ${liveLogin(sql`c.login_id`, sql`c.role`, now)} login on true
     order by c.at`,
 );
 

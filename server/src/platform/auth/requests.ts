@@ -32,16 +32,22 @@ export function readCookie(app: App, headers: IncomingHttpHeaders, name: string)
   return parse(headers.cookie ?? '')[fullName(app, name)];
 }
 
+/** Whom the request's token names. Their login may have ended since. */
+export async function claimedActor(app: App, headers: IncomingHttpHeaders): Promise<Actor> {
+  const token = headers.authorization?.replace(/^Bearer /i, '') ?? readCookie(app, headers, SESSION_COOKIE);
+  const actor = token ? await app.tokens.read(token) : undefined;
+  if (!actor || (headers[ACCOUNT_HEADER] ?? actor.userId) !== actor.userId) throw new ApiError('signed_out');
+  return actor;
+}
+
 export async function authenticate(
   app: App,
   headers: IncomingHttpHeaders,
   despite: readonly LoginHold[] = [],
   writing = false,
 ): Promise<Actor> {
-  const token = headers.authorization?.replace(/^Bearer /i, '') ?? readCookie(app, headers, SESSION_COOKIE);
-  const claimed = token ? await app.tokens.read(token) : undefined;
-  const { actor, hold, writingStopped } = (claimed && (await heldActor(app, claimed))) || {};
-  if (!actor || (headers[ACCOUNT_HEADER] ?? actor.userId) !== actor.userId) throw new ApiError('signed_out');
+  const { actor, hold, writingStopped } = (await heldActor(app, await claimedActor(app, headers))) ?? {};
+  if (!actor) throw new ApiError('signed_out');
   if (hold && !despite.includes(hold)) throw new ApiError(hold);
   if (writing && writingStopped) throw new ApiError('writing_stopped');
   return actor;

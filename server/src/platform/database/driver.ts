@@ -12,6 +12,8 @@ export interface Connection {
 
 /** All that differs between Postgres and the embedded database. */
 export interface Driver {
+  /** How many statements of one kind are worth running side by side. */
+  width: number;
   connect(): Promise<Connection>;
   end(): Promise<void>;
   /** Absent where no other process can share the database. `onGap` follows a lost connection, which is called `name`. */

@@ -119,6 +119,7 @@ export async function openEmbedded(dataDir: string, log: Logger, unlock = lockFo
   // There is one connection, so callers take turns.
   let lastTurn: Promise<void> = Promise.resolve();
   const driver: Driver = {
+    width: 1,
     async connect() {
       const previous = lastTurn;
       let release = (): void => {};

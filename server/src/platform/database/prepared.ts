@@ -2,6 +2,11 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from './database';
 import { type Driver, withConnection } from './driver';
 
+export interface Database {
+  db: Db;
+  driver: Driver;
+}
+
 class Slot {
   constructor(readonly name: string) {}
 }
@@ -12,7 +17,7 @@ class Slot {
  */
 export function prepared<Values extends object, Row>(
   build: (slots: Values) => RawBuilder<unknown>,
-): (database: { db: Db; driver: Driver }, values: Values) => Promise<Row[]> {
+): (database: Database, values: Values) => Promise<Row[]> {
   let compiled: { sql: string; parameters: readonly unknown[] } | undefined;
   return async ({ db, driver }, values) => {
     compiled ??= build(new Proxy({} as Values, { get: (_, name) => new Slot(String(name)) })).compile(db);

@@ -1,9 +1,9 @@
 import type { Endpoint } from '@classroom/contract/endpoint';
 import { endpoints } from '@classroom/contract/endpoints';
 import { ApiError } from '@classroom/contract/errors';
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../app';
-import { authenticate, refuseOtherSites } from '../auth/requests';
+import { authenticate, claimedActor, refuseOtherSites } from '../auth/requests';
 import type { Actor } from '../auth/tokens';
 import { isWriting } from '../auth/writingStops';
 import { outageOf } from '../outage';
@@ -16,7 +16,7 @@ import { checkParams, parserOf } from './validation';
 const RETRY_SECONDS = 5;
 const MOST_DISCARDED_BYTES = 64 * 1024 * 1024;
 
-function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name, handle }: Route): void {
+function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name, handle, shortCut }: Route): void {
   const endpoint: Endpoint = endpoints[name];
   const [method = '', url = ''] = name.split(' ');
   const writing = isWriting(name);
@@ -25,8 +25,28 @@ function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name
     ? (body: unknown) => (Buffer.isBuffer(body) ? body : Buffer.alloc(0))
     : parserOf(endpoint.body);
   const serialize = endpoint.reply && serializerOf(endpoint.reply);
+  const checkLogin = ({ headers }: FastifyRequest): Promise<Actor> =>
+    authenticate(app, headers, endpoint.despite, writing);
 
-  http.route<{ Params: Record<string, string> }>({
+  function contextOf(request: FastifyRequest, reply: FastifyReply): object {
+    const params = request.params as Record<string, string>;
+    checkParams(endpoint, params);
+    const actor = request.getDecorator<Actor | undefined>('actor');
+    return { app, actor, params, query: parseQuery(request.query), body: parseBody(request.body), request, reply };
+  }
+
+  async function answerTo(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+    let early: unknown;
+    try {
+      if (shortCut) early = await shortCut(contextOf(request, reply) as never);
+    } finally {
+      // A refusal of the login outranks any other.
+      if (shortCut && !early) await checkLogin(request);
+    }
+    return early ?? handle(contextOf(request, reply) as never);
+  }
+
+  http.route({
     method,
     url,
     bodyLimit: endpoint.upload?.maxBytes,
@@ -35,25 +55,13 @@ function register(http: FastifyInstance, app: App, uploads: UploadBudget, { name
       reply.header('cache-control', 'private, no-store');
       if (method !== 'GET' && !endpoint.fromProvider) refuseOtherSites(app, request.headers);
       if (endpoint.public) return;
-      const actor = await authenticate(app, request.headers, endpoint.despite, writing);
+      const actor = await (shortCut ? claimedActor(app, request.headers) : checkLogin(request));
       if (endpoint.upload?.roles?.includes(actor.role) === false) throw new ApiError('not_found');
       if (endpoint.upload) uploads.admit(actor.userId, request, reply);
       request.setDecorator('actor', actor);
     },
     async handler(request, reply) {
-      const { params } = request;
-      checkParams(endpoint, params);
-      const actor = request.getDecorator<Actor | undefined>('actor');
-      const context = {
-        app,
-        actor,
-        params,
-        query: parseQuery(request.query),
-        body: parseBody(request.body),
-        request,
-        reply,
-      };
-      const handling = handle(context as never);
+      const handling = answerTo(request, reply);
       const answer = await (endpoint.upload ? uploads.holdDuring(request, handling) : handling);
       if (endpoint.fromProvider) return reply.redirect(String(answer), 303);
       if (endpoint.download) reply.type(endpoint.download);

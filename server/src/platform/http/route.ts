@@ -28,11 +28,19 @@ type Answer<N extends Name> = Endpoints[N] extends { reply: object } ? Reply<N> 
 export interface Route {
   name: Name;
   handle(context: never): Promise<unknown>;
+  shortCut?(context: never): Promise<unknown>;
 }
 
-/** Implements an endpoint of the contract, which gives the handler its types. */
-export function route<N extends Name>(name: N, handle: (context: Context<N>) => Promise<Answer<N>>): Route {
-  return { name, handle };
+/**
+ * Implements an endpoint of the contract, which gives the handler its types. A `shortCut` runs first, for whomever the
+ * token names, so its statement must check the login. If it answers nothing, the request goes the usual way.
+ */
+export function route<N extends Name>(
+  name: N,
+  handle: (context: Context<N>) => Promise<Answer<N>>,
+  { shortCut }: { shortCut?: (context: Context<N>) => Promise<Answer<N> | undefined> } = {},
+): Route {
+  return { name, handle, shortCut };
 }
 
 /** For `executeTakeFirstOrThrow` in a guard. Forbidden looks like missing. */

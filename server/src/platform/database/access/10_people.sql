@@ -23,3 +23,10 @@ from access.roles r
 left join schools s on s.id = r.school_id
 join districts d on d.id = coalesce(r.district_id, s.district_id) and d.requires_second_factor
 where r.role in ('district_admin', 'principal');
+
+-- A function, so that the statement which checks every request starts without it.
+create function access.lacks_second_factor(account uuid, acting_as text) returns boolean language plpgsql stable as $$
+begin
+  return exists (select from access.second_factor_required where user_id = account and role = acting_as)
+    and not exists (select from second_factors where user_id = account and confirmed);
+end $$;

@@ -32,8 +32,10 @@ create index on attachments (post_id);
 create table post_views (
   post_id uuid not null references posts,
   user_id uuid not null references users,
-  primary key (post_id, user_id)
+  -- The reader first, so that a feed page finds all of its rows in one place.
+  primary key (user_id, post_id)
 );
+create index on post_views (post_id);
 
 create table asks (
   post_id uuid primary key references posts,

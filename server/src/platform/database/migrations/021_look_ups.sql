@@ -3,7 +3,6 @@ create index on messages (sender_id);
 create index on threads (assignee_id) where assignee_id is not null;
 create index on photos (owner_id);
 create index on likes (user_id);
-create index on post_views (user_id);
 create index on comments (author_id);
 create index on comments (private_to) where private_to is not null;
 create index on calendar_events (author_id);
