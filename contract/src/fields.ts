@@ -46,6 +46,9 @@ export const Search = optionalText(100);
 /** A whole number in a query string, small enough for the database. */
 export const QueryNumber = type(/^\d{1,9}$/).pipe(Number);
 
+/** How many rows a table has. A district's are not counted, so a district admin gets null until the last page. */
+export const Total = type('number | null');
+
 /** Where the next page starts: the instant and id of the last row seen. */
 export const Cursor = type(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { Session } from './accounts';
 import { defineEndpoints } from './endpoint';
-import { Child, Id, Instant, Name, nameOf, Person, QueryNumber, Search } from './fields';
+import { Child, Id, Instant, Name, nameOf, Person, QueryNumber, Search, Total } from './fields';
 import { limits } from './limits';
 import { initialOf } from './studentNames';
 
@@ -83,7 +83,7 @@ export const joiningEndpoints = defineEndpoints({
   'GET /api/classes': {
     summary: 'The classes whose roster the viewer may see',
     query: type({ 'search?': Search, 'offset?': QueryNumber, 'year?': "'current' | 'past'" }),
-    reply: type({ items: ClassSummary.array(), total: 'number', pendingTotal: 'number', hasPast: 'boolean' }),
+    reply: type({ items: ClassSummary.array(), total: Total, pendingTotal: 'number', hasPast: 'boolean' }),
   },
   'POST /api/classes': {
     summary: 'Create a class. A teacher teaches it, and a principal then adds its teacher',

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { EmailAddress, NewAccount, Session } from './accounts';
 import { defineEndpoints } from './endpoint';
-import { Id, Instant, LinkToken, Name, QueryNumber, Search } from './fields';
+import { Id, Instant, LinkToken, Name, QueryNumber, Search, Total } from './fields';
 import { staffRoles } from './roles';
 
 const StaffRole = type.enumerated(...staffRoles);
@@ -27,7 +27,7 @@ export const staffEndpoints = defineEndpoints({
   'GET /api/staff': {
     summary: "The staff within the viewer's scope, a row for each position",
     query: type({ 'search?': Search, 'offset?': QueryNumber }),
-    reply: type({ items: StaffMember.array(), total: 'number' }),
+    reply: type({ items: StaffMember.array(), total: Total }),
   },
   'DELETE /api/staff/:positionId': { summary: 'Deactivate a position. Its classes and their history stay' },
   'POST /api/staff/:positionId/roles': {

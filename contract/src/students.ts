@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
-import { Child, Id, Instant, Named, QueryNumber, Search } from './fields';
+import { Child, Id, Instant, Named, QueryNumber, Search, Total } from './fields';
 import { limits } from './limits';
 
 export const StudentRecord = Child.merge({
@@ -33,7 +33,7 @@ export const studentEndpoints = defineEndpoints({
   'GET /api/students': {
     summary: "The students of the viewer's schools. A search also finds those who have left",
     query: type({ 'search?': Search, 'offset?': QueryNumber }),
-    reply: type({ items: StudentRecord.array(), total: 'number' }),
+    reply: type({ items: StudentRecord.array(), total: Total }),
   },
   'POST /api/students/move': {
     summary: 'Put students in a class, and take them out of others. Their guardians then await its teacher',

@@ -13,15 +13,17 @@ export function Pager({
   onChange,
 }: {
   offset: number;
-  total: number;
+  /** Null when more rows follow, and were not counted. */
+  total: number | null;
   size?: number;
   onChange: (offset: number) => void;
 }) {
   const { t } = useLingui();
-  if (offset === 0 && total <= size) return null;
+  const isLast = total !== null && offset + size >= total;
+  if (offset === 0 && isLast) return null;
   const first = formatNumber(offset + 1);
-  const last = formatNumber(Math.min(offset + size, total));
-  const all = formatNumber(total);
+  const last = formatNumber(isLast ? total : offset + size);
+  const all = total === null ? undefined : formatNumber(total);
   return (
     <Inline style={{ justifyContent: 'center' }}>
       <IconButton
@@ -30,13 +32,10 @@ export function Pager({
         disabled={offset === 0}
         onPress={() => onChange(offset - size)}
       />
-      <Text variant="detail" role="status">{t`${first}–${last} of ${all}`}</Text>
-      <IconButton
-        icon="chevron-right"
-        label={t`Next page`}
-        disabled={offset + size >= total}
-        onPress={() => onChange(offset + size)}
-      />
+      <Text variant="detail" role="status">
+        {all ? t`${first}–${last} of ${all}` : t`${first}–${last} of many`}
+      </Text>
+      <IconButton icon="chevron-right" label={t`Next page`} disabled={isLast} onPress={() => onChange(offset + size)} />
     </Inline>
   );
 }

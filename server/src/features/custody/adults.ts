@@ -1,30 +1,31 @@
 import type { Query } from '@classroom/contract/api';
 import type { Adult, AdultAccess } from '@classroom/contract/custody';
-import { pageSizes } from '@classroom/contract/limits';
 import type { Role } from '@classroom/contract/roles';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Db } from '../../platform/database/database';
-import { alphabetical, contains } from '../../platform/database/paging';
+import { alphabetical } from '../../platform/database/paging';
+import { lookUp } from '../../platform/database/prepared';
 import { notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
 import { identifierOf } from '../accounts/users';
 import { administeredSchools } from '../schools/access';
+import { bySearch, type Counted, directoryOf, directoryPage, type Filter } from '../schools/directory';
 import { shieldedGuardians } from './barred';
 
-function knownTo(actor: Actor, which: RawBuilder<unknown> = sql`true`): RawBuilder<string> {
-  const isTheirs = sql`school_id = any (array${administeredSchools(actor)}) and ${which}`;
+function knownTo(actor: Actor): RawBuilder<string> {
   return sql`(
-    select user_id from access.known_parents where ${isTheirs}
-    union all select user_id from access.roles where ${isTheirs}
-    union all select user_id from writing_stops where ${isTheirs}
-    except ${shieldedGuardians(actor)}
+    select user_id from (
+      select school_id, user_id from access.known_parents
+      union all select school_id, user_id from access.roles
+      union all select school_id, user_id from writing_stops
+    ) known where school_id = any (array${administeredSchools(actor)}) and user_id not in ${shieldedGuardians(actor)}
   )`;
 }
 
-const isStopped = (actor: Actor): RawBuilder<boolean> =>
-  sql`exists (select from writing_stops w where w.user_id = u.id and w.school_id in ${administeredSchools(actor)})`;
+const isStopped = (actor: Actor): RawBuilder<SqlBool> =>
+  sql`u.id = any (array(select user_id from writing_stops where school_id in ${administeredSchools(actor)}))`;
 
 const adultColumns = (actor: Actor): RawBuilder<unknown> =>
   sql`u.id, u.name, ${identifierOf('u')} as identifier, ${isStopped(actor)} as writing_stopped`;
@@ -32,27 +33,36 @@ const adultColumns = (actor: Actor): RawBuilder<unknown> =>
 /** A parent or member of staff whom one of the actor's schools knows. */
 export async function accessAdult(db: Db, actor: Actor, userId: string): Promise<Adult> {
   const { rows } = await sql<Adult>`
-    select ${adultColumns(actor)} from users u where u.id = any (array${knownTo(actor, sql`user_id = ${userId}`)})`.execute(
-    db,
-  );
+    select ${adultColumns(actor)} from users u
+    where u.id = ${userId} and ${lookUp(sql`${knownTo(actor)} known where known.user_id = ${userId}`)}`.execute(db);
   if (!rows[0]) throw notFound();
   return rows[0];
 }
 
-/** With a student and no search: those who have had a link to them, and those who ask to join their classes. */
-export async function findAdults(db: Db, actor: Actor, query: Query<'GET /api/adults'>): Promise<Adult[]> {
-  const { search, studentId, only } = query;
-  const isNear = sql`u.id in (
+/** Those who have had a link to the student, and those who ask to join their classes. */
+function isNear(studentId: string): RawBuilder<SqlBool> {
+  return sql`u.id = any (array(
     select parent_id from parent_links where student_id = ${studentId}
-      or status = 'pending' and student_id is null and class_id in (select class_id from access.enrolled where student_id = ${studentId})
+    union select parent_id from parent_links
+    where status = 'pending' and student_id is null and class_id in (select class_id from access.enrolled where student_id = ${studentId})
     union select user_id from guardianships where student_id = ${studentId}
-  )`;
-  const { rows } = await sql<Adult>`
-    select ${adultColumns(actor)} from users u
-    where u.id = any (array${knownTo(actor)}) and ${contains(search, 'u.name', 'u.email', 'u.username')}
-      and ${studentId && !search ? isNear : sql`true`} and ${only ? isStopped(actor) : sql`true`}
-    order by ${alphabetical('u.name')}, u.id limit ${sql.lit(pageSizes.table)}`.execute(db);
-  return rows;
+  ))`;
+}
+
+/** A student narrows the list until something is searched for. */
+function filterFor({ search, studentId }: Query<'GET /api/adults'>): Filter {
+  if (search) return bySearch(search, 'u.searchText');
+  return studentId ? { shortlist: isNear(studentId) } : {};
+}
+
+export async function findAdults(db: Db, actor: Actor, query: Query<'GET /api/adults'>): Promise<Adult[]> {
+  const from = query.only ? sql`(select * from users u where ${isStopped(actor)})` : sql`users`;
+  const order = sql`u.sort_name, u.id`;
+  const page = directoryPage(actor, { from, as: 'u', visible: knownTo(actor), order, ...filterFor(query) });
+  const { rows } = await sql<
+    Counted<Adult>
+  >`select ${adultColumns(actor)}, u.total from ${page} u order by ${order}`.execute(db);
+  return directoryOf(rows).items;
 }
 
 /** The roles, by school, in which the actor may stop someone from writing: a parent's, and any position below their own. */

@@ -193,12 +193,12 @@ function differences(source: string | null): RawBuilder<unknown>[] {
  * is corrected keeps its first two letters and its initial.
  */
 async function refuseReusedIds(tx: Db): Promise<void> {
-  const start = (name: string): RawBuilder<string> => sql`left(lower(unaccent(${sql.ref(name)})), 2)`;
+  const start = (name: string): RawBuilder<string> => sql`left(folded(${sql.ref(name)}), 2)`;
   const { rows } = await sql<{ who: string }>`
     select concat(r.sis_id, ': ', s.first_name, ' ', s.last_initial, ' → ', r.name, ' ', r.initial) as who
     from changed r join students s on r.kind = 'student' and s.id = r.id
     where ${start('s.firstName')} <> ${start('r.name')}
-      or (lower(unaccent(s.first_name)) <> lower(unaccent(r.name)) and s.last_initial <> r.initial)
+      or (folded(s.first_name) <> folded(r.name) and s.last_initial <> r.initial)
     order by r.sis_id limit 1`.execute(tx);
   if (rows[0]) throw new Refused('id_reused', rows[0].who);
 }

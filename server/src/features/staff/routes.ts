@@ -1,75 +1,28 @@
 import { ApiError } from '@classroom/contract/errors';
-import { pageSizes } from '@classroom/contract/limits';
-import type { StaffRole } from '@classroom/contract/roles';
-import type { StaffMember } from '@classroom/contract/staff';
-import { sql } from 'kysely';
 import { audit } from '../../platform/audit';
 import { isActor, startLogin } from '../../platform/auth/logins';
 import { createLink, spendLink } from '../../platform/auth/oneTimeLinks';
 import { sessionFor } from '../../platform/auth/requests';
 import { DAY } from '../../platform/clock';
-import { alphabetical, contains, tableOf, total } from '../../platform/database/paging';
+import { alphabetical } from '../../platform/database/paging';
 import type { Feature } from '../../platform/feature';
 import { notFound, route } from '../../platform/http/route';
 import { setVerifiedEmail, takeFromUnverified } from '../accounts/addresses';
-import { createUser, identifierOf, loadUser, withHash } from '../accounts/users';
+import { createUser, loadUser, withHash } from '../accounts/users';
 import { requireAdministration } from '../schools/access';
 import { acceptInvitation, accessInvitation, coversInvitation } from './invitations';
+import { staffPage } from './list';
 import { mailInvitation } from './mail';
-import { accessVacancy, mayFill, positionRoutes } from './positions';
+import { accessVacancy, positionRoutes } from './positions';
 
 const INVITATION_LIFETIME = 14 * DAY;
-
-/** A position that was ended and filled again is listed once. */
-const isLatestHolding = sql<boolean>`(m.ended_at is null or not exists (
-  select from memberships later where later.user_id = m.user_id and later.role = m.role
-    and later.school_id is not distinct from m.school_id and (later.ended_at is null or later.ended_at > m.ended_at)
-))`;
 
 export const staff: Feature = {
   jobs: [mailInvitation],
   routes: [
     ...positionRoutes,
 
-    route('GET /api/staff', async ({ app: { db }, actor, query }) => {
-      requireAdministration(actor);
-      const mySchools = db.selectFrom('access.schoolStaff as me').where(isActor('me', actor)).select('me.schoolId');
-      const myDistricts = db.selectFrom('access.roles as me').where(isActor('me', actor)).select('me.districtId');
-      const rows = await db
-        .selectFrom('memberships as m')
-        .innerJoin('users as u', 'u.id', 'm.userId')
-        .leftJoin('schools as s', 's.id', 'm.schoolId')
-        .where(sql<boolean>`(m.school_id = any (array${mySchools}) or m.district_id = any (array${myDistricts}))`)
-        .where(isLatestHolding)
-        .where(contains(query.search, 'u.name', 'u.email', 'u.username', 's.name'))
-        .select([
-          'm.id',
-          'm.userId',
-          sql<
-            StaffMember['status']
-          >`case when m.ended_at is not null then 'deactivated' when u.awaited then 'awaited' else 'active' end`.as(
-            'status',
-          ),
-          sql<StaffMember['can']>`json_build_object('manage', ${mayFill(actor)},
-            'reset', ${mayFill(actor)} and m.role <> 'district_admin' and m.ended_at is null and not u.awaited and u.id <> ${actor.userId})`.as(
-            'can',
-          ),
-          'u.name',
-          identifierOf('u').as('identifier'),
-          'm.role',
-          'm.schoolId',
-          's.name as schoolName',
-          total,
-        ])
-        .$narrowType<{ role: StaffRole }>()
-        .orderBy(sql`m.ended_at is not null`)
-        .orderBy(alphabetical('u.name'))
-        .orderBy('m.id')
-        .limit(pageSizes.table)
-        .offset(query.offset ?? 0)
-        .execute();
-      return tableOf(rows);
-    }),
+    route('GET /api/staff', ({ app, actor, query }) => staffPage(app.db, actor, query)),
 
     route('GET /api/staff/invitations', async ({ app: { db, clock }, actor }) => {
       requireAdministration(actor);

@@ -32,11 +32,10 @@ export function tableOf<Row extends { total: number }>(rows: Row[]): { items: Ro
 export function contains(search: string | undefined, ...texts: (string | Expression<unknown>)[]): RawBuilder<SqlBool> {
   if (!search) return sql`true`;
   const parts = texts.map((text) => (typeof text === 'string' ? sql.ref(text) : text));
-  return sql`strpos(lower(unaccent(concat_ws(' ', ${sql.join(parts)}))), (select lower(unaccent(${search}::text)))) > 0`;
+  return sql`strpos(folded(concat_ws(' ', ${sql.join(parts)})), (select folded(${search}))) > 0`;
 }
 
-/** Orders names as readers expect, whatever collation the database was made with. Numbers are padded, so 2 precedes 10. */
+/** Orders names as readers expect, whatever collation the database was made with. */
 export function alphabetical(column: string): RawBuilder<string> {
-  const overPadded = sql`regexp_replace(lower(unaccent(${sql.ref(column)})), '[0-9]+', '000000000\\&', 'g')`;
-  return sql`regexp_replace(${overPadded}, '0*([0-9]{10})', '\\1', 'g')`;
+  return sql`alphabetical(${sql.ref(column)})`;
 }

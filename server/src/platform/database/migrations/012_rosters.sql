@@ -9,7 +9,7 @@ alter table students
   add school_id uuid references schools,
   add promoted_at timestamptz,
   add left_at timestamptz;
-create index on students (school_id);
+create index on students (school_id, left_at);
 
 alter table classes add archived_at timestamptz;
 

@@ -1,0 +1,99 @@
+import { beforeAll, expect, test } from 'vitest';
+import { aPerson } from '../../testing/people';
+import { aDistrict, imported } from '../../testing/rosters';
+import { bar } from '../../testing/safety';
+import { useServer } from '../../testing/server';
+
+const server = useServer();
+
+const SHEET = [
+  'Class,Teacher,Teacher email,Student ID,First name,Last name,Guardian name',
+  ...Array.from(
+    { length: 60 },
+    (_, n) => `Room ${n},Teacher ${n},t${n}@school.example,${9000 + n},Child${n},Reyes,Parent ${n}`,
+  ),
+  'Émeraude,Zoë Ávila,zoe@school.example,A_7%,Ánh Thư,Trần,Dana Wu',
+  'Émeraude,Zoë Ávila,zoe@school.example,B\\7,小明,王,王芳',
+].join('\n');
+
+let district: Awaited<ReturnType<typeof aDistrict>>;
+beforeAll(async () => {
+  // Another district's rows lie between this one's in every index.
+  await imported(server, (await aDistrict(server)).admin, SHEET);
+  district = await aDistrict(server);
+  await imported(server, district.admin, SHEET);
+});
+
+const nameOf = ({ name, firstName }) => name ?? firstName;
+const found = async ({ api }, list, search) => (await api(`GET /api/${list}`, { query: { search } })).items.map(nameOf);
+
+test.each([
+  ['students', '', 62],
+  ['students', 'c', 60],
+  ['students', 'child', 60],
+  ['students', 'parent', 60],
+  ['classes', '', 61],
+  ['classes', 'teacher', 60],
+  ['staff', '', 63],
+  ['staff', 'teacher', 60],
+])("a district admin pages through %s with '%s' as a principal does, uncounted", async (list, search, total) => {
+  const { admin, principal } = district;
+  const pagesOf = ({ api }) =>
+    Promise.all([0, 50].map((offset) => api(`GET /api/${list}`, { query: { search, offset } })));
+  const [pages, counted] = [await pagesOf(admin), await pagesOf(principal)];
+  expect(pages.map((page) => [page.items.length, page.total])).toEqual([
+    [50, null],
+    [total - 50, total],
+  ]);
+  const inSchool = pages.flatMap(({ items }) => items.map(nameOf)).filter((name) => name !== admin.name);
+  expect(counted.flatMap(({ items }) => items.map(nameOf))).toEqual(inSchool);
+  expect(counted.map((page) => page.total)).toEqual([inSchool.length, inSchool.length]);
+  const numbers = inSchool.flatMap((name) => /^(?:Child|Room |Teacher )(\d+)$/.exec(name)?.[1] ?? []);
+  expect(numbers.map(Number)).toEqual([...Array(60).keys()]);
+});
+
+test.each([
+  ['students', 'NH THU', ['Ánh Thư']],
+  ['students', 'thư trần', ['Ánh Thư']],
+  ['students', 'ild17', ['Child17']],
+  ['students', '017', ['Child17']],
+  ['students', '明', ['小明']],
+  ['students', '%', ['Ánh Thư']],
+  ['students', '_7%', ['Ánh Thư']],
+  ['students', 'b\\7', ['小明']],
+  ['students', 'r 9017', []],
+  ['students', 'wu', ['Ánh Thư']],
+  ['students', '王芳', ['小明']],
+  ['students', 'arent', []],
+  ['adults', 'ANA W', ['Dana Wu']],
+  ['adults', 'avila', ['Zoë Ávila']],
+  ['adults', '芳', ['王芳']],
+  ['classes', 'emer', ['Émeraude']],
+  ['classes', 'zoe a', ['Émeraude']],
+  ['classes', 'room 17 school', ['Room 17']],
+  ['staff', 'ZOE', ['Zoë Ávila']],
+  ['staff', 'teacher 17 school', ['Teacher 17']],
+])("searching %s for '%s' finds %j", async (list, search, names) => {
+  for (const who of [district.admin, district.principal]) expect(await found(who, list, search)).toEqual(names);
+});
+
+test('staff are ordered and found by the name that they have now', async () => {
+  const { admin, principal } = await aDistrict(server);
+  await principal.api('PATCH /api/me', { body: { name: 'Ábel Cho' } });
+  expect(await found(admin, 'staff', '')).toEqual(['Ábel Cho', admin.name]);
+  expect(await found(admin, 'staff', 'abel')).toEqual(['Ábel Cho']);
+  expect(await found(admin, 'staff', principal.identifier)).toEqual(['Ábel Cho']);
+  expect(await found(admin, 'staff', principal.name)).toEqual([]);
+});
+
+test('a district admin who is barred from a child finds them in no way', async () => {
+  const { admin, districtId, schoolId } = district;
+  const barred = await aPerson(server, { role: 'district_admin', districtId });
+  await server.app.db.insertInto('threads').values({ parentId: barred.id, schoolId }).execute();
+  const [child] = (await admin.api('GET /api/students', { query: { search: 'anh' } })).items;
+  await bar(admin, barred, child.id);
+  for (const search of ['', 'an', 'anh', 'dana']) {
+    expect(await found(admin, 'students', search)).toContain('Ánh Thư');
+    expect(await found(barred, 'students', search)).not.toContain('Ánh Thư');
+  }
+});
