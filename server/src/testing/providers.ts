@@ -13,9 +13,13 @@ async function listening(handler: RequestListener) {
   return { url: `http://127.0.0.1:${server.address().port}`, stop: () => void server.close().closeAllConnections() };
 }
 
-/** A real oidc-provider. Call `allow` with the product's address before the first sign-in. */
-export async function startOidc() {
+/**
+ * A real oidc-provider. Call `allow` with the product's address before the first sign-in.
+ * With `acceptsSecret`, it takes a signed secret in the form, as Apple does.
+ */
+export async function startOidc({ acceptsSecret }: { acceptsSecret?: (secret: string) => Promise<boolean> } = {}) {
   let handle: RequestListener;
+  let provider: Provider;
   const { url, stop } = await listening((request, response) => handle(request, response));
   const key = await exportJWK((await generateKeyPair('RS256', { extractable: true })).privateKey);
   const service = {
@@ -24,30 +28,43 @@ export async function startOidc() {
     person: { sub: 'nobody' } as Record<string, unknown>,
     /** Where the last request for a token carried the client's secret. */
     secretIn: undefined as 'header' | 'form' | undefined,
+    isDown: false,
+    /** All that it has issued, oldest first. */
+    refreshTokens: [] as string[],
+    isValid: async (refreshToken: string) => (await provider.RefreshToken.find(refreshToken)) !== undefined,
     settings: (id = 'SCHOOL') => ({
       [`OIDC_${id}_CLIENT_ID`]: 'classroom',
       [`OIDC_${id}_CLIENT_SECRET`]: 'secret',
       [`OIDC_${id}_ISSUER`]: url,
     }),
     allow(publicUrl: string) {
-      const provider = new Provider(url, {
+      provider = new Provider(url, {
         clients: [
           {
             client_id: 'classroom',
             client_secret: 'secret',
-            redirect_uris: ['school', 'google', 'microsoft'].map((id) => `${publicUrl}/api/sign-on/${id}/callback`),
+            grant_types: ['authorization_code', 'refresh_token'],
+            token_endpoint_auth_method: acceptsSecret ? 'client_secret_post' : 'client_secret_basic',
+            redirect_uris: ['school', 'apple', 'google', 'microsoft'].map(
+              (id) => `${publicUrl}/api/sign-on/${id}/callback`,
+            ),
           },
         ],
         claims: { openid: ['sub'], email: ['email', 'email_verified', 'hd', 'xms_edov'], profile: ['name'] },
+        ...(acceptsSecret && { clientAuthMethods: ['client_secret_post'] }),
         cookies: { keys: ['test'] },
-        features: { devInteractions: { enabled: false } },
+        features: { devInteractions: { enabled: false }, revocation: { enabled: true } },
         findAccount: (_context, accountId) => ({ accountId, claims: () => service.person }),
+        issueRefreshToken: () => true,
         jwks: { keys: [key] },
         pkce: { required: () => true },
-        ttl: { AccessToken: 60, Grant: 60, IdToken: 60, Interaction: 60, Session: 60 },
+        ttl: { AccessToken: 60, Grant: 60, IdToken: 60, Interaction: 60, RefreshToken: 3_600, Session: 60 },
       });
+      if (acceptsSecret) provider.Client.prototype.compareClientSecret = acceptsSecret;
+      provider.on('refresh_token.saved', ({ jti }) => service.refreshTokens.push(jti));
       const callback = provider.callback();
       handle = async (request, response) => {
+        if (service.isDown) return void response.writeHead(503).end();
         if (request.url === '/token') service.secretIn = request.headers.authorization ? 'header' : 'form';
         if (!request.url.startsWith('/interaction/')) return callback(request, response);
         const grant = new provider.Grant({ accountId: service.person.sub, clientId: 'classroom' });
@@ -136,6 +153,15 @@ export async function startClever() {
   return Object.assign(service, { url, stop, settings });
 }
 
+/** Sends the form with which a provider posts its answer. Any other response is returned as it is. */
+async function submitted(response: Response): Promise<Response> {
+  const page = await response.clone().text();
+  const action = /<form method="post" action="(.+?)"/.exec(page)?.[1];
+  if (!action) return response;
+  const fields = [...page.matchAll(/name="(\w+)" value="(.*?)"/g)].map(([, name, value]) => [name, value]);
+  return fetch(action, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' });
+}
+
 /** Follows redirects as a browser would, with its cookies, until the answer is handed to the app. */
 export async function browse(
   start: string,
@@ -145,7 +171,7 @@ export async function browse(
   let address = new URL(start);
   while (!address.searchParams.has('answer')) {
     visited.push(address.href);
-    const response = await fetch(address, { redirect: 'manual', headers: { cookie: cookies() } });
+    const response = await submitted(await fetch(address, { redirect: 'manual', headers: { cookie: cookies() } }));
     for (const cookie of response.headers.getSetCookie()) jar.set(...cookie.split(';')[0].split('='));
     if (!response.headers.has('location'))
       throw new Error(`${address} answered ${response.status}: ${await response.text()}`);

@@ -1,5 +1,10 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { jwtVerify } from 'jose';
 import { TOTP } from 'otpauth';
-import { beforeAll } from 'vitest';
+import { afterAll, beforeAll } from 'vitest';
 import { PASSWORD } from './people';
 import { browse, startClever, startOidc } from './providers';
 import type { TestServer } from './server';
@@ -16,6 +21,28 @@ export function useProviders(): typeof providers {
     };
   });
   return providers;
+}
+
+/** A team's key for Sign in with Apple, for one test file. */
+export function useAppleKey() {
+  const folder = mkdtempSync(join(tmpdir(), 'classroom-apple-'));
+  afterAll(() => rmSync(folder, { recursive: true }));
+  const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  writeFileSync(join(folder, 'key.p8'), privateKey.export({ type: 'pkcs8', format: 'pem' }));
+  return {
+    settings: (issuer: string) => ({
+      OIDC_APPLE_CLIENT_ID: 'classroom',
+      OIDC_APPLE_ISSUER: issuer,
+      OIDC_APPLE_TEAM_ID: 'TEAM',
+      OIDC_APPLE_KEY_ID: 'KEY',
+      OIDC_APPLE_KEY_FILE: join(folder, 'key.p8'),
+    }),
+    hasSigned: (secret: string, audience: string): Promise<boolean> =>
+      jwtVerify(secret, publicKey, { issuer: 'TEAM', subject: 'classroom', audience }).then(
+        ({ protectedHeader }) => protectedHeader.kid === 'KEY',
+        () => false,
+      ),
+  };
 }
 
 /** The body that finishes a sign-on which `starting` began. */

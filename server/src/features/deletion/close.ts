@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { announceAccess } from '../../platform/auth/logins';
 import type { Change } from '../../platform/change';
 import { announceRoster } from '../joining/roster';
+import { removeIdentities } from '../signOn/revocation';
 import { applyFates } from './applyFates';
 
 /** Tells the devices that show something of this person's. Call it before the rows go. */
@@ -33,5 +34,6 @@ export async function shutOut(change: Change, userId: string): Promise<void> {
     sql`delete from notifications where ${userId}::uuid = any (named_ids)`,
   ];
   for (const statement of statements) await statement.execute(tx);
+  await removeIdentities(change, { userId });
   await applyFates(tx, 'atOnce', userId);
 }

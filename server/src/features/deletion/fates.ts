@@ -17,7 +17,6 @@ export type Fate =
  */
 export const FATES: Record<`${string}.${string}`, Fate> = {
   'logins.user_id': { atOnce: 'delete' },
-  'identities.user_id': { atOnce: 'delete' },
   'second_factors.user_id': { atOnce: 'delete' },
   'one_time_links.user_id': { atOnce: 'delete' },
   'calendar_feeds.user_id': { atOnce: 'delete' },
@@ -50,6 +49,7 @@ export const FATES: Record<`${string}.${string}`, Fate> = {
   // The daily sweep then takes the row and the file.
   'attachments.owner_id': { purge: { set: "post_id = null, created_at = 'epoch'" } },
 
+  'identities.user_id': { step: 'Deleted at once. A job then revokes Sign in with Apple' },
   'staff_invitations.invited_by': { step: 'Their open invitations are withdrawn at once' },
   'printed_invitations.printed_by': { step: 'The links that they printed are voided at once' },
   'notifications.named_ids': { step: 'Notifications that name them are deleted at once' },

@@ -10,6 +10,7 @@ import { grantRole, loadUser } from '../accounts/users';
 import { markJoined } from '../rosterInvitations/claiming';
 import { accountOfStudent } from '../studentCodes/accounts';
 import type { Identity } from './provider';
+import { removeIdentities } from './revocation';
 
 type Proved = Identity & { provider: string };
 
@@ -31,14 +32,24 @@ async function holderOf({ tx }: Change, { issuer, subject }: Proved): Promise<st
   return held?.userId;
 }
 
+/** The earlier token is dead if its owner has meanwhile withdrawn their consent at the provider. */
+async function keepLatestToken({ tx }: Change, { issuer, subject, refreshToken }: Proved): Promise<void> {
+  if (!refreshToken) return;
+  await tx
+    .updateTable('identities')
+    .set({ refreshToken })
+    .where((eb) => eb.and({ issuer, subject }))
+    .execute();
+}
+
 export async function linkIdentity(change: Change, userId: string, identity: Proved): Promise<void> {
   const holder = await holderOf(change, identity);
-  if (holder === userId) return;
+  if (holder === userId) return keepLatestToken(change, identity);
   if (holder) throw new ApiError('identity_taken');
-  const { provider, issuer, subject, email = '' } = identity;
+  const { provider, issuer, subject, refreshToken, email = '' } = identity;
   await change.tx
     .insertInto('identities')
-    .values({ userId, provider, issuer, subject, label: storable(email), linkedAt: change.now })
+    .values({ userId, provider, issuer, subject, refreshToken, label: storable(email), linkedAt: change.now })
     .execute();
   await audit(change, { actorId: userId, action: 'identity_linked', subjectId: userId, details: { provider } });
 }
@@ -51,11 +62,8 @@ export async function unlinkIdentity(change: Change, userId: string, id: string)
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  const { provider } = await tx
-    .deleteFrom('identities')
-    .where((eb) => eb.and({ id, userId }))
-    .returning('provider')
-    .executeTakeFirstOrThrow(notFound);
+  const [provider] = await removeIdentities(change, { userId, id });
+  if (!provider) throw notFound();
   const another = await tx.selectFrom('identities').select('id').where('userId', '=', userId).executeTakeFirst();
   if (!another && !(user.passwordHash && (user.email ?? user.username))) throw new ApiError('last_way_in');
   await audit(change, { actorId: userId, action: 'identity_unlinked', subjectId: userId, details: { provider } });
@@ -114,7 +122,10 @@ async function newParent(change: Change, { name, email, emailVouched }: Proved, 
 /** The account that an identity signs in to, which is made or matched the first time. */
 export async function accountFor(change: Change, identity: Proved, language: string): Promise<string> {
   const holder = await holderOf(change, identity);
-  if (holder) return holder;
+  if (holder) {
+    await keepLatestToken(change, identity);
+    return holder;
+  }
   const userId = identity.rosterKeys
     ? await onRoster(change, identity.rosterKeys)
     : await newParent(change, identity, language);

@@ -1,9 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { exportJWK, jwtVerify, SignJWT } from 'jose';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { exportJWK, SignJWT } from 'jose';
+import { beforeAll, expect, test } from 'vitest';
 import { MINUTE } from '../../platform/clock';
 import { readConfig } from '../../platform/config';
 import { useService } from '../../testing/outside';
@@ -11,16 +8,13 @@ import { aPerson, PASSWORD } from '../../testing/people';
 import { browse } from '../../testing/providers';
 import { outcome } from '../../testing/refusal';
 import { useServer } from '../../testing/server';
-import { answerTo, begin, beginLinking, signOnWith, useProviders } from '../../testing/signOn';
+import { answerTo, begin, beginLinking, signOnWith, useAppleKey, useProviders } from '../../testing/signOn';
 import { setVerifiedEmail } from '../accounts/addresses';
 
-const folder = mkdtempSync(join(tmpdir(), 'classroom-apple-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-const teamKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+const teamKey = useAppleKey();
 const appleKey = generateKeyPairSync('rsa', { modulusLength: 2048 });
-writeFileSync(join(folder, 'key.p8'), teamKey.privateKey.export({ type: 'pkcs8', format: 'pem' }));
 
-/** Apple differs too much from the standard for a real provider to play it. */
+/** A stand-in, for Apple's departures from the standard and for tokens that no real provider would sign. */
 let appleToken = { claims: {}, key: appleKey.privateKey };
 const apple = useService(async ({ path, body }) => {
   if (path === '/auth/keys') return { status: 200, json: { keys: [await exportJWK(appleKey.publicKey)] } };
@@ -39,12 +33,7 @@ const apple = useService(async ({ path, body }) => {
     };
   }
   const secret = new URLSearchParams(String(body)).get('client_secret');
-  const { protectedHeader } = await jwtVerify(secret, teamKey.publicKey, {
-    issuer: 'TEAM',
-    subject: 'classroom',
-    audience: apple.url,
-  });
-  if (protectedHeader.kid !== 'KEY') return { status: 400, json: { error: 'invalid_client' } };
+  if (!(await teamKey.hasSigned(secret, apple.url))) return { status: 400, json: { error: 'invalid_client' } };
   const token = new SignJWT({ iss: apple.url, aud: 'classroom', ...appleToken.claims })
     .setProtectedHeader({ alg: 'RS256' })
     .setIssuedAt()
@@ -56,11 +45,7 @@ const providers = useProviders();
 const server = useServer(() => ({
   ...Object.assign({}, ...['SCHOOL', 'GOOGLE', 'MICROSOFT'].map(providers.oidc.settings)),
   OIDC_SCHOOL_NAME: 'School login',
-  OIDC_APPLE_CLIENT_ID: 'classroom',
-  OIDC_APPLE_ISSUER: apple.url,
-  OIDC_APPLE_TEAM_ID: 'TEAM',
-  OIDC_APPLE_KEY_ID: 'KEY',
-  OIDC_APPLE_KEY_FILE: join(folder, 'key.p8'),
+  ...teamKey.settings(apple.url),
 }));
 beforeAll(() => providers.oidc.allow(server.app.config.publicUrl));
 

@@ -101,7 +101,12 @@ export function oidcProvider(config: OidcConfig): Provider {
         name: typeof claims.name === 'string' ? claims.name : appleName(answer),
         email: typeof claims.email === 'string' ? claims.email : undefined,
         emailVouched: vouchesFor(config.id, claims),
+        refreshToken: isApple ? tokens.refresh_token : undefined,
       };
+    },
+
+    async revoke(refreshToken) {
+      await oidc.tokenRevocation(await discovered.forceFetch(''), refreshToken, { token_type_hint: 'refresh_token' });
     },
   };
 }

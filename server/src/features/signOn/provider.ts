@@ -14,6 +14,8 @@ export interface Identity {
   email?: string;
   /** Whether the provider can be believed about that address. */
   emailVouched: boolean;
+  /** Only from a provider that wants it revoked when the person leaves. */
+  refreshToken?: string;
   /** Only from a roster service: the person's keys in the roster that came from it, the most senior role first. */
   rosterKeys?: { kind: 'teacher' | 'guardian' | 'student'; key: string }[];
 }
@@ -24,4 +26,6 @@ export interface Provider {
   authorizationUrl(attempt: Attempt): Promise<string>;
   /** Rejects unless the provider confirms the answer. */
   identify(answer: URLSearchParams, attempt: Attempt): Promise<Identity>;
+  /** Harmless to repeat. */
+  revoke?(refreshToken: string): Promise<void>;
 }

@@ -7,8 +7,10 @@ import { adultId } from '../accounts/access';
 import { accessOwnAccount } from '../accounts/signIn';
 import { finishAttempt, passOn, startAttempt } from './attempts';
 import { accountFor, linkIdentity, unlinkIdentity } from './identities';
+import { revokeSignOn } from './revocation';
 
 export const signOn: Feature = {
+  jobs: [revokeSignOn],
   routes: [
     route('POST /api/sign-on/:provider/start', (context) =>
       startAttempt(context, context.params.provider, context.body.client),
@@ -36,7 +38,7 @@ export const signOn: Feature = {
     route('GET /api/me/identities', async ({ app, actor }) => ({
       items: await app.db
         .selectFrom('identities')
-        .selectAll()
+        .select(['id', 'provider', 'label', 'linkedAt'])
         .where('userId', '=', adultId(actor))
         .orderBy('linkedAt')
         .execute(),

@@ -7,6 +7,8 @@ create table identities (
   subject text not null,
   -- Lets its owner tell two apart.
   label text not null,
+  -- Apple's alone, kept to be revoked. It is of no use without the team's key, which is not in the database.
+  refresh_token text,
   linked_at timestamptz not null,
   unique (issuer, subject)
 );

@@ -9,6 +9,7 @@ export interface SignOnTables {
     issuer: string;
     subject: string;
     label: string;
+    refreshToken: string | null;
     linkedAt: Instant;
   };
   signOns: {
