@@ -155,3 +155,46 @@ test('writing to a class takes as many statements for one family and photo as fo
   expect(small.message).toBe(2);
   expect(await writesTo(8)).toEqual(small);
 });
+
+test('a write takes as many statements for one class, student or family as for five', async () => {
+  async function writesNaming(count) {
+    const school = await aSchool(server);
+    const principal = await aPerson(server, { role: 'principal', schoolId: school.schoolId });
+    const home = await aClass(server, { school, parents: count });
+    const { teacher, parents } = home;
+    const classIds = [];
+    for (const _ of parents) classIds.push((await aClass(server, { school, teacher })).classId);
+    const studentIds = parents.map(({ studentId }) => studentId);
+    const issueCodes = () =>
+      teacher.api('POST /api/classes/:classId/student-codes', {
+        params: { classId: home.classId },
+        body: { studentIds },
+      });
+    for (const { code } of (await issueCodes()).items)
+      await server.anonymous('POST /api/student-sessions', { body: { code } });
+
+    const message = (to) =>
+      teacher.api('POST /api/messages', {
+        body: { id: randomUUID(), body: 'Hello', userIds: [], classIds: [], ...to },
+      });
+    const rooms = [home.classId, (await aClass(server, { school, parents: 0 })).classId];
+    const moveAcross = () => {
+      const [classId, ...leaveClassIds] = rooms.reverse();
+      return principal.api('POST /api/students/move', { body: { studentIds, classId, leaveClassIds } });
+    };
+    return statementsBehind({
+      story: () => aStory(home, { classIds }),
+      slip: () => announce(teacher, { classIds, ask: aSlip }),
+      event: () => anEvent(home, { classIds }),
+      messageToClasses: () => message({ classIds }),
+      messageToFamilies: () => message({ userIds: parents.map(({ id }) => id) }),
+      codes: issueCodes,
+      move: moveAcross,
+      async moveAndApprove() {
+        await moveAcross();
+        expect(await principal.api('POST /api/links/approve-from-records')).toEqual({ approved: count });
+      },
+    });
+  }
+  expect(await writesNaming(5)).toEqual(await writesNaming(1));
+});

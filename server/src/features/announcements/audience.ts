@@ -6,7 +6,7 @@ import { alphabetical } from '../../platform/database/paging';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
 import { loadUser } from '../accounts/users';
-import { accessClassAsTeacher } from '../joining/access';
+import { accessClassesAsTeacher } from '../joining/access';
 import { administeredSchools } from '../schools/access';
 
 export interface Addressed {
@@ -44,8 +44,7 @@ export async function accessAudience(db: Db, actor: Actor, announcement: NewAnno
 
   if (wanted.length > 0) {
     const classIds = [...new Set(wanted)];
-    let timeZone = 'UTC';
-    for (const classId of classIds) ({ timeZone } = await accessClassAsTeacher(db, actor, classId));
+    const timeZone = (await accessClassesAsTeacher(db, actor, classIds)).at(-1)?.timeZone ?? 'UTC';
     return { classIds, schoolIds: [], from: (await loadUser(db, actor.userId)).name, timeZone };
   }
   const schools = (await schoolsOf(db, actor)).filter(({ id }) => wholeDistrict || id === schoolId);

@@ -10,7 +10,7 @@ import type { AudienceKind } from '../../platform/database/tables/platform';
 import { instantAt } from '../../platform/database/wallClock';
 import type { NoticeKind } from '../../platform/events/notice';
 import { invalidField } from '../../platform/http/validation';
-import { accessClassAsTeacher } from '../joining/access';
+import { accessClassesAsTeacher } from '../joining/access';
 import { writtenIn } from '../translation/writtenIn';
 import type { EventRow } from './access';
 import { eventAdded, eventCancelled, eventChanged, type When } from './notices';
@@ -67,8 +67,7 @@ export async function createEvent(
 ): Promise<void> {
   const { tx } = change;
   const classIds = [...new Set(content.classIds)];
-  const zones = new Set<string>();
-  for (const classId of classIds) zones.add((await accessClassAsTeacher(tx, actor, classId)).timeZone);
+  const zones = new Set((await accessClassesAsTeacher(tx, actor, classIds)).map((each) => each.timeZone));
   const [timeZone] = zones;
   if (!timeZone || zones.size > 1) throw invalidField('classIds', 'mixed_time_zones');
 

@@ -1,6 +1,6 @@
 import { normalizeCode } from '@classroom/contract/codes';
 import { ApiError, fieldError } from '@classroom/contract/errors';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { App } from '../../platform/app';
 import { isActor } from '../../platform/auth/logins';
 import { guess, perAddress } from '../../platform/auth/throttle';
@@ -20,32 +20,42 @@ export type ParentLink = Selectable<Tables['parentLinks']>;
 
 const classColumns = ['s.name as schoolName', 's.districtId', 's.timeZone'] as const;
 
-/** A class whose content the actor may read: as its teacher, an approved parent or a student. */
-function accessClassAsMember(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
-  return db
-    .selectFrom('classes as c')
-    .innerJoin('schools as s', 's.id', 'c.schoolId')
-    .where('c.id', '=', classId)
-    .where('c.id', 'in', db.selectFrom('access.classMembers as m').where(isActor('m', actor)).select('m.classId'))
-    .selectAll('c')
-    .select(classColumns)
-    .executeTakeFirstOrThrow(notFound);
-}
-
 export function requireCurrent<Class extends SchoolClass>(schoolClass: Class): Class {
   if (schoolClass.archivedAt) throw new ApiError('class_archived');
   return schoolClass;
 }
 
+/** Those of the classes that the actor teaches or taught, in the order given. */
+async function taughtAmong(db: Db, actor: Actor, classIds: string[]): Promise<SchoolClass[]> {
+  if (actor.role !== 'teacher') return [];
+  return db
+    .selectFrom('classes as c')
+    .innerJoin('schools as s', 's.id', 'c.schoolId')
+    .where('c.id', '=', sql<string>`any (${classIds}::uuid[])`)
+    .where('c.id', 'in', db.selectFrom('access.classMembers as m').where(isActor('m', actor)).select('m.classId'))
+    .selectAll('c')
+    .select(classColumns)
+    .orderBy(sql`array_position(${classIds}::uuid[], c.id)`)
+    .execute();
+}
+
 /** A class that the actor teaches or taught, for reading. */
 export async function accessTaughtClass(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
-  if (actor.role !== 'teacher') throw notFound();
-  return accessClassAsMember(db, actor, classId);
+  const [taught] = await taughtAmong(db, actor, [classId]);
+  if (!taught) throw notFound();
+  return taught;
 }
 
 /** A class that the actor may add to. */
 export async function accessClassAsTeacher(db: Db, actor: Actor, classId: string): Promise<SchoolClass> {
   return requireCurrent(await accessTaughtClass(db, actor, classId));
+}
+
+/** The same for several, of which each is given once. */
+export async function accessClassesAsTeacher(db: Db, actor: Actor, classIds: string[]): Promise<SchoolClass[]> {
+  const taught = await taughtAmong(db, actor, classIds);
+  if (taught.length < classIds.length) throw notFound();
+  return taught.map(requireCurrent);
 }
 
 /** A class whose roster the actor may see. */

@@ -5,7 +5,7 @@ import { accessRosterToManage } from './access';
 import { createClass, unusedClassCode } from './classes';
 import { classesPage } from './classList';
 import { changeRoster, describeRoster } from './roster';
-import { accessEnrolledStudent, addStudents, withdrawStudent } from './students';
+import { accessEnrolledStudent, addStudents, withdrawStudents } from './students';
 
 export const classRoutes: Route[] = [
   route('GET /api/classes', ({ app, actor, query }) => classesPage(app.db, actor, query)),
@@ -75,7 +75,7 @@ export const classRoutes: Route[] = [
     changeRoster(app, actor, async (change) => {
       const schoolClass = await accessRosterToManage(change.tx, actor, params.classId);
       const student = await accessEnrolledStudent(change.tx, actor, schoolClass, params.studentId);
-      await withdrawStudent(change, schoolClass.id, student.id);
+      await withdrawStudents(change, [{ classId: schoolClass.id, studentId: student.id }]);
       await audit(change, {
         actorId: actor.userId,
         action: 'student_withdrawn',

@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import { audit } from '../../platform/audit';
+import { auditEach } from '../../platform/audit';
 import { announceAccess, isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
@@ -53,23 +53,26 @@ export async function approveFromRecords(change: Change, actor: Actor): Promise<
     returning l.parent_id, l.class_id, l.student_id, c.name as class_name, u.awaited
   `.execute(change.tx);
 
-  for (const classId of new Set(rows.map((row) => row.classId))) {
-    announceRoster(change, classId);
-    const links = rows.filter((row) => row.classId === classId).length;
-    await audit(change, {
+  const classIds = [...new Set(rows.map((row) => row.classId))];
+  for (const classId of classIds) announceRoster(change, classId);
+  await auditEach(
+    change,
+    classIds.map((classId) => ({
       actorId: actor.userId,
       action: 'recorded_guardians_approved',
       subjectId: classId,
-      details: { links },
-    });
-  }
-  for (const { parentId, classId, className } of rows.filter((row) => !row.awaited)) {
-    announceAccess(change, parentId);
-    await change.notify(linkApproved, {
-      audience: { kind: 'parent', id: parentId },
-      link: { type: 'home', id: classId },
-      params: { className },
-    });
-  }
+      details: { links: rows.filter((row) => row.classId === classId).length },
+    })),
+  );
+
+  const joined = rows.filter((row) => !row.awaited);
+  for (const { parentId } of joined) announceAccess(change, parentId);
+  await change.notifyEach(
+    linkApproved,
+    joined.map(({ parentId, classId, className }) => [
+      { audience: { kind: 'parent', id: parentId }, link: { type: 'home', id: classId }, params: { className } },
+      {},
+    ]),
+  );
   return rows.length;
 }

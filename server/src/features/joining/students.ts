@@ -1,5 +1,6 @@
 import type { Child } from '@classroom/contract/fields';
-import { announceAccess, endLogins } from '../../platform/auth/logins';
+import { sql } from 'kysely';
+import { announceAccess } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/database';
@@ -7,21 +8,26 @@ import { notFound } from '../../platform/http/route';
 import { barredStudents } from '../custody/barred';
 import type { SchoolClass } from './access';
 
-/** Never one whom the actor is barred from. */
-export function accessEnrolledStudent(
-  db: Db,
-  actor: Actor,
-  { id: classId }: SchoolClass,
-  studentId: string,
-): Promise<Child> {
+/** The class's students, without any whom the actor is barred from. */
+export function enrolledStudents(db: Db, actor: Actor, { id: classId }: SchoolClass): Promise<Child[]> {
   return db
     .selectFrom('access.enrolled as e')
     .innerJoin('students as s', 's.id', 'e.studentId')
     .where('e.classId', '=', classId)
-    .where('e.studentId', '=', studentId)
     .where('e.studentId', 'not in', barredStudents(actor))
     .select(['s.id', 's.firstName', 's.lastInitial'])
-    .executeTakeFirstOrThrow(notFound);
+    .execute();
+}
+
+export async function accessEnrolledStudent(
+  db: Db,
+  actor: Actor,
+  schoolClass: SchoolClass,
+  studentId: string,
+): Promise<Child> {
+  const student = (await enrolledStudents(db, actor, schoolClass)).find(({ id }) => id === studentId);
+  if (!student) throw notFound();
+  return student;
 }
 
 export async function enroll(tx: Db, classId: string, studentIds: string[]): Promise<void> {
@@ -59,36 +65,32 @@ export async function addStudents(
 }
 
 /** The links end too, so that enrolling the child again does not quietly let the same adults back in. */
-export async function withdrawStudent(change: Change, classId: string, studentId: string): Promise<void> {
+export async function withdrawStudents(
+  change: Change,
+  enrollments: { classId: string; studentId: string }[],
+): Promise<void> {
   const { tx, now } = change;
-  const losing = await tx
-    .selectFrom('access.classMembers')
-    .select(['userId', 'role'])
-    .where('classId', '=', classId)
-    .where('studentId', '=', studentId)
-    .execute();
-  await tx
-    .updateTable('enrollments')
-    .set({ endedAt: now })
-    .where('classId', '=', classId)
-    .where('studentId', '=', studentId)
-    .execute();
-  await tx
-    .deleteFrom('parentLinks')
-    .where('classId', '=', classId)
-    .where('studentId', '=', studentId)
-    .where((eb) => eb('status', '=', 'approved').or(eb.and({ status: 'pending', fromRecords: true })))
-    .execute();
+  const classIds = enrollments.map(({ classId }) => classId);
+  const studentIds = enrollments.map(({ studentId }) => studentId);
+  const leaving = sql`unnest(${classIds}::uuid[], ${studentIds}::uuid[]) leaving (class_id, student_id)`;
+  const isLeaving = sql`(class_id, student_id) in (select * from ${leaving})`;
+
+  const { rows: losing } = await sql<{ userId: string }>`
+    select distinct m.user_id from ${leaving}, lateral (
+      select distinct user_id from access.class_members where class_id = leaving.class_id and student_id = leaving.student_id
+    ) m`.execute(tx);
   for (const { userId } of losing) announceAccess(change, userId);
 
-  const elsewhere = await tx
-    .selectFrom('access.enrolled as e')
-    .innerJoin('classes as c', 'c.id', 'e.classId')
-    .select('c.id')
-    .where('e.studentId', '=', studentId)
-    .where('c.archivedAt', 'is', null)
-    .executeTakeFirst();
-  if (elsewhere) return;
-  await tx.deleteFrom('studentCodes').where('studentId', '=', studentId).execute();
-  for (const { userId, role } of losing) if (role === 'student') await endLogins(change, userId);
+  await sql`update enrollments set ended_at = ${now} where ${isLeaving}`.execute(tx);
+  await sql`
+    delete from parent_links where ${isLeaving} and (status = 'approved' or status = 'pending' and from_records)
+  `.execute(tx);
+  await sql`
+    with classless as (
+      select student_id from ${leaving} where not exists (
+        select from access.enrolled e join classes c on c.id = e.class_id and c.archived_at is null where e.student_id = leaving.student_id
+      )
+    ), codes as (delete from student_codes where student_id in (table classless))
+    delete from logins where user_id in (select user_id from access.roles where student_id in (table classless))
+  `.execute(tx);
 }

@@ -3,12 +3,11 @@ import type { Body } from '@classroom/contract/api';
 import { limits } from '@classroom/contract/limits';
 import { sql } from 'kysely';
 import type { App } from '../../platform/app';
-import { isActor } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
-import { type Draft, sendMessage } from './send';
-import { openThreadWith } from './threads';
+import { sendMessage } from './send';
+import { contactsWhere, openTeacherThreads } from './threads';
 
 /** The same for every retry, so that one cut short halfway finishes without repeating itself. */
 function copyId(id: string, userId: string): string {
@@ -25,22 +24,17 @@ export async function broadcast(
   { id, body, userIds, classIds }: Body<'POST /api/messages'>,
 ): Promise<number> {
   if (actor.role !== 'teacher') throw notFound();
-  const contacts = await app.db
-    .selectFrom('access.contacts as k')
-    .where(isActor('k', actor))
-    .where(sql<boolean>`(k.other_id = any (${userIds}::uuid[]) or k.class_id = any (${classIds}::uuid[]))`)
-    .select('k.otherId')
-    .distinct()
-    .execute();
+  const isNamed = sql<boolean>`(k.other_id = any (${userIds}::uuid[]) or k.class_id = any (${classIds}::uuid[]))`;
+  const contacts = await contactsWhere(app.db, actor, isNamed);
   const recipients = contacts.map((contact) => contact.otherId);
   if (userIds.some((userId) => !recipients.includes(userId))) throw notFound();
   if (recipients.length === 0) throw invalidField('userIds', 'no_recipients');
   if (recipients.length > limits.recipients) throw invalidField('userIds', 'too_many', limits.recipients);
 
-  const drafts: Draft[] = [];
-  for (const userId of recipients)
-    drafts.push({ id: copyId(id, userId), body, threadId: await openThreadWith(app.db, actor, userId) });
+  const threads = await openTeacherThreads(app.db, actor, contacts);
   // Sent together, they share one statement.
-  await Promise.all(drafts.map((draft) => sendMessage(app, actor, draft)));
+  await Promise.all(
+    threads.map(({ threadId, otherId }) => sendMessage(app, actor, { id: copyId(id, otherId), body, threadId })),
+  );
   return recipients.length;
 }

@@ -114,24 +114,45 @@ export async function openOfficeThread(db: Db, parentId: string, schoolId: strin
   return id;
 }
 
-export async function openThreadWith(db: Db, actor: Actor, otherId: string): Promise<string> {
-  const { classId, schoolId } = await db
+/** Each of the actor's contacts `k` once, with a class that the two share. */
+export function contactsWhere(
+  db: Db,
+  actor: Actor,
+  which: RawBuilder<boolean>,
+): Promise<{ otherId: string; classId: string; schoolId: string }[]> {
+  return db
     .selectFrom('access.contacts as k')
     .innerJoin('classes as c', 'c.id', 'k.classId')
     .where(isActor('k', actor))
-    .where('k.otherId', '=', otherId)
-    .select(['k.classId', 'c.schoolId'])
+    .where(which)
+    .distinctOn('k.otherId')
+    .select(['k.otherId', 'k.classId', 'c.schoolId'])
+    .orderBy('k.otherId')
     .orderBy('c.schoolId')
-    .limit(1)
-    .executeTakeFirstOrThrow(notFound);
-  if (actor.role !== 'parent' && actor.role !== 'teacher') return openOfficeThread(db, otherId, schoolId);
+    .execute();
+}
 
-  const [parentId, teacherId] = actor.role === 'parent' ? [actor.userId, otherId] : [otherId, actor.userId];
-  const { id } = await db
-    .insertInto('threads')
-    .values({ parentId, teacherId, classId })
-    .onConflict((conflict) => conflict.columns(['parentId', 'teacherId']).doUpdateSet({ classId }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+/** The threads between a parent or a teacher and some of their contacts. */
+export async function openTeacherThreads(
+  db: Db,
+  actor: Actor,
+  contacts: { otherId: string; classId: string }[],
+): Promise<{ threadId: string; otherId: string }[]> {
+  const [own, other] = actor.role === 'parent' ? [sql`parent_id`, sql`teacher_id`] : [sql`teacher_id`, sql`parent_id`];
+  const { rows } = await sql<{ threadId: string; otherId: string }>`
+    insert into threads (${own}, ${other}, class_id)
+    select ${actor.userId}, * from json_to_recordset(${JSON.stringify(contacts)}::json) k ("otherId" uuid, "classId" uuid)
+    on conflict (parent_id, teacher_id) do update set class_id = excluded.class_id
+    returning id as thread_id, ${other} as other_id
+  `.execute(db);
+  return rows;
+}
+
+export async function openThreadWith(db: Db, actor: Actor, otherId: string): Promise<string> {
+  const contacts = await contactsWhere(db, actor, sql`k.other_id = ${otherId}`);
+  const atDesk = actor.role !== 'parent' && actor.role !== 'teacher';
+  if (atDesk && contacts[0]) return openOfficeThread(db, otherId, contacts[0].schoolId);
+  const [opened] = await openTeacherThreads(db, actor, contacts);
+  if (!opened) throw notFound();
+  return opened.threadId;
 }

@@ -5,7 +5,7 @@ import type { Change } from '../../platform/change';
 import { invalidField } from '../../platform/http/validation';
 import { addToAlbum, findAlbumToEdit } from '../albums/albums';
 import { releaseAttachments } from '../announcements/attachments';
-import { accessClassAsTeacher } from '../joining/access';
+import { accessClassesAsTeacher } from '../joining/access';
 import { requireOwnPhotos } from '../photos/access';
 import { discardUnheldPhotos } from '../photos/files';
 import { writtenIn } from '../translation/writtenIn';
@@ -81,7 +81,7 @@ export async function createStory(change: Change, actor: Actor, story: NewStory 
   const { tx } = change;
   const { id, photos } = story;
   const classIds = [...new Set(story.classIds)];
-  for (const classId of classIds) await accessClassAsTeacher(tx, actor, classId);
+  await accessClassesAsTeacher(tx, actor, classIds);
   const stored = await storePost(change, actor, story, { classIds });
   if (!stored) return;
   // An album that was deleted while the story waited in a queue must not stop the story.

@@ -1,8 +1,9 @@
 import { normalizeCode, STUDENT_CODE_LENGTH } from '@classroom/contract/codes';
 import { fieldError } from '@classroom/contract/errors';
 import type { StudentCard } from '@classroom/contract/studentCodes';
+import { sql } from 'kysely';
 import type { App } from '../../platform/app';
-import { audit } from '../../platform/audit';
+import { auditEach } from '../../platform/audit';
 import { endLogins, startLogin } from '../../platform/auth/logins';
 import { sessionFor } from '../../platform/auth/requests';
 import { guess, perAddress } from '../../platform/auth/throttle';
@@ -15,7 +16,7 @@ import { barredStudents } from '../custody/barred';
 import { accessRosterToEndAccess, accessRosterToManage } from '../joining/access';
 import { randomCode } from '../joining/classes';
 import { announceRoster, changeRoster } from '../joining/roster';
-import { accessEnrolledStudent } from '../joining/students';
+import { enrolledStudents } from '../joining/students';
 import { accountOfStudent } from './accounts';
 
 /** Keyed, because a plain hash of eight characters is soon guessed. */
@@ -52,19 +53,23 @@ export const studentCodes: Feature = {
         const studentIds = new Set(body.studentIds);
         for (const { id } of barred) studentIds.delete(id);
         if (studentIds.size === 0 && body.studentIds.length > 0) throw notFound();
-        const items: StudentCard[] = [];
-        for (const studentId of studentIds) {
-          const student = await accessEnrolledStudent(tx, actor, schoolClass, studentId);
+        const enrolled = await enrolledStudents(tx, actor, schoolClass);
+        const expiresAt = after(now, DAY);
+        const items = [...studentIds].map((studentId): StudentCard => {
+          const student = enrolled.find(({ id }) => id === studentId);
+          if (!student) throw notFound();
           const code = randomCode(STUDENT_CODE_LENGTH);
-          const stored = { codeHash: hashCode(app, code), expiresAt: after(now, DAY) };
-          await tx
-            .insertInto('studentCodes')
-            .values({ studentId, ...stored })
-            .onConflict((conflict) => conflict.column('studentId').doUpdateSet(stored))
-            .execute();
-          await audit(change, { actorId: actor.userId, action: 'student_code_issued', subjectId: studentId });
-          items.push({ ...student, code, link: `${app.config.publicUrl}/join/${code}`, expiresAt: stored.expiresAt });
-        }
+          return { ...student, code, link: `${app.config.publicUrl}/join/${code}`, expiresAt };
+        });
+        await sql`
+          insert into student_codes (student_id, code_hash, expires_at)
+          select *, ${expiresAt} from unnest(${[...studentIds]}::uuid[], ${items.map(({ code }) => hashCode(app, code))}::text[])
+          on conflict (student_id) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at
+        `.execute(tx);
+        await auditEach(
+          change,
+          items.map(({ id }) => ({ actorId: actor.userId, action: 'student_code_issued', subjectId: id })),
+        );
         return { items };
       }),
     ),

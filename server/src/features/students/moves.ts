@@ -1,13 +1,13 @@
 import type { Body } from '@classroom/contract/api';
 import { sql } from 'kysely';
-import { audit } from '../../platform/audit';
+import { audit, auditEach } from '../../platform/audit';
 import { announceAccess } from '../../platform/auth/logins';
 import type { Actor } from '../../platform/auth/tokens';
 import type { Change } from '../../platform/change';
 import { accessRoster, requireCurrent } from '../joining/access';
 import { proposeLinks, recordGuardians } from '../joining/records';
 import { announceRoster } from '../joining/roster';
-import { enroll, withdrawStudent } from '../joining/students';
+import { enroll, withdrawStudents } from '../joining/students';
 import { administeredSchools, requireAdministration } from '../schools/access';
 import { accessStudents } from './records';
 
@@ -17,10 +17,8 @@ async function leaveClasses(change: Change, actor: Actor, studentIds: string[], 
     select e.class_id, e.student_id from access.enrolled e join classes c on c.id = e.class_id
     where e.student_id = any (${studentIds}::uuid[]) and c.archived_at is null and c.school_id in ${administeredSchools(actor)}
       and ${only ? sql`c.id = any (${only}::uuid[])` : sql`true`}`.execute(change.tx);
-  for (const { classId, studentId } of rows) {
-    await withdrawStudent(change, classId, studentId);
-    announceRoster(change, classId);
-  }
+  await withdrawStudents(change, rows);
+  for (const classId of new Set(rows.map((row) => row.classId))) announceRoster(change, classId);
 }
 
 export async function moveStudents(
@@ -50,8 +48,10 @@ export async function moveStudents(
     .where('studentId', 'in', ids)
     .execute())
     announceAccess(change, userId);
-  for (const subjectId of ids)
-    await audit(change, { actorId: actor.userId, action: 'student_moved', subjectId, details: { classId } });
+  await auditEach(
+    change,
+    ids.map((subjectId) => ({ actorId: actor.userId, action: 'student_moved', subjectId, details: { classId } })),
+  );
 }
 
 /** The record and its guardians stay, so that moving the student into a class brings them back. */
