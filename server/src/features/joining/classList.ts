@@ -11,8 +11,9 @@ import { type Counted, directoryOf, directoryPage, type Filter, mentions } from 
 
 type ClassQuery = Query<'GET /api/classes'>;
 
-/** The teachers `u` of the class `c`. */
-const teachers = sql`users u where u.id = any (array(select user_id from access.teachers where class_id = c.id))`;
+/** The teachers `u` of the class `c`. Given only the class, the planner may read every school's staff. */
+const teachers = sql`class_teachers t join users u on u.id = t.user_id
+  where t.class_id = c.id and ${lookUp(sql`access.teachers where class_id = t.class_id and user_id = t.user_id`)}`;
 
 const order = sql`c.sort_name, c.id`;
 
