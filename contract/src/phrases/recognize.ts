@@ -27,7 +27,8 @@ function learnVocabulary(): Map<string, OwnLanguage | null> {
 
 function languageOfWord(word: string): OwnLanguage | null | undefined {
   vocabulary ??= learnVocabulary();
-  if (vocabulary.has(word)) return vocabulary.get(word);
+  const known = vocabulary.get(word);
+  if (known !== undefined) return known;
   if (/\p{sc=Han}/u.test(word)) return 'zh-Hans';
   return /\p{sc=Arabic}/u.test(word) ? 'ar' : undefined;
 }

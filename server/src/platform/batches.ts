@@ -1,5 +1,5 @@
 const MOST_AT_ONCE = 200;
-/** Fewer are not worth a statement of their own while others are waiting. */
+/** Fewer are not worth a statement of their own while another is running. */
 const FEWEST = 4;
 
 interface Waiting<Item, Result> {
@@ -48,7 +48,7 @@ class Batches<Item, Result> {
   #start(): void {
     const { width = 1 } = this.#sharing;
     const share = Math.min(MOST_AT_ONCE, Math.max(FEWEST, Math.ceil(this.#unanswered / width)));
-    while (this.#running.size < width) {
+    while (this.#running.size === 0 || (this.#running.size < width && this.#waiting.length >= FEWEST)) {
       const batch = this.#take(share);
       if (batch.length === 0) return;
       this.#running.add(batch);

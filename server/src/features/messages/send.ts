@@ -12,7 +12,6 @@ import type { Notice, NoticeKind } from '../../platform/events/notice';
 import { notFound } from '../../platform/http/route';
 import { invalidField } from '../../platform/http/validation';
 import { likeliestLanguage } from '../translation/writtenIn';
-import { isReader } from './access';
 import { type MessageRow, messageColumns, messagesWithSenders, presentMessage } from './history';
 import { describeThread } from './threads';
 
@@ -61,11 +60,15 @@ function insertion(
 ): RawBuilder<unknown> {
   return sql`
     with draft as materialized (
-      select d.*, d.role = 'parent' as from_family
+      select d.*, d.role = 'parent' as from_family, readers.ids as reader_ids, sender.name, sender.language
       from json_to_recordset(${drafts}::json)
-        d (id uuid, thread_id uuid, user_id uuid, login_id uuid, role text, body text, recognized text, photo_id uuid, notice jsonb)
-      where ${signedIn} and ${isReader(sql`d.thread_id`, sql`d.user_id`, sql`d.role`)}
-        and ${lookUp(sql`access.open_threads o where o.thread_id = d.thread_id`)}
+          d (id uuid, thread_id uuid, user_id uuid, login_id uuid, role text, body text, recognized text, photo_id uuid, notice jsonb),
+        lateral (
+          select array_agg(r.user_id) as ids from access.thread_readers r where r.thread_id = d.thread_id
+          having bool_or(r.user_id = d.user_id and r.role = d.role)
+        ) readers,
+        lateral (select name, language from users where id = d.user_id limit 1) sender
+      where ${signedIn} and ${lookUp(sql`access.open_threads o where o.thread_id = d.thread_id`)}
         and not ${lookUp(sql`messages where id = d.id`)}
         and (d.photo_id is null or ${lookUp(sql`photos where id = d.photo_id and owner_id = d.user_id`)})
     ), t as (
@@ -77,29 +80,26 @@ function insertion(
       where t.id = d.thread_id and t.id = any (array(
         select id from threads where id = any (array(select thread_id from draft)) order by id for no key update ${whenLocked}
       ))
-      returning t.id, t.parent_id, t.last_seq, d.id as message_id, d.user_id, d.body, d.recognized, d.photo_id, d.notice
-    ), sender as materialized (
-      select t.message_id, u.name, u.language from t, lateral (select name, language from users where id = t.user_id limit 1) u
+      returning t.parent_id, t.last_seq, d.*
     ), m as (
       insert into messages (id, thread_id, seq, sender_id, body, lang, photo_id, sent_at)
-      select t.message_id, t.id, t.last_seq, t.user_id, t.body, ${likeliestLanguage(sql`t.recognized`, sql`sender.language`)}, t.photo_id, ${now}
-      from t join sender using (message_id)
+      select id, thread_id, last_seq, user_id, body, ${likeliestLanguage(sql`recognized`, sql`language`)}, photo_id, ${now} from t
       returning *
     ), event as (
       insert into events (type, name, due_at, payload)
       select 'notice', ${messageSent.name}, ${now},
-        t.notice || jsonb_build_object('params', jsonb_build_object('sender', sender.name, 'messageId', t.message_id))
-      from t join sender using (message_id)
+        notice || jsonb_build_object('params', jsonb_build_object('sender', name, 'messageId', id))
+      from t
     )
-    select ${messageColumns}, to_json(array(select user_id from access.thread_readers where thread_id = t.id)) as "readerIds"
-    from m join t on t.message_id = m.id join sender using (message_id)`;
+    select to_json(stored) as stored
+    from (select ${messageColumns}, t.reader_ids as "readerIds" from m join t using (id), lateral (select t.name) sender) stored`;
 }
 
 const claimed = { userId: sql`d.user_id`, loginId: sql`d.login_id`, role: sql`d.role` };
-const insertUnlessLocked = prepared<Batch, Stored>((batch) =>
+const insertUnlessLocked = prepared<Batch, { stored: Stored }>((batch) =>
   insertion(batch, loginMayWrite(claimed, batch.now), sql`skip locked`),
 );
-const insertOnceUnlocked = prepared<Batch, Stored>((batch) => insertion(batch, sql`true`, sql``));
+const insertOnceUnlocked = prepared<Batch, { stored: Stored }>((batch) => insertion(batch, sql`true`, sql``));
 
 function rowOf({ userId, loginId, role }: Actor, { id, threadId, body, photoId }: Draft): object {
   const notice: Omit<Notice, 'params'> = {
@@ -127,8 +127,9 @@ function batchOf({ clock }: App, sends: Send[]): Batch {
 /** Each is answered after its commit. A thread has one message in a batch. */
 const insertWithOthers = batched(
   async (app: App, sends: Send[]): Promise<(Stored | undefined)[]> => {
-    const stored = new Map((await insertUnlessLocked(app, batchOf(app, sends))).map((row) => [row.threadId, row]));
-    return sends.map(({ draft }) => stored.get(draft.threadId));
+    const rows = await insertUnlessLocked(app, batchOf(app, sends));
+    const byThread = new Map(rows.map(({ stored }) => [stored.threadId, stored]));
+    return sends.map(({ draft }) => byThread.get(draft.threadId));
   },
   ({ driver }) => ({ width: driver.width, laneOf: ({ draft }) => draft.threadId }),
 );
@@ -171,6 +172,6 @@ export async function sendMessage(app: App, actor: Actor, draft: Draft): Promise
   const sent = await trySending(app, actor, draft);
   if (sent) return sent;
   // A message whose thread is locked waits by itself, and holds up nobody else's.
-  const [stored] = (await insertOnceUnlocked(app, batchOf(app, [{ actor, draft }])).catch(unlessRepeated)) ?? [];
-  return stored ? deliver(app, actor, stored) : presentMessage(app, actor, await firstResult(app, actor, draft));
+  const [row] = (await insertOnceUnlocked(app, batchOf(app, [{ actor, draft }])).catch(unlessRepeated)) ?? [];
+  return row ? deliver(app, actor, row.stored) : presentMessage(app, actor, await firstResult(app, actor, draft));
 }

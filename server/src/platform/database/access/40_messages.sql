@@ -47,10 +47,16 @@ select id, teacher_id, 'teacher' from threads where teacher_id is not null
 union all
 select thread_id, user_id, role from access.office_readers;
 
--- Scalar subqueries: given `exists` under `or`, the planner reads every guardian in the district.
+-- A function, so that a message to or from a teacher starts without it.
+create function access.is_school_family(parent uuid, school uuid) returns boolean language plpgsql stable strict as $$
+begin
+  return exists (select from access.school_families where user_id = parent and school_id = school);
+end $$;
+
+-- A scalar subquery: given `exists` under `or`, the planner reads every guardian in the district.
 create view access.open_threads as
 select t.id as thread_id from threads t
 where (
   select true from access.guardians g join access.teachers teacher on teacher.class_id = g.class_id
   where g.user_id = t.parent_id and teacher.user_id = t.teacher_id and not teacher.archived limit 1
-) or (select true from access.school_families f where f.user_id = t.parent_id and f.school_id = t.school_id limit 1);
+) or access.is_school_family(t.parent_id, t.school_id);
