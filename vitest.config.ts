@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 const embedded = process.env.TEST_DATABASE === 'embedded';
 
@@ -29,4 +31,18 @@ const logic = {
   },
 };
 
-export default defineConfig({ test: { projects: embedded ? [server] : [server, logic] } });
+/** Two short files try every endpoint, and take as long as most others together. Started last, they would run alone. */
+class LongestFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const isLong = ({ moduleId }: TestSpecification): number => Number(/(accessTable|http\/api)\.test/.test(moduleId));
+    return (await super.sort(files)).sort((a, b) => isLong(b) - isLong(a));
+  }
+}
+
+export default defineConfig({
+  test: {
+    projects: embedded ? [server] : [server, logic],
+    maxWorkers: Math.max(2, availableParallelism() - 1),
+    sequence: { sequencer: LongestFirst },
+  },
+});
