@@ -9,6 +9,7 @@ import { type } from 'arktype';
 
 export function validate(name: Name, body: unknown): FieldProblems {
   const endpoint: Endpoint = endpoints[name];
-  const result = endpoint.body?.(body);
+  // As the server will get it. A schema refuses an optional key that holds `undefined`, which JSON leaves out.
+  const result = endpoint.body?.(JSON.parse(JSON.stringify(body)));
   return result instanceof type.errors ? fieldProblems(result) : {};
 }
