@@ -1,22 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import { aStory, aThread, button, expect, expectAccessible, expectPhotos, send, shown, test } from './support';
+import { press, tabTo } from './support/keyboard';
 
 const link = (within: Page | Locator, name: string | RegExp) => within.getByRole('link', { name });
 const title = (page: Page, name: string) => page.getByRole('heading', { level: 1, name });
-
-async function tabTo(target: Locator): Promise<void> {
-  await expect(target).toBeVisible();
-  for (let presses = 0; presses < 20; presses += 1) {
-    if (await target.evaluate((element) => element === document.activeElement)) return;
-    await target.page().keyboard.press('Tab');
-  }
-  await expect(target).toBeFocused();
-}
-
-async function press(target: Locator): Promise<void> {
-  await tabTo(target);
-  await target.page().keyboard.press('Enter');
-}
 
 test('by keyboard alone, the checklist leads a new teacher to a first story, and is then gone', async ({
   school,

@@ -8,6 +8,8 @@ export const Todo = type({
   /** The announcement, the event or the claim. */
   id: Id,
   title: 'string',
+  /** The text that the title heads, if that can be translated. */
+  'source?': { kind: "'story' | 'event'", lang: 'string', text: 'string', urgent: 'boolean' },
   /** When it is due, or takes place. */
   day: 'string | null',
   time: 'string | null',

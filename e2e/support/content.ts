@@ -22,6 +22,23 @@ export async function aStory({ teacher, classId }: TestClass, text: string, desc
   return teacher.api('POST /api/stories', { body: { id: randomUUID(), classIds: [classId], text, photos } });
 }
 
+const dayIn = (days: number): string => new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+
+export function aParty({ teacher, classId }: TestClass, title: string, inDays: number) {
+  const blank = { location: '', notes: '', hours: null, reminderMinutes: null, jobs: [], slotMinutes: null };
+  const day = dayIn(inDays);
+  return teacher.api('POST /api/events', {
+    body: { ...blank, id: randomUUID(), classIds: [classId], type: 'party', title, startDay: day, endDay: day },
+  });
+}
+
+export function aSlip({ teacher, classId }: TestClass, title: string, dueInDays: number) {
+  const ask = { kind: 'permission' as const, dueDay: dayIn(dueInDays), questions: [] };
+  return teacher.api('POST /api/announcements', {
+    body: { id: randomUUID(), classIds: [classId], title, text: 'Please sign the permission slip.', photos: [], ask },
+  });
+}
+
 export async function aThread(one: Person, other: Person): Promise<string> {
   return (await one.api('POST /api/threads', { body: { userId: other.id } })).id;
 }

@@ -9,6 +9,7 @@ import { useLanguage } from '@/sync/language';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { useSession } from '@/sync/session';
 import { ConfirmHost } from '@/ui/confirm';
+import { keepFocus } from '@/ui/focus/keepFocus';
 import { KeyboardProvider } from '@/ui/keyboard/keyboard';
 import { preloadList } from '@/ui/List';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
@@ -18,6 +19,7 @@ import { useSideInset } from '@/ui/useSideInset';
 import { ScreenStack } from './ScreenStack';
 
 export function Root() {
+  useEffect(keepFocus, []);
   return (
     <KeyboardProvider>
       <StatusBar style="light" />

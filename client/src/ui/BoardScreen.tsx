@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Href } from 'expo-router';
+import { type Href, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { Doodle } from './art/Doodle';
 import type { DoodleName } from './art/doodles';
 import { Board } from './Board';
 import { IconButton } from './Button';
+import { useScreenFocus } from './focus/useScreenFocus';
 import { FormScrollView } from './keyboard/keyboard';
 import { LanguageButton } from './LanguagePicker';
 import { Text } from './Text';
@@ -33,9 +34,10 @@ export function BoardScreen({ doodle, title, text, back, onBoard, children }: Pr
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const short = useWindowDimensions().height < 700;
+  const root = useScreenFocus(useIsFocused());
   usePageTitle(title);
   return (
-    <Board role="main" style={[styles.screen, { paddingTop: insets.top }]}>
+    <Board ref={root} role="main" style={[styles.screen, { paddingTop: insets.top }]}>
       <FormScrollView contentContainerStyle={[styles.page, wide && styles.spread]}>
         <View style={[styles.chalk, wide && styles.half]}>
           <Doodle name={doodle} width={wide ? 280 : short ? 120 : 168} />

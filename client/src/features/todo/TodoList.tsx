@@ -1,16 +1,14 @@
 import type { Todo } from '@classroom/contract/todo';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/sync/session';
 import { useQuery } from '@/sync/useQuery';
-import { Button } from '@/ui/Button';
-import { focusGroup } from '@/ui/focus/focusGroup';
 import { onDemand } from '@/ui/onDemand';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
 import { space, useIsWide } from '@/ui/theme/metrics';
+import { ShowMore } from './ShowMore';
 import { TodoRow } from './TodoRow';
 import { useTeacherRows } from './useTeacherRows';
 
@@ -27,22 +25,21 @@ export const TodoList = memo(function TodoList() {
   const { role, classes } = useMe();
   const [all, setAll] = useState(false);
   const [answering, setAnswering] = useState<Todo>();
-  const todos = useQuery(
+  const query = useQuery(
     'GET /api/todo',
     {},
     { staleOn: ['stories', 'reach', 'calendar', 'volunteer_slot', 'claims'] },
   );
+  const todos = (query.data?.items ?? []).flatMap(oneEach);
   const rows = [
     ...useTeacherRows(),
-    ...(todos.data?.items ?? [])
-      .flatMap(oneEach)
-      .map((todo) => (
-        <TodoRow
-          key={[todo.kind, todo.id, todo.time, todo.children[0]?.id].join()}
-          todo={todo}
-          onAnswer={() => setAnswering(todo)}
-        />
-      )),
+    ...todos.map((todo) => (
+      <TodoRow
+        key={[todo.kind, todo.id, todo.time, todo.children[0]?.id].join()}
+        todo={todo}
+        onAnswer={() => setAnswering(todo)}
+      />
+    )),
   ];
   // A parent's rows are tall, and any more would push the stories off a phone's screen.
   const atFirst = !useIsWide() && role === 'parent' ? 2 : 3;
@@ -55,17 +52,7 @@ export const TodoList = memo(function TodoList() {
         <View role="region" aria-label={t`To do`} style={[spaced, { marginTop: space.m }]}>
           <Section title={t`To do`}>
             {more > 0 ? rows.slice(0, atFirst) : rows}
-            {more > 0 && (
-              <Button
-                label={plural(more, { one: 'Show # more', other: 'Show # more' })}
-                variant="text"
-                compact
-                onPress={() => {
-                  focusGroup();
-                  setAll(true);
-                }}
-              />
-            )}
+            {more > 0 && <ShowMore more={more} hidden={todos.slice(-more)} onPress={() => setAll(true)} />}
           </Section>
         </View>
       )}

@@ -10,6 +10,7 @@ import { Inline } from '@/ui/layout';
 import { Row, RowButton } from '@/ui/Row';
 import { space } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
+import { Translatable } from '../translation/Translatable';
 
 function describe({ kind, day, time, children }: Todo, what?: string): string {
   const isDeadline = kind === 'sign' || kind === 'acknowledge' || kind === 'collect';
@@ -48,8 +49,22 @@ function bring(todo: Todo): Promise<unknown> {
   );
 }
 
-export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }) {
-  const { kind, id, title, count } = todo;
+type Props = { todo: Todo; onAnswer: () => void };
+
+export function TodoRow(props: Props) {
+  const { id, title, source } = props.todo;
+  if (!source) return <TitledRow {...props} title={title} />;
+  return (
+    <Translatable kind={source.kind} source={{ ...source, id, title }} free={source.urgent}>
+      {(shown) => <TitledRow {...props} title={shown.title} translated={shown.translated} />}
+    </Translatable>
+  );
+}
+
+function TitledRow({ todo, onAnswer, title, translated }: Props & { title: string; translated?: boolean }) {
+  const { kind, id, count } = todo;
+  const detail = (what?: string) =>
+    [translated && t`Machine translation`, describe(todo, what)].filter(Boolean).join('\n');
   const event = `/calendar/${id}`;
   switch (kind) {
     case 'sign':
@@ -57,7 +72,7 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
         <Row
           icon="draw-pen"
           title={title}
-          detail={describe(todo)}
+          detail={detail()}
           actions={<RowButton label={t`Sign`} onPress={onAnswer} />}
         />
       );
@@ -66,14 +81,14 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
         <Row
           icon="clipboard-check-outline"
           title={title}
-          detail={describe(todo)}
+          detail={detail()}
           actions={<RowButton label={t({ message: 'Read', context: 'a button' })} onPress={onAnswer} />}
         />
       );
     case 'rsvp':
       return (
         <View>
-          <Row icon="calendar-outline" title={title} detail={describe(todo, t`Are you coming?`)} href={event} />
+          <Row icon="calendar-outline" title={title} detail={detail(t`Are you coming?`)} href={event} />
           <Inline wrap role="group" aria-label={title} style={styles.answers}>
             <Button label={t`Yes`} variant="tonal" compact onPress={() => rsvp(todo, 'yes')} style={styles.answer} />
             <Button
@@ -88,17 +103,15 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
         </View>
       );
     case 'book':
-      return <Row icon="calendar-outline" title={title} detail={describe(todo, t`Choose a time`)} href={event} />;
+      return <Row icon="calendar-outline" title={title} detail={detail(t`Choose a time`)} href={event} />;
     case 'attend':
-      return (
-        <Row icon="calendar-check-outline" title={title} detail={describe(todo, t`You are expected`)} href={event} />
-      );
+      return <Row icon="calendar-check-outline" title={title} detail={detail(t`You are expected`)} href={event} />;
     case 'bring':
       return (
         <Row
           icon="gift-outline"
           title={`${title} × ${formatNumber(count)}`}
-          detail={describe(todo, t`To bring`)}
+          detail={detail(t`To bring`)}
           actions={<RowButton label={t`Done`} variant="tonal" onPress={() => bring(todo)} />}
         />
       );
@@ -107,7 +120,7 @@ export function TodoRow({ todo, onAnswer }: { todo: Todo; onAnswer: () => void }
         <Row
           icon="clipboard-check-outline"
           title={title}
-          detail={describe(todo, plural(count, { one: '# answer is missing', other: '# answers are missing' }))}
+          detail={detail(plural(count, { one: '# answer is missing', other: '# answers are missing' }))}
           href={`/stories/${id}/answers`}
         />
       );

@@ -20,7 +20,8 @@ const stillAsked = ({ clock }: App): string => after(clock.now(), -OVERDUE_SHOWN
 async function answersOwed(app: App, { userId }: Viewer): Promise<Todo[]> {
   const { rows } = await sql<Todo>`
     select case k.kind when 'permission' then 'sign' else 'acknowledge' end as kind, p.id, p.title, k.due_day as day,
-      null as time, 1 as count, ${childrenAmong(sql`(select unnest(owed.student_ids))`)} as children
+      null as time, 1 as count, ${childrenAmong(sql`(select unnest(owed.student_ids))`)} as children,
+      json_build_object('kind', 'story', 'lang', p.lang, 'text', p.text, 'urgent', p.urgent) as source
     from (
       select post_id, array_agg(student_id) as student_ids from access.owed_answers where user_id = ${userId} group by post_id
     ) owed join asks k on k.post_id = owed.post_id join posts p on p.id = k.post_id
@@ -30,7 +31,8 @@ async function answersOwed(app: App, { userId }: Viewer): Promise<Todo[]> {
 
 function owedTo(event: CalendarEvent, lastAttendingDay: string): Todo[] {
   const { id, title, children, slots, startDay, hours } = event;
-  const todo = { id, title, children, day: startDay, time: hours?.starts ?? null, count: 1 };
+  const source = { kind: 'event' as const, lang: event.lang, text: event.notes, urgent: false };
+  const todo = { id, title, source, children, day: startDay, time: hours?.starts ?? null, count: 1 };
   const attending: Todo[] = slots.flatMap(({ time, signups }) =>
     signups.map(({ child }) => ({
       ...todo,

@@ -1,2 +1,4 @@
 /** A phone's screen reader moves to a neighbour by itself. */
-export function focusGroup(): void {}
+export function keepFocus(): () => void {
+  return () => {};
+}
