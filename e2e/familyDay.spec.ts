@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { aStory, aThread, button, expect, expectAccessible, shown, test } from './support';
+import { aParty, aSlip, aStory, aThread, button, expect, expectAccessible, shown, test } from './support';
 
 test('a parent of three sees every child in the switcher, and an event for all their classes in full', async ({
   school,
@@ -41,6 +41,9 @@ test('one tap beside a translation translates all that follows', async ({ school
   await expect(button(page, 'Traducir siempre')).toHaveCount(0);
   await aStory(room, 'Field trip Friday');
   await expect(shown(page, 'Excursión el viernes.')).toBeVisible();
+  await aParty(room, 'Field trip Friday', 3);
+  await aSlip(room, 'Field trip Friday', 3);
+  await expect(shown(page.getByRole('region', { name: 'Pendientes' }), 'Excursión el viernes.')).toHaveCount(2);
 });
 
 test("a slow network shows a screen's outline until its code has come", async ({ school, open }) => {
@@ -72,22 +75,59 @@ test('in Arabic, a long Latin name is cut at its end', async ({ school, open }) 
   expect(overhang).toEqual({ start: false, end: true });
 });
 
-test("a busy parent's to-do list leaves a small phone room for the latest story", async ({ school, open }) => {
-  const room = await school.aClass();
-  const blank = { location: '', notes: '', hours: null, reminderMinutes: null, jobs: [], slotMinutes: null };
-  const day = new Date(Date.now() + 10 * 86_400_000).toISOString().slice(0, 10);
-  for (const title of ['Picnic', 'Concert', 'Book fair', 'Open house'])
-    await room.teacher.api('POST /api/events', {
-      body: { ...blank, id: randomUUID(), classIds: [room.classId], type: 'party', title, startDay: day, endDay: day },
+test('in Arabic, a long Latin title keeps room for its ellipsis, and a short one sits at the right', async ({
+  school,
+  open,
+}) => {
+  const room = await school.aClass({ parents: 0 });
+  const page = await open(await school.join(room, await school.aParent('Huda Saleh', 'ar'), 'Omar S'));
+  const starts = [];
+  for (const name of ['Winter concert for the whole school and all of our families and our friends', 'Picnic']) {
+    await page.goto(`/calendar/${(await aParty(room, name, 3)).id}`);
+    const lefts = await page.getByRole('heading', { name }).evaluate((heading) => {
+      const range = document.createRange();
+      range.selectNodeContents(heading);
+      return [...range.getClientRects()].filter(({ width }) => width > 20).map(({ left }) => left);
     });
+    starts.push(Math.max(...lefts));
+  }
+  // A line that is pushed to the right has its ellipsis drawn outside the box.
+  expect(starts[0]).toBeLessThan(10);
+  expect(starts[1]).toBeGreaterThan(250);
+});
+
+test("a busy parent's to-do list leaves a small phone room for the latest story, and says what it hides", async ({
+  school,
+  open,
+}) => {
+  const room = await school.aClass();
+  for (const title of ['Picnic', 'Concert', 'Book fair', 'Open house']) await aParty(room, title, 10);
+  await aSlip(room, 'Farm visit', 12);
   await aStory(room, 'We planted beans.');
   const page = await open(room.parents[0]!, '/', {
     prepare: (tab) => tab.setViewportSize({ width: 360, height: 740 }),
   });
   const todo = page.getByRole('region', { name: 'To do' });
   await expect(todo.getByRole('link')).toHaveCount(2);
-  await expect(page.getByRole('article')).toBeInViewport();
-  await button(todo, 'Show 2 more').click();
+  await expect(page.getByRole('article').first()).toBeInViewport();
+  await button(todo, 'Show 3 more, 1 to sign, 2 to answer').click();
   await expect(todo.getByRole('link')).toHaveCount(4);
   await expect(todo).toBeFocused();
+});
+
+test('with text at twice its size, every tab shows its whole label', async ({ school, open }) => {
+  const page = await open(await school.aParent('Rosa Reyes', 'es'), '/premium', { size: 'small' });
+  const tabs = page.getByRole('navigation').getByRole('link');
+  await expect(tabs.last()).toHaveAttribute('aria-current', 'page');
+  const labels = tabs.getByText(/[a-z]/);
+  const measure = (size: number) =>
+    labels.evaluateAll((all, fontSize) => {
+      for (const label of all) label.style.fontSize = `${fontSize}px`;
+      const whole = all.filter(
+        (label) => label.scrollWidth <= label.clientWidth && label.getBoundingClientRect().right <= innerWidth,
+      );
+      return { whole: whole.length, rows: new Set(all.map((label) => label.getBoundingClientRect().top)).size };
+    }, size);
+  expect(await measure(13)).toEqual({ whole: 5, rows: 1 });
+  expect(await measure(26)).toEqual({ whole: 5, rows: 2 });
 });

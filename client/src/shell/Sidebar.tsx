@@ -13,7 +13,7 @@ import { radius, space } from '@/ui/theme/metrics';
 import { makeStyles } from '@/ui/theme/theme';
 import type { Destination } from './destinations';
 import { NavLink } from './NavLink';
-import { isWithin } from './tabs';
+import { destinationAt } from './tabs';
 import { Waiting } from './Waiting';
 
 export function Sidebar({ destinations, switcher }: { destinations: Destination[]; switcher?: ReactNode }) {
@@ -21,6 +21,7 @@ export function Sidebar({ destinations, switcher }: { destinations: Destination[
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width < 1024 ? 200 : 256;
+  const here = destinationAt(usePathname(), destinations);
   return (
     <Board
       style={[styles.sidebar, { width, paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -34,7 +35,7 @@ export function Sidebar({ destinations, switcher }: { destinations: Destination[
       <ScrollView contentContainerStyle={styles.links}>
         <View style={styles.group}>
           {destinations.map((destination) => (
-            <Item key={destination.href} destination={destination} />
+            <Item key={destination.href} destination={destination} current={destination === here} />
           ))}
         </View>
         {switcher}
@@ -45,12 +46,11 @@ export function Sidebar({ destinations, switcher }: { destinations: Destination[
   );
 }
 
-function Item({ destination }: { destination: Destination }) {
+function Item({ destination, current }: { destination: Destination; current: boolean }) {
   const { t } = useLingui();
   const styles = useStyles();
   const { href, icon } = destination;
   const label = t(destination.label);
-  const current = isWithin(href, usePathname());
   return (
     <Waiting at={[destination]}>
       {(count) => (

@@ -6,17 +6,26 @@ export function splitTabs<T>(all: readonly T[]): { tabs: T[]; more: T[] } {
   return { tabs: all.slice(0, count), more: all.slice(count) };
 }
 
-/** Screens with no tab of their own. A story belongs to Home, or for those who have none to Announcements. */
+/** Where a screen belongs for a role that has no destination for it: the first of these that the role does have. */
 const belongsTo: Record<string, string[]> = {
   '/stories': ['/', '/announcements'],
   '/scheduled': ['/', '/announcements'],
-  '/import': ['/admin'],
+  '/announcements': ['/'],
+  '/notifications': ['/', '/messages', '/admin'],
+  '/notifications/settings': ['/settings'],
+  '/premium': ['/settings'],
+  '/family': ['/settings'],
+  '/verify': ['/settings'],
+  '/my-data': ['/settings'],
+  '/delete-account': ['/settings'],
+  '/import': ['/admin', '/classes'],
   '/year-end': ['/admin'],
   '/audit': ['/admin'],
 };
 
-/** Whether an address lies in a destination. */
-export function isWithin(href: string, pathname: string): boolean {
+/** Which of a role's destinations an address lies in. */
+export function destinationAt<T extends { href: string }>(pathname: string, all: readonly T[]): T | undefined {
   const section = `/${pathname.split('/')[1]}`;
-  return (belongsTo[section] ?? [section]).includes(href);
+  const places = [section, ...(belongsTo[pathname] ?? belongsTo[section] ?? [])];
+  return places.flatMap((place) => all.filter(({ href }) => href === place))[0];
 }

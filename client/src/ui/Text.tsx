@@ -19,6 +19,9 @@ export const typeScale = StyleSheet.create({
 
 const centeredStyle = { textAlign: 'center', ...(Platform.OS === 'web' && { textWrap: 'balance' }) } as const;
 
+/** The box moves, and not its lines: a browser aligns a clamped line first, and its ellipsis then falls outside. */
+const atRight: object = { width: 'fit-content', marginLeft: 'auto' };
+
 // In a browser, a style from a sheet is a cached class, while any other is worked out on every render.
 const useInks = makeStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
@@ -47,7 +50,7 @@ export function Text({ variant = 'body', color, level, centered, style, children
       style={[
         typeScale[variant],
         inks[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')],
-        keepsItsStart && { textAlign: 'right' },
+        keepsItsStart && !centered && (props.numberOfLines === 1 ? { textAlign: 'right' } : atRight),
         centered && centeredStyle,
         style,
       ]}
