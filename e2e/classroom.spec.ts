@@ -99,11 +99,15 @@ test('a teacher adds a skill, awards several and the whole class, and exports th
   await expect(button(page, 'Delete Tidy desk')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Delete Teamwork').click();
-  await button(page.getByRole('dialog', { name: 'Delete Teamwork?' }), 'Delete').click();
-  await expect(shown(page, 'Teamwork')).toHaveCount(0);
+  await expect(shown(page, 'Deleted: Teamwork')).toBeVisible();
+  await button(page, 'Delete Off task').click();
+  await button(page.getByRole('group', { name: 'Off task' }), 'Undo').click();
+  await expect(button(page, 'Delete Off task')).toBeVisible();
   await button(page, 'Close').click();
 
   await button(page, 'Whole class').click();
+  await expect(button(page, 'Tidy desk +2')).toBeVisible();
+  await expect(button(page, /Teamwork/)).toHaveCount(0);
   await button(page, 'Tidy desk +2').click();
   await button(page, 'Select several').click();
   for (const name of [/Ana/, /Eli/]) await page.getByRole('checkbox', { name }).click();

@@ -57,7 +57,7 @@ export const pointEndpoints = defineEndpoints({
   },
   'DELETE /api/awards/:awardId': { summary: "Undo one's own award, within 10 minutes", reply: ClassPoints },
   'PUT /api/classes/:classId/skills/:skillId': {
-    summary: 'Add a skill under an id made by the caller, or edit it. Past awards stay as they were',
+    summary: 'Add a skill under an id made by the caller, edit it, or bring it back. Past awards stay as they were',
     body: type({ name: requiredText(40), value: '-5 <= number.integer <= 5' }),
     reply: ClassPoints,
   },

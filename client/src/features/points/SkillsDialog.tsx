@@ -1,17 +1,20 @@
 import type { ClassPoints, Skill } from '@classroom/contract/points';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { newId } from '@/device/ids';
 import { api } from '@/sync/api';
 import { Button, IconButton } from '@/ui/Button';
-import { confirm } from '@/ui/confirm';
 import { Dialog } from '@/ui/Dialog';
 import { FormDialog } from '@/ui/form/FormDialog';
 import { useForm } from '@/ui/form/useForm';
+import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Ruled } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/theme/metrics';
 import { toastError } from '@/ui/toast';
 import { PointsPill } from './PointsPill';
 import { skillLabel } from './skillLabel';
@@ -55,17 +58,18 @@ export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) 
   const { t } = useLingui();
   const { classId, onChange, onClose } = props;
   const [editing, setEditing] = useState<Skill>();
+  // A toast would lie under this dialog, so a deleted skill keeps its row, and Undo is there.
+  const [kept, setKept] = useState<Skill[]>([]);
+  const rows = [...new Map([...kept, ...skills].map((skill) => [skill.id, skill])).values()];
   if (editing) return <SkillForm {...props} skill={editing} onClose={() => setEditing(undefined)} />;
 
-  async function remove(skillId: string, name: string) {
-    const question = {
-      title: t`Delete ${name}?`,
-      message: t`Past awards stay as they were.`,
-      action: t`Delete`,
-      danger: true,
-    };
-    if (await confirm(question))
-      onChange(await api('DELETE /api/classes/:classId/skills/:skillId', { params: { classId, skillId } }));
+  function remove({ id: skillId }: Skill) {
+    setKept(rows);
+    api('DELETE /api/classes/:classId/skills/:skillId', { params: { classId, skillId } }).then(onChange, toastError);
+  }
+  function restore({ id: skillId, name, value }: Skill) {
+    const input = { params: { classId, skillId }, body: { name, value } };
+    api('PUT /api/classes/:classId/skills/:skillId', input).then(onChange, toastError);
   }
 
   return (
@@ -82,27 +86,39 @@ export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) 
       }
     >
       <Ruled>
-        {skills.map((skill) => {
-          const { id, key, value } = skill;
-          const name = skillLabel(skill.name, key);
+        {rows.map((skill) => {
+          const name = skillLabel(skill.name, skill.key);
           return (
-            <Row
-              key={id}
-              start={<PointsPill value={value} />}
-              title={name}
-              onPress={() => setEditing(skill)}
-              actions={
-                <IconButton
-                  icon="delete-outline"
-                  color="onSurfaceVariant"
-                  label={t`Delete ${name}`}
-                  onPress={() => remove(id, name).catch(toastError)}
+            <View key={skill.id} role="group" aria-label={name}>
+              {skills.includes(skill) ? (
+                <Row
+                  start={<PointsPill value={skill.value} />}
+                  title={name}
+                  onPress={() => setEditing(skill)}
+                  actions={
+                    <IconButton
+                      icon="delete-outline"
+                      color="onSurfaceVariant"
+                      label={t`Delete ${name}`}
+                      onPress={() => remove(skill)}
+                    />
+                  }
                 />
-              }
-            />
+              ) : (
+                <Inline style={styles.deleted}>
+                  <Text variant="detail" role="status" style={styles.fill}>{t`Deleted: ${name}`}</Text>
+                  <Button label={t`Undo`} variant="text" compact onPress={() => restore(skill)} />
+                </Inline>
+              )}
+            </View>
           );
         })}
       </Ruled>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  deleted: { minHeight: 56, paddingStart: space.l, paddingEnd: space.s },
+  fill: { flex: 1 },
+});

@@ -36,7 +36,7 @@ export async function award(
   const skill = await tx
     .selectFrom('skills')
     .selectAll()
-    .where((eb) => eb.and({ id: body.skillId, classId }))
+    .where((eb) => eb.and({ id: body.skillId, classId, deleted: false }))
     .executeTakeFirstOrThrow(notFound);
   const { rows } = await sql<{ summaryAt: string }>`
     insert into awards (id, student_id, class_id, skill_name, skill_key, value, awarded_by, source, created_at, summary_at)

@@ -39,6 +39,18 @@ test('a starter skill keeps its key through a new value, and loses it with a new
   ]);
 });
 
+test('a deleted skill cannot be awarded, and comes back in its place with its key', async () => {
+  const room = await aClass(server);
+  const { teacher, parent, classId } = room;
+  const { skills } = await teacher.api('GET /api/classes/:classId/points', { params: { classId } });
+  const [{ id: skillId, name, value }, ...others] = skills;
+  const params = { classId, skillId };
+  expect((await teacher.api('DELETE /api/classes/:classId/skills/:skillId', { params })).skills).toEqual(others);
+  expect(await refusalOf(award(room, skillId, [parent.studentId]))).toEqual(NOT_FOUND);
+  const undone = await teacher.api('PUT /api/classes/:classId/skills/:skillId', { params, body: { name, value } });
+  expect(undone.skills).toEqual(skills);
+});
+
 test('award +2, change the skill to +5, undo twice at 9:59: the total falls by 2. At 10:01, or by a co-teacher, it is refused', async () => {
   const room = await aClass(server);
   const { teacher, parent, classId } = room;

@@ -56,7 +56,7 @@ export async function classPoints({ db, clock }: App, actor: Actor, classId: str
     db
       .selectFrom('skills')
       .selectAll()
-      .where('classId', '=', classId)
+      .where((eb) => eb.and({ classId, deleted: false }))
       .orderBy(sql`value < 0`)
       .orderBy('position')
       .execute(),

@@ -52,12 +52,20 @@ export const points: Feature = {
           .onConflict((conflict) =>
             conflict
               .column('id')
-              .doUpdateSet({ ...body, key: sql`case when skills.name = excluded.name then skills.key end` })
+              .doUpdateSet({
+                ...body,
+                deleted: false,
+                key: sql`case when skills.name = excluded.name then skills.key end`,
+              })
               .where('skills.classId', '=', classId),
           )
           .returning('id')
           .executeTakeFirstOrThrow(notFound);
-        const all = await tx.selectFrom('skills').select('id').where('classId', '=', classId).execute();
+        const all = await tx
+          .selectFrom('skills')
+          .select('id')
+          .where((eb) => eb.and({ classId, deleted: false }))
+          .execute();
         if (all.length > limits.skills) throw invalidField('name', 'too_many', limits.skills);
       }),
     ),
@@ -65,7 +73,8 @@ export const points: Feature = {
     route('DELETE /api/classes/:classId/skills/:skillId', ({ app, actor, params: { classId, skillId: id } }) =>
       changeSkills(app, actor, classId, (tx) =>
         tx
-          .deleteFrom('skills')
+          .updateTable('skills')
+          .set({ deleted: true })
           .where((eb) => eb.and({ id, classId }))
           .execute(),
       ),

@@ -5,7 +5,9 @@ create table skills (
   -- Marks a starter skill that has not been renamed. Readers see those in their own language.
   key text,
   value integer not null check (value between -5 and 5),
-  position bigint generated always as identity
+  position bigint generated always as identity,
+  -- A deleted skill stays, so that an undo brings it back with its key and in its place.
+  deleted boolean not null default false
 );
 create index on skills (class_id);
 

@@ -31,6 +31,7 @@ export interface ClassroomTables {
     key: SkillKey | null;
     value: number;
     position: Generated<number>;
+    deleted: Generated<boolean>;
   };
   awards: {
     id: string;
