@@ -230,3 +230,11 @@ test('the demo signs in with one tap, and Back, reload and unknown addresses wor
   await expect(title(page)).toHaveText('Page not found');
   await expectAccessible(page);
 });
+
+test("the demo's student signs in with one tap, more than once", async ({ open, demo }) => {
+  for (const size of ['phone', 'tablet'] as const) {
+    const page = await open(demo, '/', { size });
+    await button(page, 'Student').click();
+    await expect(page.getByText('Hi, Ana!')).toBeVisible();
+  }
+});

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
-import { Role } from './fields';
+import { Id, Role } from './fields';
 
 export const systemEndpoints = defineEndpoints({
   'GET /api/health': {
@@ -30,6 +30,8 @@ export const systemEndpoints = defineEndpoints({
         name: 'string',
         role: Role,
         kind: 'string',
+        /** A student has no password. The one given is their teacher's, who makes them a code. */
+        'student?': { id: Id, classId: Id },
       }).array(),
     }),
   },

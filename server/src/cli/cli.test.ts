@@ -164,6 +164,14 @@ test('the demo ignores real settings, lets each of its accounts in, and leaves n
     expect(demoAccounts).toContainEqual(expect.objectContaining({ identifier }));
     await api('POST /api/sessions', { body: { identifier, password: 'classroom-demo' } });
   }
+  const { token } = await api('POST /api/sessions', {
+    body: { identifier: 'principal@demo.example', password: 'classroom-demo' },
+  });
+  const principal = createApi(() => ({ baseUrl, headers: { authorization: `Bearer ${token}` } }));
+  const pinned = (await principal('GET /api/stories')).items.find(({ announcement }) => announcement?.pinned);
+  const { seen, families } = await principal('GET /api/stories/:storyId/seen', { params: { storyId: pinned.id } });
+  expect(seen).toBeGreaterThan(families * 0.6);
+  expect(seen).toBeLessThan(families);
   expect(await demo.stop()).toMatchObject({ code: 0, stderr: '' });
   expect(readdirSync(TMPDIR)).toEqual([]);
 });
