@@ -50,7 +50,7 @@ export function PdfPicker({ value, onChange }: Props) {
           actions={
             <IconButton
               icon="close"
-              label={t`Remove ${name}`}
+              label={t({ message: `Remove ${name}`, context: 'a file' })}
               onPress={() => onChange((now) => now.filter((each) => each.id !== id))}
             />
           }

@@ -83,7 +83,7 @@ function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?:
   const mine = own && (own.child ? t`Your booking for ${own.child.firstName}` : t`You're signed up`);
   const action = own ? (
     <Button
-      label={t`Withdraw`}
+      label={t({ message: 'Withdraw', context: 'oneself' })}
       aria-label={t`Withdraw from ${name}`}
       variant="text"
       compact

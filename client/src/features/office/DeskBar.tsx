@@ -37,7 +37,7 @@ export function DeskBar({ thread, desk: { assignee, done }, onChange }: Props) {
       {!assignee && <Chip label={t`Take it`} icon="account-check-outline" onPress={() => assign(me.id)} />}
       <Chip label={name ? t`Assigned to ${name}` : t`Assign`} icon="chevron-down" onPress={() => setChoosing(true)} />
       <Chip
-        label={t`Done`}
+        label={t({ message: 'Done', context: 'a conversation' })}
         icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
         selected={done}
         onPress={finish}

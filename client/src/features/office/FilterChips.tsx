@@ -10,7 +10,7 @@ export function FilterChips({ value, onChange }: { value: InboxFilter; onChange:
     open: t({ message: 'Open', context: 'conversations' }),
     mine: t`Mine`,
     unassigned: t`Unassigned`,
-    done: t`Done`,
+    done: t({ message: 'Done', context: 'conversations' }),
   };
   return (
     <Inline
