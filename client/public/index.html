@@ -45,6 +45,20 @@
       #root {
         display: flex;
       }
+      [data-pressable] {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      @media (hover: hover) {
+        [data-pressable]:hover {
+          background-image: linear-gradient(var(--hovered), var(--hovered));
+        }
+      }
+      /* It also fades a little, since a photo hides the tint. */
+      [data-pressable]:active {
+        background-image: linear-gradient(var(--pressed), var(--pressed));
+        opacity: 0.85;
+      }
       /* Two tones, so that the ring shows on the board and on paper alike. Fields draw their own. */
       #root :focus-visible:not(input, textarea, h1, [data-holds-focus]),
       [aria-modal] :focus-visible:not(input, textarea) {
