@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AvoidKeyboard } from './keyboard/keyboard';
+import { Modal } from './modal';
 import { floatingShadow, radius, space, useIsWide } from './theme/metrics';
 import { Ground, makeStyles } from './theme/theme';
-import { useOverlayOrder } from './useOverlayOrder';
 import { useSideInset } from './useSideInset';
 
 type Props = {
@@ -21,12 +21,10 @@ type Props = {
 
 /** Paper over the screen: a bottom sheet on phones. It traps the focus, and Escape and Android's Back close it. */
 export function Overlay({ label, open, onClosed, ...props }: Props) {
-  const { covered } = useOverlayOrder(open);
   return (
     <Modal
       visible={open}
       aria-label={label}
-      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Board } from '@/ui/Board';
 import { IconButton } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
+import { Modal } from '@/ui/modal';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
 import { useSideInset } from '@/ui/useSideInset';
