@@ -11,6 +11,7 @@ import {
   School,
   send,
   shown,
+  storedOnDevice,
   test,
 } from './support';
 
@@ -103,6 +104,53 @@ test('a lost reply, and an event before its reply, each leave one row and one bu
   await type(page, 'Hello');
   await expect(bubbles(page, 'Hello')).toHaveText([/Sent/, /Sent/]);
   expect(await stored()).toEqual(['Hello', 'Hello']);
+});
+
+test('a message that the disk refuses goes back to its field, and its draft never left the disk', async ({
+  school,
+  open,
+}) => {
+  const { parent, path, stored } = await aConversation(school);
+  const page = await open(parent, path);
+  await box(page).fill('Not to be lost');
+  await expect.poll(() => storedOnDevice(page)).toContain('Not to be lost');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Send').click();
+  await expect(box(page)).toHaveAttribute('aria-invalid', 'true');
+  await expect(box(page)).toHaveValue('Not to be lost');
+  await expect(bubbles(page, 'Not to be lost')).toHaveCount(0);
+
+  await page.reload();
+  await expect(box(page)).toHaveValue('Not to be lost');
+  await button(page, 'Send').click();
+  await expect(bubbles(page, 'Not to be lost')).toHaveText([/Sent/]);
+  expect(await stored()).toEqual(['Not to be lost']);
+  expect(await storedOnDevice(page)).not.toContain('draft/message');
+});
+
+test('a question asked from a menu holds the focus, and then returns it to the button of the menu', async ({
+  school,
+  open,
+}) => {
+  const { teacher, threadId, path } = await aConversation(school);
+  await send(teacher, threadId, 'Second thoughts');
+  const page = await open(teacher, path);
+  const question = page.getByRole('dialog', { name: 'Unsend this message?' });
+  await button(page, 'Message options').focus();
+  for (const [key, focused] of [
+    ['Enter', button(page, 'Unsend')],
+    ['Enter', button(question, 'Close')],
+    ['Shift+Tab', button(question, 'Cancel')],
+    ['Tab', button(question, 'Close')],
+    ['Escape', button(page, 'Message options')],
+  ] as const) {
+    await page.keyboard.press(key);
+    await expect(focused).toBeFocused();
+  }
 });
 
 test('after three retries a message has failed; Retry and reconnecting together send it once, from two tabs', async ({

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { type Account, perAccount, readAll, useAccount } from './account';
+import { type Account, currentAccount, perAccount, readAll, useAccount } from './account';
 import { inBackground } from './failures';
 
 const DRAFTS_PREFIX = 'unsent/draft/';
@@ -10,6 +10,29 @@ const draftsOf = perAccount(() => createStore<Record<string, unknown>>(() => ({}
 /** Read before the account opens, so that a form never starts empty and then fills. */
 export async function loadDrafts(account: Account): Promise<void> {
   draftsOf(account).setState(Object.fromEntries(await readAll(account.storage, DRAFTS_PREFIX)));
+}
+
+function saveDraft(account: Account, key: string, value: unknown, blank: unknown): void {
+  draftsOf(account).setState({ [key]: value });
+  const { storage } = account;
+  inBackground(value === blank ? storage.remove(DRAFTS_PREFIX + key) : storage.set(DRAFTS_PREFIX + key, value));
+}
+
+/** Empties text drafts on screen at once, and on disk only when what they held is `saved` elsewhere. If that fails, they come back. */
+export async function handOverDrafts(keys: string[], saved: Promise<unknown>): Promise<void> {
+  const account = currentAccount();
+  const drafts = draftsOf(account);
+  const textOf = (key: string): string => String(drafts.getState()[key] ?? '');
+  const held = keys.map((key) => ({ key, text: textOf(key) })).filter(({ text }) => text !== '');
+  for (const { key } of held) drafts.setState({ [key]: '' });
+  // By the time it settles, a quick typist is into the next text.
+  try {
+    await saved;
+    for (const { key } of held) saveDraft(account, key, textOf(key), '');
+  } catch (error) {
+    for (const { key, text } of held) saveDraft(account, key, text + textOf(key), '');
+    throw error;
+  }
 }
 
 export type Draft<T> = [draft: T, setDraft: (next: T | ((draft: T) => T)) => void, clearDraft: () => void];
@@ -26,9 +49,7 @@ export function useDraft(key: string, empty: unknown = ''): Draft<unknown> | Dra
   const setDraft = useCallback(
     (next: unknown) => {
       const value: unknown = typeof next === 'function' ? next(drafts.getState()[key] ?? blank) : next;
-      drafts.setState({ [key]: value });
-      const { storage } = account;
-      inBackground(value === blank ? storage.remove(DRAFTS_PREFIX + key) : storage.set(DRAFTS_PREFIX + key, value));
+      saveDraft(account, key, value, blank);
     },
     [account, drafts, key, blank],
   );

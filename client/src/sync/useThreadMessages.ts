@@ -1,12 +1,12 @@
 import type { Message } from '@classroom/contract/messages';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { type Account, useAccount } from './account';
 import { api } from './api';
 import { inBackground } from './failures';
 import { catchUps, useEmitted, useLiveEvent } from './liveEvents';
 import { accessChanges } from './lostAccess';
-import { enqueue, settleUnsent, type Unsent, useOutbox } from './outbox';
+import { settleUnsent, type Unsent, useOutbox } from './outbox';
 import { refusedLinks } from './photoCache';
 import { notYetIn } from './threads/log';
 import { ThreadReader } from './threads/ThreadReader';
@@ -29,12 +29,8 @@ export interface ThreadMessages {
   /** `messages` is a stretch from further back, which `loadNewer` extends and `reachLatest` leaves. */
   hasNewer: boolean;
   loadNewer(): void;
-  /** Resolves once `messages` holds this one, or cannot. */
-  reach(seq: number): Promise<void>;
   reachLatest(): Promise<void>;
   refresh(): Promise<void>;
-  /** Resolves once the message is on disk. `photoId` comes from `keepPhoto`. */
-  send(body: string, photoId?: string): Promise<void>;
 }
 
 const storageKey = (account: Account, name: string): string => `cache/${account.role}/thread/${name}`;
@@ -67,11 +63,10 @@ export function useUnsentMessages(threadId: string, messages: Message[]): Unsent
   }, [messages, outbox, threadId]);
 }
 
-/** One thread's messages, kept live and complete, each once however it arrived. */
-export function useThreadMessages(threadId: string): ThreadMessages {
+/** Keeps one thread live and complete. Its caller is not drawn again as messages come: `useThreadMessages` is for that. */
+export function useThreadReader(threadId: string): ThreadReader {
   const account = useAccount();
   const reader = useMemo(() => readerFor(account, threadId), [account, threadId]);
-  const { log, error, isLoadingOlder, olderError, lookingBack } = useStore(reader.state);
 
   useEffect(() => {
     inBackground(reader.catchUp());
@@ -89,19 +84,18 @@ export function useThreadMessages(threadId: string): ThreadMessages {
 
   const rereadAt = useRef(new Map<string, number>());
   useEmitted(refusedLinks, (photoId) => {
-    const message = log.messages.find(({ photo }) => photo?.id === photoId);
+    const message = reader.state.getState().log.messages.find(({ photo }) => photo?.id === photoId);
     if (!message || Date.now() - (rereadAt.current.get(photoId) ?? 0) < REREAD_EVERY_MS) return;
     rereadAt.current.set(photoId, Date.now());
     inBackground(reader.reread(message.seq));
   });
 
-  const send = useCallback(
-    async (body: string, photoId?: string) => {
-      await enqueue('message', { threadId, body }, photoId ? [{ id: photoId }] : []);
-    },
-    [threadId],
-  );
+  return reader;
+}
 
+/** A thread's messages, each once however it arrived. */
+export function useThreadMessages(reader: ThreadReader): ThreadMessages {
+  const { log, error, isLoadingOlder, olderError, lookingBack } = useStore(reader.state);
   return {
     messages: log.messages,
     isLoading: log.through === null && !error,
@@ -112,9 +106,7 @@ export function useThreadMessages(threadId: string): ThreadMessages {
     loadOlder: () => inBackground(reader.loadOlder()),
     hasNewer: lookingBack,
     loadNewer: () => inBackground(reader.loadNewer()),
-    reach: (seq) => reader.reach(seq),
     reachLatest: () => reader.reachLatest(),
     refresh: reader.catchUp,
-    send,
   };
 }

@@ -17,6 +17,8 @@ type Props = {
   /** Names the button and what it is for, such as "Options for Ana R." */
   label: string;
   icon?: IconName;
+  /** Fainter, for one that stands beside every row. */
+  quiet?: boolean;
   /** False entries are skipped, so an item can be written as `can.edit && { … }`. */
   items: readonly (MenuItem | false | null | undefined)[];
 };
@@ -24,7 +26,7 @@ type Props = {
 const menuWidth = 280;
 
 /** A button that opens a short list of actions: beside it on wide screens, from the bottom on phones. */
-export function Menu({ label, icon = 'dots-vertical', about, items }: Props) {
+export function Menu({ label, icon = 'dots-vertical', about, quiet, items }: Props) {
   const button = useRef<View>(null);
   const chosen = useRef<MenuItem>(undefined);
   // Undefined until it is first opened: each row of a long list has a menu, and a closed overlay is not free.
@@ -57,7 +59,14 @@ export function Menu({ label, icon = 'dots-vertical', about, items }: Props) {
 
   return (
     <>
-      <IconButton ref={button} icon={icon} label={label} aria-expanded={open === true} onPress={show} />
+      <IconButton
+        ref={button}
+        icon={icon}
+        color={quiet ? 'outline' : undefined}
+        label={label}
+        aria-expanded={open === true}
+        onPress={show}
+      />
       {open !== undefined && (
         <Overlay label={label} open={open} onClose={() => setOpen(false)} onClosed={runChosen} anchor={anchor}>
           <ScrollView>

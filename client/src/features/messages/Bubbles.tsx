@@ -41,9 +41,8 @@ function Bubble({ ours, author, photo, children, caption, icon, beside, below }:
   const styles = useStyles();
   const quiet = ours ? 'onPrimary' : 'onSurfaceVariant';
   return (
-    <View testID="bubble" style={[styles.place, ours && styles.placeOurs]}>
-      <View style={styles.line}>
-        {ours && beside}
+    <>
+      <View testID="bubble" style={[styles.place, ours ? styles.placeOurs : styles.placeTheirs]}>
         <View style={[styles.bubble, ours ? styles.ours : styles.theirs]}>
           {author && (
             <Text variant="label" color={ours ? 'onPrimary' : 'primary'}>
@@ -52,17 +51,23 @@ function Bubble({ ours, author, photo, children, caption, icon, beside, below }:
           )}
           {photo}
           {children}
-          <Inline gap="xs" style={styles.caption}>
-            <Text variant="caption" color={quiet}>
+          {icon ? (
+            <View style={[styles.caption, styles.withIcon]}>
+              <Text variant="caption" color={quiet}>
+                {caption}
+              </Text>
+              <Icon name={icon} size={15} color={quiet} />
+            </View>
+          ) : (
+            <Text variant="caption" color={quiet} style={styles.caption}>
               {caption}
             </Text>
-            {icon && <Icon name={icon} size={15} color={quiet} />}
-          </Inline>
+          )}
         </View>
-        {!ours && beside}
+        {beside}
       </View>
       {below}
-    </View>
+    </>
   );
 }
 
@@ -101,8 +106,9 @@ export const MessageBubble = memo(function MessageBubble({ message, read, named 
       icon={status ? (read ? 'check-all' : 'check') : undefined}
       beside={
         (mine || !ours) && (
-          <View style={styles.menu}>
+          <>
             <Menu
+              quiet
               about={id}
               label={t`Message options`}
               items={[
@@ -112,7 +118,7 @@ export const MessageBubble = memo(function MessageBubble({ message, read, named 
               ]}
             />
             {reporting && <ReportOnDemand kind="message" targetId={id} onClose={() => setReporting(false)} />}
-          </View>
+          </>
         )
       }
       photo={
@@ -153,24 +159,23 @@ export function OutboxBubble({ item }: { item: Unsent<'message'> }) {
       icon={status === 'failed' ? 'alert-circle-outline' : 'clock-outline'}
       beside={
         status === 'queued' && (
-          <View style={styles.menu}>
-            <Menu
-              label={t`Message options`}
-              items={[
-                {
-                  label: t`Discard`,
-                  icon: 'delete-outline',
-                  danger: true,
-                  onPress: () => discardUnsent(id).catch(toastError),
-                },
-              ]}
-            />
-          </View>
+          <Menu
+            quiet
+            label={t`Message options`}
+            items={[
+              {
+                label: t`Discard`,
+                icon: 'delete-outline',
+                danger: true,
+                onPress: () => discardUnsent(id).catch(toastError),
+              },
+            ]}
+          />
         )
       }
       below={
         reason && (
-          <Inline wrap gap="xs" style={styles.caption}>
+          <Inline wrap gap="xs" style={styles.trouble}>
             <Text variant="caption" role="alert" color={status === 'failed' ? 'error' : undefined}>
               {reason}
             </Text>
@@ -190,9 +195,9 @@ export function OutboxBubble({ item }: { item: Unsent<'message'> }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  place: { alignItems: 'flex-start', paddingHorizontal: space.m, paddingVertical: 3 },
-  placeOurs: { alignItems: 'flex-end' },
-  line: { flexDirection: 'row', alignItems: 'center', maxWidth: '88%' },
+  place: { alignItems: 'center', paddingVertical: 3 },
+  placeOurs: { flexDirection: 'row-reverse', paddingStart: '14%', paddingEnd: space.m },
+  placeTheirs: { flexDirection: 'row', paddingStart: space.m, paddingEnd: '14%' },
   bubble: {
     flexShrink: 1,
     gap: 2,
@@ -208,7 +213,8 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  caption: { justifyContent: 'flex-end' },
-  menu: { opacity: 0.55 },
+  caption: { alignSelf: 'flex-end' },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  trouble: { justifyContent: 'flex-end', paddingHorizontal: space.m },
   photo: { width: 220, maxWidth: '100%', borderRadius: 8, marginVertical: space.xs },
 }));

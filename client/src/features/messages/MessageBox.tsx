@@ -5,10 +5,9 @@ import { isStaff } from '@classroom/contract/roles';
 import { useLingui } from '@lingui/react/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { dropKeptPhoto } from '@/sync/outbox';
+import { dropKeptPhoto, enqueue } from '@/sync/outbox';
 import { useMe } from '@/sync/session';
-import { useDraft } from '@/sync/useDraft';
-import type { ThreadMessages } from '@/sync/useThreadMessages';
+import { handOverDrafts, useDraft } from '@/sync/useDraft';
 import { IconButton } from '@/ui/Button';
 import { Composer } from '@/ui/Composer';
 import { hasMouse } from '@/ui/hasMouse';
@@ -39,19 +38,17 @@ function HoursNote({ hours, name }: { hours: NonNullable<Thread['workingHours']>
 }
 
 /** The draft lives here and not in the screen, so that a keystroke draws no row of the list. */
-export const MessageBox = memo(function MessageBox({ thread, send }: { thread: Thread; send: ThreadMessages['send'] }) {
+export const MessageBox = memo(function MessageBox({ thread }: { thread: Thread }) {
   const { t } = useLingui();
-  const [text, setText] = useDraft(`message ${thread.id}`);
-  const [photoId, setPhotoId, clearPhoto] = useDraft(`message photo ${thread.id}`);
+  const [textKey, photoKey] = [`message ${thread.id}`, `message photo ${thread.id}`];
+  const [text, setText] = useDraft(textKey);
+  const [photoId, setPhotoId, clearPhoto] = useDraft(photoKey);
   const schedules = isStaff(useMe().role);
   const picker = usePhotoPicker({ limit: 1, count: photoId ? 1 : 0, onPhoto: setPhotoId });
 
-  async function onSend(body: string) {
-    const typed = text;
-    await send(body, photoId || undefined);
-    // A quick typist is already into the next message.
-    setText((now) => (now.startsWith(typed) ? now.slice(typed.length) : now));
-    clearPhoto();
+  function onSend(body: string) {
+    const saved = enqueue('message', { threadId: thread.id, body }, photoId ? [{ id: photoId }] : []);
+    return handOverDrafts([textKey, photoKey], saved);
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { Message, Thread } from '@classroom/contract/messages';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { formatDay } from '@/i18n/format';
 import { api } from '@/sync/api';
@@ -26,6 +26,9 @@ const NEAR_END = 80;
 const ABOVE_START = 96;
 
 type Entry = Message | Unsent<'message'>;
+
+/** A bubble that is reused for the same side changes little more than its words. */
+const sideOf = (entry: Entry): string => ('seq' in entry ? (entry.fromFamily ? 'family' : 'staff') : 'unsent');
 
 /** Tells the server only what the reader can really see. A failure is tried again when the network returns. */
 function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: boolean): void {
@@ -76,7 +79,8 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
   const onWritten = useEffectEvent(() => {
     if (hasNewer) jumpToLatest();
     // The list places the new row in a render of its own, right after this one.
-    else queueMicrotask(() => void list.current?.scrollToEnd({ animated: false }));
+    else if (!list.current?.getState().isFollowingEnd)
+      queueMicrotask(() => void list.current?.scrollToEnd({ animated: false }));
   });
   useEffect(() => {
     if (lastUnsentId && !unsentAtFirst.has(lastUnsentId)) onWritten();
@@ -95,20 +99,26 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
   function row({ item, index, data }: { item: Entry; index: number; data: readonly Entry[] }) {
     if (!('seq' in item)) return <OutboxBubble item={item} />;
     const before = data[index - 1];
-    const found = item.seq === opening?.foundSeq;
     // The first row gets a day only at the true start: gaining or losing one as older rows load would shift it.
     const startsDay =
       before && 'seq' in before
         ? new Date(before.sentAt).toDateString() !== new Date(item.sentAt).toDateString()
         : item.seq === 1;
+    const bubble = (
+      <MessageBubble message={item} read={item.seq <= thread.otherReadSeq} named={thread.kind === 'office'} />
+    );
     return (
-      <View>
+      <>
         {startsDay && <Marker label={formatDay(item.sentAt)} />}
         {item.id === markerId && <Marker label={t`Unread messages`} waiting />}
-        <View testID={found ? 'found' : undefined} style={found && { backgroundColor: colors.tertiaryContainer }}>
-          <MessageBubble message={item} read={item.seq <= thread.otherReadSeq} named={thread.kind === 'office'} />
-        </View>
-      </View>
+        {item.seq === opening?.foundSeq ? (
+          <View testID="found" style={{ backgroundColor: colors.tertiaryContainer }}>
+            {bubble}
+          </View>
+        ) : (
+          bubble
+        )}
+      </>
     );
   }
 
@@ -125,6 +135,7 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
         data={entries}
         extraData={`${thread.otherReadSeq} ${markerId} ${messages[0]?.seq}`}
         keyExtractor={({ id }) => id}
+        getItemType={sideOf}
         renderItem={row}
         recycleItems
         estimatedItemSize={80}
@@ -159,13 +170,13 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
   );
 }
 
-function Marker({ label, waiting }: { label: string; waiting?: boolean }) {
+const Marker = memo(function Marker({ label, waiting }: { label: string; waiting?: boolean }) {
   return (
     <View style={styles.marker}>
       <Tag label={label} tone={waiting ? 'waiting' : 'neutral'} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingLeft: 0, paddingRight: 0, paddingTop: 0, paddingBottom: space.s },

@@ -4,8 +4,9 @@ import { useLingui } from '@lingui/react/macro';
 import { personName } from '@/i18n/personName';
 import { useLanguageName } from '@/sync/language';
 import { useMe } from '@/sync/session';
+import type { ThreadReader } from '@/sync/threads/ThreadReader';
 import { cachedReplies, useQuery } from '@/sync/useQuery';
-import { type ThreadMessages, useThreadMessages, useUnsentMessages } from '@/sync/useThreadMessages';
+import { useThreadMessages, useThreadReader, useUnsentMessages } from '@/sync/useThreadMessages';
 import { AdultAvatar } from '@/ui/Avatar';
 import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Loaded';
@@ -27,11 +28,12 @@ function fromInbox(threadId: string): Thread | undefined {
     .find(({ id }) => id === threadId);
 }
 
-type ConversationProps = { thread: Thread; log: ThreadMessages; opening: Opening | undefined; waiting: boolean };
+type ConversationProps = { thread: Thread; reader: ThreadReader; opening: Opening | undefined; waiting: boolean };
 
-/** It watches the outbox in place of the screen, so that a queued message does not draw the bars again. */
-function Conversation({ thread, log, opening, waiting }: ConversationProps) {
+/** It watches the messages in place of the screen, so that they do not draw the bars again. */
+function Conversation({ thread, reader, opening, waiting }: ConversationProps) {
   const { t } = useLingui();
+  const log = useThreadMessages(reader);
   const unsent = useUnsentMessages(thread.id, log.messages);
   if (waiting) return <Skeleton />;
   if (log.messages.length + unsent.length > 0)
@@ -56,11 +58,11 @@ export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSe
   const me = useMe();
   const languageName = useLanguageName();
   const query = useQuery('GET /api/threads/:threadId', { params: { threadId } }, { staleOn: ['threads', 'messages'] });
-  const log = useThreadMessages(threadId);
+  const reader = useThreadReader(threadId);
   const listed = fromInbox(threadId);
   // Whichever copy has heard of more.
   const thread = query.data && query.data.lastSeq >= (listed?.lastSeq ?? 0) ? query.data : listed;
-  const { opening, waiting } = useOpening({ thread, refreshThread: query.refresh, log, foundSeq });
+  const { opening, waiting } = useOpening({ thread, refreshThread: query.refresh, reader, foundSeq });
 
   if (!thread) {
     return (
@@ -94,9 +96,9 @@ export function ThreadScreen({ threadId, foundSeq }: { threadId: string; foundSe
       back="/messages"
       layout="fill"
       toolbar={desk && <DeskBar thread={thread} desk={desk} onChange={query.set} />}
-      footer={thread.can.write ? <MessageBox thread={thread} send={log.send} /> : closed}
+      footer={thread.can.write ? <MessageBox thread={thread} /> : closed}
     >
-      <Conversation {...{ thread, log, opening, waiting }} />
+      <Conversation {...{ thread, reader, opening, waiting }} />
     </Screen>
   );
 }

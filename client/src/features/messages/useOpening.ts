@@ -1,6 +1,6 @@
 import type { Thread } from '@classroom/contract/messages';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { ThreadMessages } from '@/sync/useThreadMessages';
+import type { ThreadReader } from '@/sync/threads/ThreadReader';
 
 /** On a poor connection, what is cached shows after this long, wherever the thread then turns out to start. */
 const PATIENCE_MS = 1_500;
@@ -17,12 +17,15 @@ export interface Opening {
 type Sources = {
   thread: Thread | undefined;
   refreshThread(): Promise<void>;
-  log: ThreadMessages;
+  reader: ThreadReader;
   foundSeq: number | undefined;
 };
 
 /** Decides where a thread starts, from the server's read mark, since the cached one misses what came while the app was closed. */
-export function useOpening({ thread, refreshThread, log, foundSeq }: Sources): { opening?: Opening; waiting: boolean } {
+export function useOpening({ thread, refreshThread, reader, foundSeq }: Sources): {
+  opening?: Opening;
+  waiting: boolean;
+} {
   const [asked, setAsked] = useState(false);
   const [patient, setPatient] = useState(true);
   const [opening, setOpening] = useState<Opening>();
@@ -37,7 +40,7 @@ export function useOpening({ thread, refreshThread, log, foundSeq }: Sources): {
 
   const open = useEffectEvent(async () => {
     if (!thread) return;
-    if (startSeq) await log.reach(startSeq);
+    if (startSeq) await reader.reach(startSeq);
     setOpening({ readSeq: thread.readSeq, lastSeq: thread.lastSeq, startSeq, foundSeq });
   });
   const known = asked && thread !== undefined;

@@ -54,6 +54,18 @@ function aDevice() {
   return device;
 }
 
+test('an item can be shown at once, and is sent only from the disk', async () => {
+  const device = aDevice();
+  const tab = await device.openTab();
+  device.answer = never;
+  await tab.add('saved');
+  tab.kill();
+  void tab.add('unsaved', 'another thread');
+  await device.clock.advance(HOUR);
+  expect(tab.outbox.state.getState()).toMatchObject({ items: [{ id: 'saved' }], saving: [{ id: 'unsaved' }] });
+  expect(device.tried).toEqual(['saved']);
+});
+
 test('an item fails after three retries, holds its lane, and goes first when retried by hand', async () => {
   const device = aDevice();
   const tab = await device.openTab();

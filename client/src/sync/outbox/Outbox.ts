@@ -32,13 +32,17 @@ export interface OutboxPorts {
 
 export interface OutboxState {
   items: Item[];
+  /** On their way to the disk. They can be shown, and are not sent before they are there. */
+  saving: Item[];
   /** How much of the photo under way has gone, by item id. */
   photoProgress: Record<string, number>;
 }
 
+const notIn = (held: Item[], items: Item[]): Item[] => items.filter((item) => !held.some(({ id }) => id === item.id));
+
 /** Sends what is queued on disk. Every change is one atomic update there, so several tabs can run one each. */
 export class Outbox {
-  readonly state = createStore<OutboxState>(() => ({ items: [], photoProgress: {} }));
+  readonly state = createStore<OutboxState>(() => ({ items: [], saving: [], photoProgress: {} }));
   private readonly ports: OutboxPorts;
   /** By lane. */
   private readonly attempts = new Map<string, AbortController>();
@@ -73,7 +77,13 @@ export class Outbox {
   async add(item: NewItem): Promise<void> {
     const { role, clock } = this.ports;
     const queued: Item = { ...item, role, queuedAt: clock.now(), photosSent: 0, failedAttempts: 0, notBefore: 0 };
-    await this.change((items) => (items.some(({ id }) => id === item.id) ? items : [...items, queued]));
+    this.state.setState(({ items, saving }) => ({ saving: notIn(items, [...saving, queued]) }));
+    try {
+      await this.change((items) => [...items, ...notIn(items, [queued])]);
+    } catch (error) {
+      this.state.setState(({ saving }) => ({ saving: notIn([queued], saving) }));
+      throw error;
+    }
   }
 
   /** Skips the waits between retries, because the server is likely to answer now. */
@@ -124,7 +134,7 @@ export class Outbox {
   }
 
   private show(items: Item[]): void {
-    this.state.setState({ items });
+    this.state.setState(({ saving }) => ({ items, saving: notIn(items, saving) }));
     this.sendDue();
   }
 

@@ -53,7 +53,7 @@ export const outboxOf = perAccount(
     }),
 );
 
-/** Resolves once the item is on disk, with the id that the server will give it. Only then clear the draft. */
+/** The item shows at once. Resolves once it is on disk, with the id that the server will give it: only then may its draft go. */
 export async function enqueue<K extends Kind>(
   kind: K,
   content: Contents[K],
@@ -110,10 +110,14 @@ export interface Unsent<K extends Kind> {
 /** The unsent items of a kind, oldest first. Hide any whose id the server's own list already holds. */
 export function useOutbox<K extends Kind>(kind: K): Unsent<K>[] {
   const account = useAccount();
-  const { items, photoProgress } = useStore(outboxOf(account).state);
+  const { items: saved, saving, photoProgress } = useStore(outboxOf(account).state);
   const connected = useNetwork((network) => network.connected);
   return useMemo(() => {
-    const stuck = laneHeads(items, account.role).filter(({ failure }) => failure);
+    const items = [...saved, ...saving];
+    const heads = laneHeads(items, account.role);
+    const stuck = heads.filter(({ failure }) => failure);
+    // These are claimed within moments, and would only flash as queued.
+    const due = heads.filter(({ notBefore }) => notBefore === 0).map(({ id }) => id);
     return items
       .filter((item) => item.kind === kind && item.role === account.role)
       .map(({ id, lane, content, photos, queuedAt, photosSent, claim, failure }) => ({
@@ -121,13 +125,13 @@ export function useOutbox<K extends Kind>(kind: K): Unsent<K>[] {
         content: content as Contents[K],
         photos,
         queuedAt: new Date(queuedAt).toISOString(),
-        status: failure ? 'failed' : claim && connected ? 'sending' : 'queued',
+        status: failure ? 'failed' : connected && (claim || due.includes(id)) ? 'sending' : 'queued',
         progress: Math.min(1, (photosSent + (photoProgress[id] ?? 0)) / Math.max(1, photos.length)),
         photosSent,
         failure,
         heldBack: !failure && stuck.some((head) => head.lane === lane),
       }));
-  }, [items, photoProgress, connected, kind, account.role]);
+  }, [saved, saving, photoProgress, connected, kind, account.role]);
 }
 
 /** In all of the account's roles: what signing out would lose. */
