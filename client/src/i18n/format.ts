@@ -77,6 +77,15 @@ export function formatPlainDay(
   return format(plainDay, { ...options, timeZone: 'UTC' });
 }
 
+/** A day or its month, to head a list. Spanish and Vietnamese give theirs in lower case. */
+export function formatHeading(plainDay: string, of: 'day' | 'month'): string {
+  const words = formatPlainDay(
+    plainDay,
+    of === 'day' ? { weekday: 'long', month: 'long', day: 'numeric' } : { month: 'long', year: 'numeric' },
+  );
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 /** The plain date of an instant, on this device's calendar. */
 export function localDayOf(instant: Date): string {
   return new Date(instant.getTime() - instant.getTimezoneOffset() * minute).toISOString().slice(0, 10);

@@ -3,7 +3,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { getCalendars } from 'expo-localization';
 import { View } from 'react-native';
-import { formatNumber, formatPlainDay, formatWeekday, today } from '@/i18n/format';
+import { formatHeading, formatNumber, formatPlainDay, formatWeekday, today } from '@/i18n/format';
 import { IconButton } from './Button';
 import { Inline } from './layout';
 import { Text } from './Text';
@@ -58,7 +58,7 @@ export function MonthGrid({ month, onMonth, chosen, onChoose, countOn }: Props) 
           onPress={() => onMonth(firstOfMonth(addDays(first, -1)))}
         />
         <Text variant="heading" level={2} centered aria-live="polite" style={{ flex: 1 }}>
-          {formatPlainDay(first, { month: 'long', year: 'numeric' })}
+          {formatHeading(first, 'month')}
         </Text>
         <IconButton icon="chevron-right" label={t`Next month`} onPress={() => onMonth(addDays(last, 1))} />
       </Inline>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { isValidElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
@@ -40,6 +40,8 @@ export function Row({
   ...press
 }: RowProps) {
   const styles = useStyles();
+  const wraps = Platform.OS === 'web' && isValidElement(actions) && actions.type === RowButton;
+  const main = wraps ? [styles.main, styles.wholeWords] : styles.main;
   const content = (
     <>
       {icon ? <Icon name={icon} color={danger ? 'error' : 'primary'} /> : start}
@@ -57,13 +59,13 @@ export function Row({
     </>
   );
   return (
-    <View style={[styles.row, press.current && styles.current, style]}>
+    <View style={[styles.row, wraps && styles.wraps, press.current && styles.current, style]}>
       {press.href || press.onPress ? (
-        <Touchable style={[styles.main, press.disabled && styles.disabled]} {...press}>
+        <Touchable style={[main, press.disabled && styles.disabled]} {...press}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main} testID={press.testID}>
+        <View style={main} testID={press.testID}>
           {content}
         </View>
       )}
@@ -74,7 +76,7 @@ export function Row({
 
 /** A filled button for `actions`. It has no blank margin of its own, as an icon has, so it is set in from the edge. */
 export function RowButton(props: ButtonProps) {
-  return <Button compact style={{ marginEnd: space.s }} {...props} />;
+  return <Button compact style={{ marginEnd: space.s, marginVertical: 6 }} {...props} />;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -89,6 +91,9 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
+  // With enlarged text, a button moves under the words before it would break them.
+  wraps: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeWords: { flexBasis: 'min-content' as 'auto' },
   disabled: { opacity: 0.45 },
   text: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingEnd: space.s },

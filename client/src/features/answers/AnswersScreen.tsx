@@ -92,6 +92,8 @@ function Answers({ story, ask }: { story: Story; ask: Ask }) {
                       detail={child.answers
                         .flatMap(({ replies }) => replies)
                         .filter(Boolean)
+                        // Unquoted, a "No" about allergies reads as the answer to the slip.
+                        .map((reply) => `“${reply}”`)
                         .join(' · ')}
                       detailLines={1}
                       end={<Tag label={statusLabel(child.status, ask.kind)} tone={statusTones[child.status]} />}

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { formatPlainDay, today } from '@/i18n/format';
+import { formatHeading, today } from '@/i18n/format';
 import { useMe } from '@/sync/session';
 import { useDraft } from '@/sync/useDraft';
 import { EmptyState } from '@/ui/EmptyState';
@@ -39,7 +39,7 @@ function Month({ day, onDay }: { day: string; onDay: (day: string) => void }) {
       </Sheet>
       <Loaded query={events}>
         {(items) => (
-          <Section title={formatPlainDay(day, { weekday: 'long', month: 'long', day: 'numeric' })}>
+          <Section title={formatHeading(day, 'day')}>
             {items.filter(isOn(day)).map((occasion) => (
               <EventRow key={occasion.key} occasion={occasion} />
             ))}
@@ -65,7 +65,7 @@ function Upcoming() {
             />
           );
         return [...new Set(items.map(({ startDay }) => firstOfMonth(startDay)))].map((month) => (
-          <Section key={month} title={formatPlainDay(month, { month: 'long', year: 'numeric' })}>
+          <Section key={month} title={formatHeading(month, 'month')}>
             {items
               .filter(({ startDay }) => firstOfMonth(startDay) === month)
               .map((occasion) => (

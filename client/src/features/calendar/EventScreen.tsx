@@ -110,6 +110,13 @@ function Details({ event, onChange }: Props) {
   const elsewhere =
     hours &&
     new Date(event.startsAt).toLocaleString('en', { timeZone }) !== new Date(event.startsAt).toLocaleString('en');
+  const reminder = reminderMinutes !== null && (
+    <Row
+      icon="bell-outline"
+      title={describeReminder(reminderMinutes, !hours)}
+      detail={t`A reminder goes to those who are coming, or might.`}
+    />
+  );
   return (
     <>
       {event.cancelled && <Note tone="error" icon="alert-circle-outline" title={t`This event is cancelled`} />}
@@ -123,17 +130,13 @@ function Details({ event, onChange }: Props) {
         />
         {location !== '' && <Row icon="map-marker-outline" title={location} />}
         <AudienceRow event={event} />
-        {reminderMinutes !== null && (
-          <Row
-            icon="bell-outline"
-            title={describeReminder(reminderMinutes, !hours)}
-            detail={t`A reminder goes to those who are coming, or might.`}
-          />
-        )}
+        {!event.can.answer && reminder}
       </Section>
       {event.type === 'volunteer' && <Slots {...{ event, onChange }} />}
       {!event.slotMinutes && <Answers {...{ event, onChange }} />}
       {event.type !== 'volunteer' && <Slots {...{ event, onChange }} />}
+      {/* Last for a family, or it would push their answer off a small phone. */}
+      {event.can.answer && reminder && <Section>{reminder}</Section>}
     </>
   );
 }
