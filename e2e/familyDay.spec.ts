@@ -131,3 +131,22 @@ test('with text at twice its size, every tab shows its whole label', async ({ sc
   expect(await measure(13)).toEqual({ whole: 5, rows: 1 });
   expect(await measure(26)).toEqual({ whole: 5, rows: 2 });
 });
+
+test('one button translates a wishlist, and the button of an event its jobs', async ({ school, open }) => {
+  const room = await school.aClass({ parents: 0 });
+  const parent = await school.join(room, await school.aParent('Rosa Reyes', 'es'), 'Ana R');
+  await school.admin.api('PUT /api/district/sponsorship', { body: { sponsorship: 'everyone' } });
+  const [written, translated] = ['Please bring a snack', 'Por favor envíe un refrigerio.'];
+  await room.teacher.api('PUT /api/wishlist/:itemId', {
+    params: { itemId: randomUUID() },
+    body: { classId: room.classId, name: written, qtyNeeded: 2, photoId: null },
+  });
+  const party = await aParty(room, 'Class party', 3, [{ id: randomUUID(), label: written, capacity: 1 }]);
+  for (const path of ['/signups/wishlist', `/calendar/${party.id}`]) {
+    const page = await open(parent, path);
+    await button(page, 'Ver traducción').click();
+    await expect(shown(page, translated)).toBeVisible();
+    await button(page, 'Ver original').click();
+    await expect(shown(page, written)).toBeVisible();
+  }
+});

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
 import { Child, Id } from './fields';
+import { TextKind } from './translation';
 
 export const Todo = type({
   /** `collect` is a teacher's: answers that are still missing. */
@@ -9,7 +10,7 @@ export const Todo = type({
   id: Id,
   title: 'string',
   /** The text that the title heads, if that can be translated. */
-  'source?': { kind: "'story' | 'event'", lang: 'string', text: 'string', urgent: 'boolean' },
+  'source?': { kind: TextKind, id: Id, lang: 'string', text: 'string', urgent: 'boolean' },
   /** When it is due, or takes place. */
   day: 'string | null',
   time: 'string | null',

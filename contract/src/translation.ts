@@ -2,10 +2,10 @@ import { type } from 'arktype';
 import { defineEndpoints } from './endpoint';
 import { Language } from './fields';
 
-export const TextKind = type("'message' | 'story' | 'question' | 'comment' | 'event'");
+export const TextKind = type("'message' | 'story' | 'question' | 'comment' | 'event' | 'job' | 'wish'");
 export type TextKind = typeof TextKind.infer;
 
-/** Only an event or an announcement has a title. */
+/** An event and an announcement have a title. A job and a wish are nothing else. */
 export const Words = type({ title: 'string', text: 'string' });
 export type Words = typeof Words.infer;
 

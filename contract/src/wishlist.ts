@@ -10,6 +10,7 @@ export const WishlistItem = type({
   classId: Id,
   className: 'string',
   name: 'string',
+  lang: 'string',
   photo: Photo.or('null'),
   qtyNeeded: 'number',
   qtyClaimed: 'number',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { EventContent } from '@classroom/contract/calendar';
 import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { Person, TestClass } from './school';
@@ -24,8 +25,13 @@ export async function aStory({ teacher, classId }: TestClass, text: string, desc
 
 const dayIn = (days: number): string => new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
 
-export function aParty({ teacher, classId }: TestClass, title: string, inDays: number) {
-  const blank = { location: '', notes: '', hours: null, reminderMinutes: null, jobs: [], slotMinutes: null };
+export function aParty(
+  { teacher, classId }: TestClass,
+  title: string,
+  inDays: number,
+  jobs: EventContent['jobs'] = [],
+) {
+  const blank = { location: '', notes: '', hours: null, reminderMinutes: null, jobs, slotMinutes: null };
   const day = dayIn(inDays);
   return teacher.api('POST /api/events', {
     body: { ...blank, id: randomUUID(), classIds: [classId], type: 'party', title, startDay: day, endDay: day },

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { print } from '@/device/print';
 import { html } from '@/device/print/page';
-import { formatPlainDay } from '@/i18n/format';
+import { formatHeading } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useMe } from '@/sync/session';
 import { ChildAvatar } from '@/ui/Avatar';
@@ -14,11 +14,12 @@ import { Button, IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { confirm } from '@/ui/confirm';
 import { Inline } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Row, RowButton } from '@/ui/Row';
 import { Section } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
 import { toast, toastError } from '@/ui/toast';
+import { Translatable } from '../translation/Translatable';
 import { describeHours, describeWhen, slotName } from './words';
 
 type Props = { event: CalendarEvent; onChange: (event: CalendarEvent) => void };
@@ -45,7 +46,13 @@ function printSheet(event: CalendarEvent): Promise<void> {
   );
 }
 
-function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?: Child }) {
+function SlotRow({
+  event,
+  onChange,
+  slot,
+  child,
+  translated,
+}: Props & { slot: Slot; child?: Child; translated?: boolean }) {
   const isParent = useMe().role === 'parent';
   const { taken, capacity, signups, time } = slot;
   const name = slotName(slot);
@@ -82,7 +89,7 @@ function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?:
   const count = time ? (taken > 0 ? t`Booked` : t`Free`) : t`${taken} of ${capacity} taken`;
   const mine = own && (own.child ? t`Your booking for ${own.child.firstName}` : t`You're signed up`);
   const action = own ? (
-    <Button
+    <RowButton
       label={t({ message: 'Withdraw', context: 'oneself' })}
       aria-label={t`Withdraw from ${name}`}
       variant="text"
@@ -90,7 +97,7 @@ function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?:
       onPress={() => giveUp(own).catch(toastError)}
     />
   ) : (
-    <Button
+    <RowButton
       label={t`Sign up`}
       aria-label={t`Sign up for ${name}`}
       variant={taken < capacity ? 'tonal' : 'text'}
@@ -104,7 +111,9 @@ function SlotRow({ event, onChange, slot, child }: Props & { slot: Slot; child?:
         title={time ? describeHours(time) : name}
         bold={Boolean(own)}
         current={Boolean(own)}
-        detail={[mine || count, slot.clashes && t`Overlaps your other conference`].filter(Boolean).join(' · ')}
+        detail={[translated && t`Machine translation`, mine || count, slot.clashes && t`Overlaps your other conference`]
+          .filter(Boolean)
+          .join('\n')}
         actions={event.can.answer && action}
       />
       {!isParent &&
@@ -168,10 +177,19 @@ export function Slots({ event, onChange }: Props) {
             level={3}
             style={{ paddingHorizontal: space.l, paddingVertical: space.m }}
           >
-            {formatPlainDay(slot.time.day, { weekday: 'long', month: 'long', day: 'numeric' })}
+            {formatHeading(slot.time.day, 'day')}
           </Text>
         ),
-        <SlotRow key={slot.id} {...{ event, onChange, slot, child }} />,
+        <Translatable
+          key={slot.id}
+          kind="job"
+          source={{ id: slot.id, lang: event.lang, title: slot.label, text: '' }}
+          follows={event.id}
+        >
+          {({ title: label, translated }) => (
+            <SlotRow slot={{ ...slot, label }} {...{ event, onChange, child, translated }} />
+          )}
+        </Translatable>,
       ])}
     </Section>
   );

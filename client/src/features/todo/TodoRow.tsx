@@ -52,10 +52,10 @@ function bring(todo: Todo): Promise<unknown> {
 type Props = { todo: Todo; onAnswer: () => void };
 
 export function TodoRow(props: Props) {
-  const { id, title, source } = props.todo;
+  const { title, source } = props.todo;
   if (!source) return <TitledRow {...props} title={title} />;
   return (
-    <Translatable kind={source.kind} source={{ ...source, id, title }} free={source.urgent}>
+    <Translatable kind={source.kind} source={{ ...source, title }} free={source.urgent}>
       {(shown) => <TitledRow {...props} title={shown.title} translated={shown.translated} />}
     </Translatable>
   );

@@ -21,6 +21,8 @@ export interface Shown extends Words {
   translated: boolean;
   /** The button that switches between the two, with its label. Null if there is nothing to translate. */
   toggle: ReactNode;
+  /** For a text shown without its toggle: that it is a machine's translation, or that none could be had. */
+  note?: string;
 }
 
 type Props = {
@@ -98,10 +100,31 @@ export function useWantsTranslation(id: string, free = false): boolean {
   );
 }
 
+function useChoose(id: string, free = false): (translate: boolean) => () => void {
+  const me = useMe();
+  return (translate) => () => {
+    // Kept through the paywall, so that a buyer comes back to the translation.
+    useChoices.setState({ [`${me.id} ${id}`]: translate });
+    if (!free && !me.premium.active) router.push('/premium');
+  };
+}
+
+/** One button for a list of names, each of which `follows` this id. */
+export function TranslateList({ id }: { id: string }) {
+  const { t } = useLingui();
+  const [wanted, choose] = [useWantsTranslation(id), useChoose(id)];
+  return (
+    <View style={[styles.line, { paddingHorizontal: space.l }]}>
+      <Choice label={wanted ? t`Show original` : t`Show translation`} onPress={choose(!wanted)} />
+    </View>
+  );
+}
+
 function Foreign({ kind, source: { id, title = '', text }, free, follows = id, children }: Props) {
   const { t } = useLingui();
   const me = useMe();
   const wanted = useWantsTranslation(follows, free);
+  const choose = useChoose(follows, free);
   const input = { params: { kind, sourceId: id }, query: { to: me.language } };
   const { data, error, refresh } = useQuery('GET /api/translations/:kind/:sourceId', wanted ? input : null);
   const lapsed = isRefusal(error, 'premium_required');
@@ -114,23 +137,19 @@ function Foreign({ kind, source: { id, title = '', text }, free, follows = id, c
     else if (outdated) inBackground(refresh());
   }, [lapsed, outdated, refresh]);
 
-  const choose = (translate: boolean) => () => {
-    // Kept through the paywall, so that a buyer comes back to the translation.
-    useChoices.setState({ [`${me.id} ${follows}`]: translate });
-    if (!free && !me.premium.active) router.push('/premium');
-  };
-  const original = (toggle: ReactNode) => children({ title, text, translated: false, toggle });
+  const original = (toggle: ReactNode, note?: string) => children({ title, text, translated: false, toggle, note });
 
   if (!wanted || lapsed) return original(<Toggle label={t`Show translation`} onPress={choose(true)} />);
   if (data && !outdated) {
+    const note = t`Machine translation`;
     const toggle = (
-      <Toggle note={t`Machine translation`} label={t`Show original`} onPress={choose(false)}>
+      <Toggle note={note} label={t`Show original`} onPress={choose(false)}>
         {!free && <Always />}
       </Toggle>
     );
-    return children({ ...data.translated, translated: true, toggle });
+    return children({ ...data.translated, translated: true, toggle, note });
   }
-  if (error) return original(<Unavailable error={error} onRetry={refresh} />);
+  if (error) return original(<Unavailable error={error} onRetry={refresh} />, t`Translation unavailable`);
   return original(<Toggle busy label={t`Translating…`} onPress={choose(false)} />);
 }
 

@@ -1,4 +1,5 @@
 import type { Me } from '@classroom/contract/accounts';
+import { sameLanguage } from '@classroom/contract/languages';
 import type { WishlistItem } from '@classroom/contract/wishlist';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
@@ -30,6 +31,7 @@ import { useScope } from '../joining/scope';
 import { PhotoView } from '../photos/PhotoView';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { SignupsFrame } from '../signups/SignupsFrame';
+import { type Shown, Translatable, TranslateList } from '../translation/Translatable';
 import { ItemDialog } from './ItemDialog';
 
 const reload = (): Promise<void> => refresh('GET /api/wishlist');
@@ -64,12 +66,12 @@ function ClaimDialog({ item, onClose }: { item: WishlistItem; onClose: () => voi
   );
 }
 
-function ItemRow({ item }: { item: WishlistItem }) {
+function ItemRow({ item, shown: { title: name, note } }: { item: WishlistItem; shown: Shown }) {
   const { t } = useLingui();
   const styles = useStyles();
   const [open, setOpen] = useState<'photo' | 'claim' | 'edit'>();
   const close = () => setOpen(undefined);
-  const { id, name, photo, qtyClaimed, qtyNeeded, claims, can } = item;
+  const { id, photo, qtyClaimed, qtyNeeded, claims, can } = item;
   const progress = t`${qtyClaimed} of ${qtyNeeded} claimed`;
 
   async function remove() {
@@ -102,6 +104,7 @@ function ItemRow({ item }: { item: WishlistItem }) {
         <Inline>
           <View style={styles.fill}>
             <Text variant="strong">{name}</Text>
+            {note && <Text variant="caption">{note}</Text>}
             <Text variant="caption">{progress}</Text>
           </View>
           {item.status === 'fulfilled' && <Tag label={t`Fulfilled`} tone="good" />}
@@ -149,9 +152,24 @@ function ItemRow({ item }: { item: WishlistItem }) {
         ))}
       </Column>
       {open === 'photo' && photo && <PhotoViewer photos={[photo]} start={0} onClose={close} />}
-      {open === 'claim' && <ClaimDialog item={item} onClose={close} />}
+      {open === 'claim' && <ClaimDialog item={{ ...item, name }} onClose={close} />}
       {open === 'edit' && <ItemDialog item={item} onClose={close} />}
     </View>
+  );
+}
+
+function ClassWishes({ id, name, wishes }: { id: string; name: string; wishes: WishlistItem[] }) {
+  const { role, language } = useMe();
+  const own = role === 'teacher';
+  return (
+    <Section title={name}>
+      {!own && wishes.some(({ lang }) => !sameLanguage(lang, language)) && <TranslateList id={id} />}
+      {wishes.map((item) => (
+        <Translatable key={item.id} kind="wish" source={{ ...item, title: item.name, text: '' }} follows={id} own={own}>
+          {(shown) => <ItemRow item={item} shown={shown} />}
+        </Translatable>
+      ))}
+    </Section>
   );
 }
 
@@ -196,16 +214,8 @@ export function WishlistScreen() {
             />
           ) : (
             classes.map(({ id, name }) => {
-              const rows = items
-                .filter(({ classId }) => classId === id)
-                .map((item) => <ItemRow key={item.id} item={item} />);
-              return (
-                rows.length > 0 && (
-                  <Section key={id} title={name}>
-                    {rows}
-                  </Section>
-                )
-              );
+              const wishes = items.filter(({ classId }) => classId === id);
+              return wishes.length > 0 && <ClassWishes key={id} {...{ id, name, wishes }} />;
             })
           )
         }

@@ -21,7 +21,7 @@ async function answersOwed(app: App, { userId }: Viewer): Promise<Todo[]> {
   const { rows } = await sql<Todo>`
     select case k.kind when 'permission' then 'sign' else 'acknowledge' end as kind, p.id, p.title, k.due_day as day,
       null as time, 1 as count, ${childrenAmong(sql`(select unnest(owed.student_ids))`)} as children,
-      json_build_object('kind', 'story', 'lang', p.lang, 'text', p.text, 'urgent', p.urgent) as source
+      json_build_object('kind', 'story', 'id', p.id, 'lang', p.lang, 'text', p.text, 'urgent', p.urgent) as source
     from (
       select post_id, array_agg(student_id) as student_ids from access.owed_answers where user_id = ${userId} group by post_id
     ) owed join asks k on k.post_id = owed.post_id join posts p on p.id = k.post_id
@@ -31,7 +31,7 @@ async function answersOwed(app: App, { userId }: Viewer): Promise<Todo[]> {
 
 function owedTo(event: CalendarEvent, lastAttendingDay: string): Todo[] {
   const { id, title, children, slots, startDay, hours } = event;
-  const source = { kind: 'event' as const, lang: event.lang, text: event.notes, urgent: false };
+  const source = { kind: 'event' as const, id, lang: event.lang, text: event.notes, urgent: false };
   const todo = { id, title, source, children, day: startDay, time: hours?.starts ?? null, count: 1 };
   const attending: Todo[] = slots.flatMap(({ time, signups }) =>
     signups.map(({ child }) => ({
@@ -68,7 +68,8 @@ async function thingsToBring({ db }: App, { userId }: Viewer): Promise<Todo[]> {
   const mine = sql`from access.guardians g where g.user_id = ${userId} and g.class_id = i.class_id and not g.archived`;
   const { rows } = await sql<Todo>`
     select 'bring' as kind, c.id, i.name as title, null as day, null as time, c.qty as count,
-      ${childrenAmong(sql`(select g.student_id ${mine})`)} as children
+      ${childrenAmong(sql`(select g.student_id ${mine})`)} as children,
+      json_build_object('kind', 'wish', 'id', i.id, 'lang', i.lang, 'text', '', 'urgent', false) as source
     from claims c join wishlist_items i on i.id = c.item_id
     where c.parent_id = ${userId} and not c.cancelled and not c.brought and exists (select ${mine})
     order by c.created_at`.execute(db);

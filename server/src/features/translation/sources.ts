@@ -23,6 +23,10 @@ const readable: Record<TextKind, RawBuilder<unknown>> = {
     join access.post_readers r on r.post_id = s.post_id`,
   comment: sql`'' as title, s.text from comments s join access.comment_readers r on r.comment_id = s.id`,
   event: sql`s.title, s.notes as text from calendar_events s join access.event_readers r on r.event_id = s.id`,
+  job: sql`s.label as title, '' as text
+    from (select j.*, e.lang from slots j join calendar_events e on e.id = j.event_id) s
+    join access.event_readers r on r.event_id = s.event_id`,
+  wish: sql`s.name as title, '' as text from wishlist_items s join access.class_adults r on r.class_id = s.class_id`,
 };
 
 export async function accessSource(db: Db, actor: Actor, kind: TextKind, id: string): Promise<Source> {

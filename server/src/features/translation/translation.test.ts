@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY } from '../../platform/clock';
-import { anEvent, anOuting } from '../../testing/classroom';
+import { aJob, anEvent, anItem, anOuting } from '../../testing/classroom';
 import { aStory, aThread, comment, send } from '../../testing/content';
 import { aClass, aPerson, join, revoke } from '../../testing/people';
 import { grantPremium } from '../../testing/premium';
@@ -65,6 +65,19 @@ test('stories, comments and events are translated, and an edit drops the old tra
   for (const { id } of [story, word, event]) expect(await storedFor(server, id)).toEqual([]);
   expect(await translated(reader, 'story', story.id)).toBe('No hay excursión el viernes.');
   expect(await translated(reader, 'event', event.id)).toBe('translation_unavailable');
+});
+
+test('a job and a wish are translated for their class alone, and no translation outlives them', async () => {
+  const [{ room, reader }, { reader: stranger }] = [await aReader(server), await aReader(server)];
+  const event = await anEvent(room, { jobs: [{ ...aJob(1), label: 'Please bring a snack' }] });
+  const [job, wish] = [event.slots[0], await anItem(room, 1, undefined, { name: 'Please bring a water bottle' })];
+  const readBy = async (person) => [await translated(person, 'job', job.id), await translated(person, 'wish', wish.id)];
+  expect(await readBy(reader)).toEqual(['Por favor envíe un refrigerio.', 'Por favor envíe una botella de agua.']);
+  expect(await readBy(stranger)).toEqual(['not_found', 'not_found']);
+
+  await room.teacher.api('PUT /api/events/:eventId', { params: { eventId: event.id }, body: anOuting });
+  await room.teacher.api('DELETE /api/wishlist/:itemId', { params: { itemId: wish.id } });
+  for (const { id } of [job, wish]) expect(await storedFor(server, id)).toEqual([]);
 });
 
 test('a translation is open to those who may read the original, and to no student', async () => {

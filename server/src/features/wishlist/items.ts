@@ -20,7 +20,7 @@ export async function loadItems(app: App, actor: Actor, which: RawBuilder<unknow
   const { rows } = await sql<
     Omit<WishlistItem, 'photo' | 'status' | 'can'> & { photo: StoredPhoto | null; archived: boolean }
   >`
-    select i.id, i.class_id, c.name as class_name, c.archived_at is not null as archived, i.name, i.qty_needed, ${storedPhoto('i.photoId')} as photo,
+    select i.id, i.class_id, c.name as class_name, c.archived_at is not null as archived, i.name, i.lang, i.qty_needed, ${storedPhoto('i.photoId')} as photo,
       (select coalesce(sum(qty), 0) from claims where item_id = i.id and not cancelled) as qty_claimed,
       (select coalesce(json_agg(json_build_object('id', k.id, 'name', u.name, 'qty', k.qty) order by k.created_at), '[]')
         from claims k join users u on u.id = k.parent_id

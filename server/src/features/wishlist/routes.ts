@@ -12,6 +12,7 @@ import { accessClassAsTeacher } from '../joining/access';
 import { accessScope } from '../joining/scope';
 import { requireOwnPhotos } from '../photos/access';
 import { discardUnheldPhotos } from '../photos/files';
+import { writtenIn } from '../translation/writtenIn';
 import { accessItemToChange, announceWishlist, describeItem, type LockedItem, loadItems } from './items';
 
 const itemAdded: NoticeKind<{ className: string; item: string }> = {
@@ -74,10 +75,11 @@ async function saveItem(
   change: Change,
   actor: Actor,
   id: string,
-  { classId, ...content }: Body<'PUT /api/wishlist/:itemId'>,
+  { classId, ...body }: Body<'PUT /api/wishlist/:itemId'>,
 ): Promise<void> {
   const { tx, now } = change;
   const { name: className } = await accessClassAsTeacher(tx, actor, classId);
+  const content = { ...body, lang: writtenIn(body.name, actor.userId) };
   const created = await tx
     .insertInto('wishlistItems')
     .values({ id, classId, ...content, photoId: null, createdAt: now })

@@ -20,6 +20,7 @@ create table wishlist_items (
   id uuid primary key,
   class_id uuid not null references classes,
   name text not null,
+  lang text not null,
   photo_id uuid references photos,
   qty_needed integer not null check (qty_needed > 0),
   created_at timestamptz not null

@@ -1,5 +1,5 @@
 create table translations (
-  -- A message, post, comment or event.
+  -- A message, post, question, comment, event, job or wishlist item.
   source_id uuid not null,
   language text not null,
   -- Of the words that were translated, so that one which an edit overtook is never served.
@@ -22,4 +22,8 @@ for each row execute function drop_translations();
 create trigger drop_translations after delete or update of text on comments
 for each row execute function drop_translations();
 create trigger drop_translations after delete or update of title, notes on calendar_events
+for each row execute function drop_translations();
+create trigger drop_translations after delete or update of label on slots
+for each row execute function drop_translations();
+create trigger drop_translations after delete or update of name on wishlist_items
 for each row execute function drop_translations();

@@ -10,6 +10,7 @@ export interface ClassroomTables {
     id: string;
     classId: string;
     name: string;
+    lang: string;
     photoId: string | null;
     qtyNeeded: number;
     createdAt: Instant;
