@@ -11,7 +11,7 @@ import { expoEnv, root } from '../run';
 
 // The readers that prebuild itself writes these files with.
 const require = createRequire(import.meta.url);
-const { AndroidConfig } = require('expo/config-plugins');
+const { AndroidConfig } = createRequire(join(root, 'client/package.json'))('expo/config-plugins');
 const { XcodeProject } = require('@bacons/xcode');
 const plist = require('@expo/plist').default;
 
