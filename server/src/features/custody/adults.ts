@@ -11,7 +11,7 @@ import { notFound } from '../../platform/http/route';
 import { childrenAmong } from '../accounts/children';
 import { identifierOf } from '../accounts/users';
 import { administeredSchools } from '../schools/access';
-import { bySearch, type Counted, directoryOf, directoryPage, type Filter } from '../schools/directory';
+import { bySearch, type Counted, directoryOf, directoryPage } from '../schools/directory';
 import { shieldedGuardians } from './barred';
 
 function knownTo(actor: Actor): RawBuilder<string> {
@@ -50,18 +50,20 @@ function isNear(studentId: string): RawBuilder<SqlBool> {
 }
 
 /** A student narrows the list until something is searched for. */
-function filterFor({ search, studentId }: Query<'GET /api/adults'>): Filter {
-  if (search) return bySearch(search, 'u.searchText');
-  return studentId ? { shortlist: isNear(studentId) } : {};
-}
-
 export async function findAdults(db: Db, actor: Actor, query: Query<'GET /api/adults'>): Promise<Adult[]> {
-  const from = query.only ? sql`(select * from users u where ${isStopped(actor)})` : sql`users`;
+  const { search, studentId, only } = query;
+  const near = studentId && !search ? isNear(studentId) : undefined;
   const order = sql`u.sort_name, u.id`;
-  const page = directoryPage(actor, { from, as: 'u', visible: knownTo(actor), order, ...filterFor(query) });
-  const { rows } = await sql<
-    Counted<Adult>
-  >`select ${adultColumns(actor)}, u.total from ${page} u order by ${order}`.execute(db);
+  const page = directoryPage(actor, {
+    from: only ? sql`(select * from users u where ${isStopped(actor)})` : sql`users`,
+    as: 'u',
+    visible: knownTo(actor),
+    ...(search ? bySearch(search, 'u.searchText') : { shortlist: near }),
+    isShort: Boolean(near ?? only),
+    order,
+  });
+  const { rows } = await sql<Counted<Adult>>`
+    select ${adultColumns(actor)}, u.total from ${page} u order by ${order}`.execute(db);
   return directoryOf(rows).items;
 }
 

@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { aPerson } from '../../testing/people';
+import { outcome } from '../../testing/refusal';
 import { aDistrict, imported } from '../../testing/rosters';
 import { bar } from '../../testing/safety';
 import { useServer } from '../../testing/server';
@@ -75,6 +76,15 @@ test.each([
   ['staff', 'teacher 17 school', ['Teacher 17']],
 ])("searching %s for '%s' finds %j", async (list, search, names) => {
   for (const who of [district.admin, district.principal]) expect(await found(who, list, search)).toEqual(names);
+});
+
+test("a student's adults are listed for their own school's administration alone", async () => {
+  const { admin, principal } = district;
+  const [{ id: studentId }] = (await admin.api('GET /api/students', { query: { search: 'anh' } })).items;
+  const listedFor = async ({ api }) => (await api('GET /api/adults', { query: { studentId } })).items.map(nameOf);
+  const others = await aDistrict(server);
+  for (const who of [admin, principal]) expect(await listedFor(who)).toEqual(['Dana Wu']);
+  for (const who of [others.admin, others.principal]) expect(await outcome(listedFor(who))).toBe('not_found');
 });
 
 test('staff are ordered and found by the name that they have now', async () => {

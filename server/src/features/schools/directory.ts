@@ -21,6 +21,8 @@ interface Directory extends Filter {
   /** The columns of one of the table's indexes. */
   order: RawBuilder<unknown>;
   offset?: number;
+  /** Whether few rows are left to check in any district. Then nobody's whole list is gathered. */
+  isShort?: boolean;
 }
 
 /**
@@ -32,7 +34,7 @@ export function directoryPage(actor: Actor, directory: Directory): RawBuilder<un
   const row = sql.id(directory.as);
   const page = sql`order by ${order} limit ${sql.lit(pageSizes.table + 1)} offset ${offset}`;
   // Unlike `and`, a `case` asks its questions in the order given, and of no index.
-  if (actor.role !== 'district_admin')
+  if (actor.role !== 'district_admin' && !directory.isShort)
     return sql`(
       select *, count(*) over () as total from ${from} ${row}
       where id = any (array${visible}) and case when ${shortlist ?? sql`true`} then (${matches}) is true end ${page})`;
