@@ -152,12 +152,14 @@ test('writing to a class takes as many statements for one family and photo as fo
     });
   }
   const small = await writesTo(1);
-  expect(small.message).toBe(2);
+  expect(small.message).toBe(1);
   expect(await writesTo(8)).toEqual(small);
 });
 
 test('a write takes as many statements for one class, student or family as for five', async () => {
   async function writesNaming(count) {
+    // Or messages that are sent together would be spread over a few statements, side by side.
+    server.app.driver.width = 1;
     const school = await aSchool(server);
     const principal = await aPerson(server, { role: 'principal', schoolId: school.schoolId });
     const home = await aClass(server, { school, parents: count });
