@@ -265,6 +265,15 @@ test('a thread opens at its first unread message or at a search result, and is r
   await expect(page.getByTestId('found').filter({ hasText: 'Note 30.' })).toBeInViewport();
   await type(page, 'Thank you');
   await expect(bubbles(page, /Thank you.*Sent/)).toBeInViewport();
+
+  await page.context().setOffline(true);
+  await bubbles(page, 'Thank you').hover();
+  await page.mouse.wheel(0, -2_000);
+  await expect(bubbles(page, 'Thank you')).not.toBeInViewport();
+  for (const text of ['From further up', 'From the end']) {
+    await type(page, text);
+    await expect(bubbles(page, `${text}Queued`)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 // Sending 10,000 takes minutes, so that length is asked for with THREAD_LENGTH.

@@ -6,7 +6,7 @@ import { api } from './api';
 import { inBackground } from './failures';
 import { catchUps, useEmitted, useLiveEvent } from './liveEvents';
 import { accessChanges } from './lostAccess';
-import { settleUnsent, type Unsent, useOutbox } from './outbox';
+import { settleUnsent, type Unsent, useHasUnsent, useOutbox } from './outbox';
 import { refusedLinks } from './photoCache';
 import { notYetIn } from './threads/log';
 import { ThreadReader } from './threads/ThreadReader';
@@ -61,6 +61,12 @@ export function useUnsentMessages(threadId: string, messages: Message[]): Unsent
     const ofThread = outbox.filter(({ content }) => content.threadId === threadId);
     return notYetIn({ messages }, ofThread);
   }, [messages, outbox, threadId]);
+}
+
+/** Whether a thread has nothing to show, sent or unsent. Once it has messages, a send does not draw its caller again. */
+export function useIsEmpty(threadId: string, messages: Message[]): boolean {
+  const noneSent = messages.length === 0;
+  return !useHasUnsent('message', (content) => noneSent && content.threadId === threadId) && noneSent;
 }
 
 /** Keeps one thread live and complete. Its caller is not drawn again as messages come: `useThreadMessages` is for that. */

@@ -1,15 +1,14 @@
 import type { Message, Thread } from '@classroom/contract/messages';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type NativeScrollEvent, type ScrollView, StyleSheet, View } from 'react-native';
 import { formatDay } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useOnline } from '@/sync/network';
-import type { Unsent } from '@/sync/outbox';
 import { useMe } from '@/sync/session';
 import { refresh } from '@/sync/useQuery';
-import type { ThreadMessages } from '@/sync/useThreadMessages';
+import { type ThreadMessages, useUnsentMessages } from '@/sync/useThreadMessages';
 import { Tag } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
@@ -25,10 +24,8 @@ const NEAR_END = 80;
 /** A glimpse of what came before the message that the thread starts at. */
 const ABOVE_START = 96;
 
-type Entry = Message | Unsent<'message'>;
-
 /** A bubble that is reused for the same side changes little more than its words. */
-const sideOf = (entry: Entry): string => ('seq' in entry ? (entry.fromFamily ? 'family' : 'staff') : 'unsent');
+const sideOf = ({ fromFamily }: Message): string => (fromFamily ? 'family' : 'staff');
 
 /** Tells the server only what the reader can really see. A failure is tried again when the network returns. */
 function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: boolean): void {
@@ -43,9 +40,9 @@ function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: bool
   }, [due, threadId, seq]);
 }
 
-type Props = { thread: Thread; log: ThreadMessages; unsent: Unsent<'message'>[]; opening: Opening | undefined };
+type Props = { thread: Thread; log: ThreadMessages; opening: Opening | undefined };
 
-export function MessageList({ thread, log, unsent, opening }: Props) {
+export function MessageList({ thread, log, opening }: Props) {
   const { t } = useLingui();
   const colors = useColors();
   const isParent = useMe().role === 'parent';
@@ -55,10 +52,6 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
   const [startIndex] = useState(() => messages.findIndex(({ seq }) => seq >= (opening?.startSeq ?? Infinity)));
   // Unknown until a list that starts further up has been laid out.
   const [atEnd, setAtEnd] = useState(startIndex < 0 ? true : undefined);
-  const entries = useMemo(
-    (): Entry[] => (hasNewer ? messages : [...messages, ...unsent]),
-    [messages, unsent, hasNewer],
-  );
   useMarkRead(thread, log.completeThrough, opening !== undefined && atEnd === true);
 
   const isNewAfter = (seq: number) => (message: Message) =>
@@ -74,17 +67,11 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
   }, [jumps]);
   const jumpToLatest = () => void log.reachLatest().then(() => setJumps((count) => count + 1));
 
-  const lastUnsentId = unsent.at(-1)?.id;
-  const [unsentAtFirst] = useState(() => new Set(unsent.map(({ id }) => id)));
-  const onWritten = useEffectEvent(() => {
-    if (hasNewer) jumpToLatest();
-    // The list places the new row in a render of its own, right after this one.
-    else if (!list.current?.getState().isFollowingEnd)
-      queueMicrotask(() => void list.current?.scrollToEnd({ animated: false }));
-  });
-  useEffect(() => {
-    if (lastUnsentId && !unsentAtFirst.has(lastUnsentId)) onWritten();
-  }, [lastUnsentId, unsentAtFirst]);
+  function showWritten() {
+    if (!list.current?.getState().isFollowingEnd) return jumpToLatest();
+    // The list would follow by itself, but a frame later.
+    (list.current.getNativeScrollRef() as ScrollView).scrollToEnd({ animated: false });
+  }
 
   function onScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
@@ -96,14 +83,12 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
     if (isReady.current && !olderError && contentOffset.y < layoutMeasurement.height) loadOlder();
   }
 
-  function row({ item, index, data }: { item: Entry; index: number; data: readonly Entry[] }) {
-    if (!('seq' in item)) return <OutboxBubble item={item} />;
+  function row({ item, index, data }: { item: Message; index: number; data: readonly Message[] }) {
     const before = data[index - 1];
     // The first row gets a day only at the true start: gaining or losing one as older rows load would shift it.
-    const startsDay =
-      before && 'seq' in before
-        ? new Date(before.sentAt).toDateString() !== new Date(item.sentAt).toDateString()
-        : item.seq === 1;
+    const startsDay = before
+      ? new Date(before.sentAt).toDateString() !== new Date(item.sentAt).toDateString()
+      : item.seq === 1;
     const bubble = (
       <MessageBubble message={item} read={item.seq <= thread.otherReadSeq} named={thread.kind === 'office'} />
     );
@@ -132,7 +117,7 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
       <List
         ref={list}
         tabIndex={0}
-        data={entries}
+        data={messages}
         extraData={`${thread.otherReadSeq} ${markerId} ${messages[0]?.seq}`}
         keyExtractor={({ id }) => id}
         getItemType={sideOf}
@@ -154,6 +139,7 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
         onEndReachedThreshold={2}
         onScroll={onScroll}
         ListHeaderComponent={<View style={styles.header}>{older}</View>}
+        ListFooterComponent={<UnsentBubbles threadId={thread.id} log={log} onWritten={showWritten} />}
         contentContainerStyle={styles.content}
       />
       {(atEnd === false || hasNewer) && (
@@ -168,6 +154,20 @@ export function MessageList({ thread, log, unsent, opening }: Props) {
       )}
     </>
   );
+}
+
+type UnsentProps = { threadId: string; log: ThreadMessages; onWritten: () => void };
+
+/** Below the list's rows and not among them, or the list would place every row again at each step of a send. */
+function UnsentBubbles({ threadId, log: { messages, hasNewer }, onWritten }: UnsentProps) {
+  const unsent = useUnsentMessages(threadId, messages);
+  const lastId = unsent.at(-1)?.id;
+  const [heldAtFirst] = useState(() => new Set(unsent.map(({ id }) => id)));
+  const tell = useEffectEvent(onWritten);
+  useLayoutEffect(() => {
+    if (lastId && !heldAtFirst.has(lastId)) tell();
+  }, [lastId, heldAtFirst]);
+  return !hasNewer && unsent.map((item) => <OutboxBubble key={item.id} item={item} />);
 }
 
 const Marker = memo(function Marker({ label, waiting }: { label: string; waiting?: boolean }) {

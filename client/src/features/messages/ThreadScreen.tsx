@@ -6,7 +6,7 @@ import { useLanguageName } from '@/sync/language';
 import { useMe } from '@/sync/session';
 import type { ThreadReader } from '@/sync/threads/ThreadReader';
 import { cachedReplies, useQuery } from '@/sync/useQuery';
-import { useThreadMessages, useThreadReader, useUnsentMessages } from '@/sync/useThreadMessages';
+import { useIsEmpty, useThreadMessages, useThreadReader } from '@/sync/useThreadMessages';
 import { AdultAvatar } from '@/ui/Avatar';
 import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Loaded';
@@ -34,10 +34,9 @@ type ConversationProps = { thread: Thread; reader: ThreadReader; opening: Openin
 function Conversation({ thread, reader, opening, waiting }: ConversationProps) {
   const { t } = useLingui();
   const log = useThreadMessages(reader);
-  const unsent = useUnsentMessages(thread.id, log.messages);
+  const isEmpty = useIsEmpty(thread.id, log.messages);
   if (waiting) return <Skeleton />;
-  if (log.messages.length + unsent.length > 0)
-    return <MessageList key={opening?.startSeq} {...{ thread, log, unsent, opening }} />;
+  if (!isEmpty) return <MessageList key={opening?.startSeq} {...{ thread, log, opening }} />;
   if (log.isLoading) return <Skeleton />;
   if (log.error && thread.lastSeq > 0) return <Failure error={log.error} onRetry={log.refresh} />;
   return (

@@ -134,6 +134,12 @@ export function useOutbox<K extends Kind>(kind: K): Unsent<K>[] {
   }, [saved, saving, photoProgress, connected, kind, account.role]);
 }
 
+export function useHasUnsent<K extends Kind>(kind: K, matches: (content: Contents[K]) => boolean): boolean {
+  return useStore(outboxOf(useAccount()).state, ({ items, saving }) =>
+    [...items, ...saving].some((item) => item.kind === kind && matches(item.content as Contents[K])),
+  );
+}
+
 /** In all of the account's roles: what signing out would lose. */
 export function useUnsentCount(): number {
   return useStore(outboxOf(useAccount()).state, ({ items }) => items.length);
