@@ -11,7 +11,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { DAY } from '../../platform/clock';
@@ -201,6 +201,19 @@ describe('a backup file', { timeout: 240_000 }, () => {
     await restoreInto(target, earlier);
     expect(await contentsOf(target)).toEqual(saved);
     expect(await withDatabase(target, (query) => query('select from last_backups'))).toEqual([]);
+  });
+
+  test('from a database that folds letters another way gets the search keys of this one', async () => {
+    const foreign = await rewritten((header, folder) => {
+      const index = header.tables.findIndex(({ name }) => name === 'memberships');
+      const path = join(folder, `rows/${index}/0.jsonl.gz`);
+      const [rows, { identifier }] = [gunzipSync(readFileSync(path)).toString(), school.teacher];
+      expect(rows).toContain(identifier);
+      writeFileSync(path, gzipSync(rows.replaceAll(identifier, identifier.toUpperCase())));
+    });
+    const target = await emptyPlace();
+    await restoreInto(target, foreign);
+    expect(await contentsOf(target)).toEqual(saved);
   });
 
   test.runIf(onPostgres)("needs no more than the rights of the database's owner", async () => {

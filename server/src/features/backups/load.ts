@@ -101,6 +101,8 @@ export async function startLoad(connection: Connection, header: Header): Promise
       if (hasJobs) await connection.query("update pgboss.job set state = 'created' where state = 'active'");
       await connection.query(`set constraints all immediate; ${resumeRules}`);
       await migrateWithin(connection);
+      // Positions copy their holders' search keys anew, since the backup's database may have folded letters another way.
+      await connection.query('update memberships set user_id = user_id where sort_name is not null');
       await connection.query(`analyze ${(await tablesIn(connection)).map(({ name }) => name).join(', ')}`);
     },
   };
