@@ -15,6 +15,7 @@ import { reasonOf } from '../../platform/operatorError';
 import { type Finding, fail, ok, warn } from './finding';
 
 const SUBJECT = 'Database';
+const EXTENSIONS = ['pg_trgm', 'unaccent'];
 
 function mendFor(reason: string): string {
   if (/ENOSPC|EDQUOT|EFBIG/.test(reason)) return 'Make room on that disk';
@@ -57,6 +58,10 @@ async function examineSchema(connection: Connection, config: Config): Promise<{ 
     return { finding: fail(SUBJECT, 'This user cannot create tables', 'Make the user in DATABASE_URL its owner.') };
   if (facts.encoding !== 'UTF8')
     return { finding: fail(SUBJECT, `Its encoding is ${facts.encoding}`, "Create it again with ENCODING 'UTF8'.") };
+  const available = await namesIn(connection, 'pg_available_extensions');
+  const lacking = EXTENSIONS.filter((name) => !available.includes(name));
+  if (lacking.length > 0)
+    return { finding: fail(SUBJECT, `It lacks ${lacking.join(' and ')}`, "Install Postgres's contrib modules.") };
   const tables = await tablesIn(connection);
   const found = `Postgres ${facts.version}${config.databaseUrl ? '' : ' (embedded)'}, ${formatBytes(facts.bytes)}`;
   if (!hasTable(tables, 'migrations')) return { finding: ok(SUBJECT, `${found}, empty until the first start`) };

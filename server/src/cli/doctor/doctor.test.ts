@@ -5,9 +5,10 @@ import { freePort } from '../../../../scripts/postgres';
 import { backUpToFile } from '../../features/backups/backup';
 import { readConfig } from '../../platform/config';
 import { unwatched } from '../../platform/progress';
+import { withDatabase } from '../../testing/contents';
 import { useMailbox, useService } from '../../testing/outside';
 import { aPerson, aSchool } from '../../testing/people';
-import { useServer } from '../../testing/server';
+import { freshSettings, onPostgres, useServer } from '../../testing/server';
 import { useProviders } from '../../testing/signOn';
 import { acceptTasks } from '../control';
 import { doctor } from '.';
@@ -77,6 +78,18 @@ test('it follows a running server from set-up to its first backup, and to one th
   const { levels, text } = await examined(server.settings);
   expect(levels.Backups).toBe('FAIL');
   expect(text).not.toContain('Make room');
+});
+
+test.runIf(onPostgres)('it fails a Postgres that lacks an extension, before the first start does', async () => {
+  const settings = await freshSettings();
+  onTestFinished(() => rmSync(settings.DATA_DIR, { recursive: true }));
+  expect((await examined(settings)).levels.Database).toBe('ok');
+  await withDatabase(settings, (query) =>
+    query(`
+      create view pg_available_extensions as select * from pg_available_extensions where name <> 'pg_trgm';
+      alter database ${settings.DATABASE_URL.split('/').at(-1)} set search_path = public, pg_catalog`),
+  );
+  expect((await examined(settings)).text).toMatch(/FAIL +Database: .*pg_trgm/);
 });
 
 test('it names the setting to mend for all that is broken, shows no password, and makes nothing', async () => {

@@ -39,7 +39,10 @@ export function hasTable(tables: { name: string }[], wanted: string): boolean {
   return tables.some(({ name }) => name === wanted);
 }
 
-export async function namesIn(connection: Connection, table: 'migrations' | 'pgboss.queue'): Promise<string[]> {
+export async function namesIn(
+  connection: Connection,
+  table: 'migrations' | 'pgboss.queue' | 'pg_available_extensions',
+): Promise<string[]> {
   const rows = await rowsOf<{ name: string }>(connection, `select name from ${table} order by name`);
   return rows.map(({ name }) => name);
 }
