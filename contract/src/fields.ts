@@ -41,7 +41,7 @@ export function nameOf(maxLength: number): Trimmed {
 
 export const Name = nameOf(limits.name);
 
-export const Search = optionalText(100);
+export const Search = optionalText(100).pipe((text) => text.replace(/\s+/g, ' '));
 
 /** A whole number in a query string, small enough for the database. */
 export const QueryNumber = type(/^\d{1,9}$/).pipe(Number);

@@ -15,6 +15,7 @@ const SHEET = [
   ),
   'Émeraude,Zoë Ávila,zoe@school.example,A_7%,Ánh Thư,Trần,Dana Wu',
   'Émeraude,Zoë Ávila,zoe@school.example,B\\7,小明,王,王芳',
+  'Émeraude,Zoë Ávila,zoe@school.example,X8,أحمد,حسن,مُصْطَفَى حسن',
 ].join('\n');
 
 let district: Awaited<ReturnType<typeof aDistrict>>;
@@ -29,7 +30,7 @@ const nameOf = ({ name, firstName }) => name ?? firstName;
 const found = async ({ api }, list, search) => (await api(`GET /api/${list}`, { query: { search } })).items.map(nameOf);
 
 test.each([
-  ['students', '', 62],
+  ['students', '', 63],
   ['students', 'c', 60],
   ['students', 'child', 60],
   ['students', 'parent', 60],
@@ -56,6 +57,13 @@ test.each([
 test.each([
   ['students', 'NH THU', ['Ánh Thư']],
   ['students', 'thư trần', ['Ánh Thư']],
+  ['students', 'Thư Trần'.normalize('NFD'), ['Ánh Thư']],
+  ['students', 'Trần, Ánh Thư', ['Ánh Thư']],
+  ['students', 'ánh  thư  trần', ['Ánh Thư']],
+  ['students', '王小明', ['小明']],
+  ['students', '小明', ['小明']],
+  ['students', 'احمد حسن', ['أحمد']],
+  ['adults', 'مصطفي', ['مُصْطَفَى حسن']],
   ['students', 'ild17', ['Child17']],
   ['students', '017', ['Child17']],
   ['students', '明', ['小明']],

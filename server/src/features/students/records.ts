@@ -38,9 +38,10 @@ const guardians = sql`users u where u.id = any (array(
 
 const order = sql`st.sort_name, st.last_initial, st.id`;
 
-function byNameOrId(search: string): Filter {
-  // Only the initial is kept, so "Ana Reyes" is looked for as "Ana R".
-  return bySearch(search.replace(/^(.+\s\p{L})[\p{L}'’-]*\.?$/u, '$1'), 'st.searchText');
+/** Only the initial is kept, so "Ana Reyes" and "Reyes, Ana" are "Ana R". A Chinese name may start with the family's. */
+function spellingsOf(search: string): string[] {
+  const shortened = search.replace(/^(\p{L})[^,]*, ?(.+)$/u, '$2 $1').replace(/^(.+ \p{L})[\p{L}\p{M}'’-]*\.?$/u, '$1');
+  return [...new Set([shortened, shortened.replace(/^(\p{sc=Han})(\p{sc=Han}+)$/u, '$2 $1')])];
 }
 
 /** From the start of a word, or looking for an Ana would list every Dana's children. */
@@ -85,6 +86,9 @@ export async function studentsPage(
   { search, offset }: Query<'GET /api/students'>,
 ): Promise<StudentsPage> {
   if (!search) return pageWhere(db, actor, { matches: sql`st.left_at is null` }, offset);
-  const named = await pageWhere(db, actor, byNameOrId(search), offset);
-  return named.items.length > 0 ? named : pageWhere(db, actor, byGuardian(search), offset);
+  for (const spelling of spellingsOf(search)) {
+    const named = await pageWhere(db, actor, bySearch(spelling, 'st.searchText'), offset);
+    if (named.items.length > 0) return named;
+  }
+  return pageWhere(db, actor, byGuardian(search), offset);
 }

@@ -1,8 +1,11 @@
 -- Like unaccent, it is trusted: a database's owner may install it.
 create extension if not exists pg_trgm;
 
+-- unaccent leaves Arabic alone. There, letters that are typed for each other become one, and vowel marks go.
 create function folded(words text) returns text language sql stable parallel safe
-return lower(unaccent('unaccent', words));
+return translate(lower(unaccent('unaccent', words)),
+  U&'\0622\0623\0625\0649\0629\0640\064B\064C\064D\064E\064F\0650\0651\0652',
+  U&'\0627\0627\0627\064A\0647');
 
 -- Numbers are padded, so 2 precedes 10.
 create function alphabetical(name text) returns text language sql stable parallel safe
