@@ -9,7 +9,7 @@ export async function tablesHolding(server: TestServer, ...texts: string[]): Pro
   const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
   const searches = tables.map(
     ({ tablename }) =>
-      sql`select ${tablename}::text as name from ${sql.table(tablename)} t where t::text like any (${texts.map((text) => `%${text}%`)}::text[])`,
+      sql`select ${tablename}::text as name from ${sql.table(tablename)} t where t::text ilike any (${texts.map((text) => `%${text}%`)}::text[])`,
   );
   return (await sql`${sql.join(searches, sql` union `)} order by name`.execute(db)).rows.map(({ name }) => name);
 }

@@ -65,7 +65,8 @@ test('a hold delays the purge and is disclosed, while the login ends at once', a
   ).toEqual(NOT_FOUND);
 
   server.clock.advance(40 * DAY);
-  expect(await tablesHolding(server, parent.identifier, bystander.name)).toEqual([]);
+  expect(await tablesHolding(server, parent.identifier, teacher.identifier, bystander.name)).toEqual([]);
+  expect(await tablesHolding(server, teacher.name)).toEqual(['account_deletions']);
   const { text } = await recordOf(admin, parent);
   for (const words of ['quokka', parent.name, teacher.name]) expect(text).toContain(words);
   expect(await isOnDisk(server, photos[2])).toBe(true);
