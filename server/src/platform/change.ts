@@ -24,7 +24,7 @@ export interface Change {
   enqueue<Data extends object>(job: Job<Data>, data: Data, timing?: Timing): Promise<void>;
   /** `enqueue` for thousands, in one statement. */
   enqueueEach<Data extends object>(job: Job<Data>, data: Data[]): Promise<void>;
-  cancel(key: string): Promise<void>;
+  cancel(...keys: string[]): Promise<void>;
 }
 
 export async function commitChange<T>(app: App, work: (change: Change) => Promise<T>): Promise<T> {
@@ -66,7 +66,9 @@ export async function commitChange<T>(app: App, work: (change: Change) => Promis
           name,
           data.map((payload) => ({ payload })),
         ),
-      cancel: async (key) => void (await tx.deleteFrom('events').where('key', '=', key).execute()),
+      async cancel(...keys) {
+        if (keys.length > 0) await sql`delete from events where key = any (${keys})`.execute(tx);
+      },
     });
   });
 

@@ -9,6 +9,7 @@ import { aStory, aThread, comment, send, upload } from './content';
 import { useServerWithEveryService } from './everyService';
 import { hold } from './exports';
 import { aClass, aPerson, aSchool, askToJoin, join } from './people';
+import { aDistrict, aSheet, imported, rosterOf } from './rosters';
 import { consent, report } from './safety';
 
 const server = useServerWithEveryService();
@@ -184,7 +185,19 @@ test('a write takes as many statements for one class, student or family as for f
       const [classId, ...leaveClassIds] = rooms.reverse();
       return principal.api('POST /api/students/move', { body: { studentIds, classId, leaveClassIds } });
     };
+    const skillId = await aSkill(home, 1);
+    const { admin } = await aDistrict(server);
+    await imported(server, admin, aSheet(count, `of${count}`));
+    const { id: awaitingId } = await rosterOf(admin, 'Owls');
     return statementsBehind({
+      async awardAndUndo() {
+        const awardId = await award(home, skillId, studentIds);
+        await teacher.api('DELETE /api/awards/:awardId', { params: { awardId } });
+      },
+      async invitations() {
+        const input = { params: { classId: awaitingId }, body: {} };
+        expect((await admin.api('POST /api/classes/:classId/invitations', input)).items).toHaveLength(count);
+      },
       story: () => aStory(home, { classIds }),
       slip: () => announce(teacher, { classIds, ask: aSlip }),
       event: () => anEvent(home, { classIds }),

@@ -53,7 +53,7 @@ export async function rewriteSummaries(
     from students s left join awards a on a.student_id = s.id and a.summary_at = ${at} and not a.undone
     where s.id = any (${studentIds}) group by s.id`.execute(change.tx);
   const keyOf = (id: string): string => `points ${id} ${at}`;
-  for (const { id } of rows.filter(({ awards }) => awards === 0)) await change.cancel(keyOf(id));
+  await change.cancel(...rows.filter(({ awards }) => awards === 0).map(({ id }) => keyOf(id)));
   await change.notifyEach(
     pointsSummary,
     rows

@@ -3,7 +3,7 @@ import type { Job } from '../../platform/events/job';
 import { i18nFor } from '../../platform/i18n';
 import { loadUser } from '../accounts/users';
 import { describeAwaited } from './claiming';
-import { issueInvitation } from './issuing';
+import { linkToMail } from './issuing';
 
 function letterIn(
   i18n: I18n,
@@ -36,7 +36,7 @@ export const mailRosterInvitation: Job<{ userId: string; email: string }> = {
     const awaited = await describeAwaited(app.db, userId);
     if (!awaited) return;
     const user = await loadUser(app.db, userId);
-    const { link } = await app.write((change) => issueInvitation(app, change, user, { email }));
+    const link = await app.write((change) => linkToMail(app, change, user, email));
     const letters = [...new Set([i18nFor(user.language), i18nFor('en')])].map((i18n) =>
       letterIn(i18n, awaited.role, awaited),
     );

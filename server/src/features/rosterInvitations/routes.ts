@@ -17,7 +17,7 @@ import { accessRoster } from '../joining/access';
 import { administeredSchools } from '../schools/access';
 import { accessPosition, mayFill } from '../staff/positions';
 import { accessInvitation, foldInto, markJoined } from './claiming';
-import { issueInvitation } from './issuing';
+import { printInvitations } from './issuing';
 import { mailRosterInvitation } from './mail';
 
 const MAIL_AGAIN_AFTER = 7 * DAY;
@@ -49,12 +49,7 @@ export const rosterInvitations: Feature = {
           where ${userIds ? sql`u.id = any (${userIds}::uuid[])` : sql`true`} group by u.id order by child_names, u.name`.execute(
           change.tx,
         );
-        const items: PrintedInvitation[] = [];
-        for (const person of rows) {
-          items.push({ ...person, ...(await issueInvitation(app, change, person, { printedBy: actor.userId })) });
-          await audit(change, { actorId: actor.userId, action: 'invitation_printed', subjectId: person.id });
-        }
-        return { items };
+        return { items: await printInvitations(app, change, actor, rows) };
       }),
     ),
 
@@ -71,12 +66,8 @@ export const rosterInvitations: Feature = {
           .where(sql<boolean>`not ${mayFill(actor)}`)
           .executeTakeFirst();
         if (beyond) throw new ApiError('outside_authority');
-        await audit(change, { actorId: actor.userId, action: 'invitation_printed', subjectId: userId });
-        return {
-          ...person,
-          childNames: [],
-          ...(await issueInvitation(app, change, person, { printedBy: actor.userId })),
-        };
+        const [printed] = await printInvitations(app, change, actor, [{ ...person, childNames: [] }]);
+        return printed as PrintedInvitation;
       }),
     ),
 

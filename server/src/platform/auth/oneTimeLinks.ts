@@ -1,7 +1,9 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { ApiError } from '@classroom/contract/errors';
+import type { Insertable } from 'kysely';
 import type { Change } from '../change';
 import { after } from '../clock';
+import type { Tables } from '../database/tables';
 import { randomToken } from '../secrets';
 
 /** Also the first part of the link's path. */
@@ -17,19 +19,33 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-/** Only the token's hash is stored, so the link can be shown once. */
-export async function createLink(
-  { tx, now }: Change,
+interface Terms {
+  lifetime: number;
+  userId?: string;
+  email?: string;
+}
+
+interface NewLink {
+  id: string;
+  path: string;
+  expiresAt: string;
+}
+
+/** A link, which works once its `row` is stored. That holds only the token's hash, so the link can be shown once. */
+export function draftLink(
+  now: string,
   purpose: Purpose,
-  { lifetime, userId, email }: { lifetime: number; userId?: string; email?: string },
-): Promise<{ id: string; path: string; expiresAt: string }> {
-  const token = randomToken();
-  const link = await tx
-    .insertInto('oneTimeLinks')
-    .values({ purpose, tokenHash: hashToken(token), userId, email, expiresAt: after(now, lifetime) })
-    .returning(['id', 'expiresAt'])
-    .executeTakeFirstOrThrow();
-  return { ...link, path: `/${purpose}/${token}` };
+  { lifetime, userId, email }: Terms,
+): NewLink & { row: Insertable<Tables['oneTimeLinks']> } {
+  const [id, token, expiresAt] = [randomUUID(), randomToken(), after(now, lifetime)];
+  const row = { id, purpose, tokenHash: hashToken(token), userId, email, expiresAt };
+  return { id, path: `/${purpose}/${token}`, expiresAt, row };
+}
+
+export async function createLink({ tx, now }: Change, purpose: Purpose, terms: Terms): Promise<NewLink> {
+  const { row, ...link } = draftLink(now, purpose, terms);
+  await tx.insertInto('oneTimeLinks').values(row).execute();
+  return link;
 }
 
 /** Gives a link a new token, for a job to mail without its ever being stored. Nothing, if the link is gone. */
