@@ -18,3 +18,9 @@ export async function isOnDisk(server: TestServer, photo: { id: string }): Promi
   await server.settle();
   return (await readdir(server.app.config.dataDir, { recursive: true })).some((path) => path.includes(photo.id));
 }
+
+/** How many statements are waiting for a lock. */
+export async function lockWaits({ app }: TestServer): Promise<number> {
+  const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await blocked.execute(app.db)).rows.length;
+}

@@ -8,6 +8,7 @@ import { aClass, aPerson, join, noticesOf, revoke } from '../../testing/people';
 import { NOT_FOUND, outcome, refusalOf } from '../../testing/refusal';
 import { onPostgres, useServer } from '../../testing/server';
 import { listen } from '../../testing/socket';
+import { lockWaits } from '../../testing/stored';
 
 const server = useServer();
 
@@ -216,8 +217,7 @@ test.runIf(onPostgres)('a message waits for its own locked thread, and holds up 
   const { waiting } = await server.app.write(async ({ tx }) => {
     await sql`select from threads where id = ${locked.threadId} for update`.execute(tx);
     const waiting = send(locked.teacher, locked.threadId, 'Later');
-    const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    await expect.poll(async () => (await blocked.execute(server.app.db)).rows, { timeout: 20_000 }).toHaveLength(1);
+    await expect.poll(() => lockWaits(server), { timeout: 20_000 }).toBe(1);
     expect(await send(free.teacher, free.threadId, 'Now')).toMatchObject({ seq: 1, body: 'Now' });
     return { waiting };
   });

@@ -3,7 +3,9 @@ import { aPerson } from '../../testing/people';
 import { outcome } from '../../testing/refusal';
 import { aDistrict, imported } from '../../testing/rosters';
 import { bar } from '../../testing/safety';
-import { useServer } from '../../testing/server';
+import { onPostgres, useServer } from '../../testing/server';
+import { lockWaits } from '../../testing/stored';
+import { grantRole } from '../accounts/users';
 
 const server = useServer();
 
@@ -102,6 +104,19 @@ test('staff are ordered and found by the name that they have now', async () => {
   expect(await found(admin, 'staff', 'abel')).toEqual(['Ábel Cho']);
   expect(await found(admin, 'staff', principal.identifier)).toEqual(['Ábel Cho']);
   expect(await found(admin, 'staff', principal.name)).toEqual([]);
+});
+
+test.runIf(onPostgres)('a position that is given during a change of name is found by the new name', async () => {
+  const { admin, principal, schoolId } = await aDistrict(server);
+  const { renaming } = await server.app.write(async (change) => {
+    await grantRole(change, principal.id, { role: 'teacher', schoolId });
+    let renamed = false;
+    const renaming = principal.api('PATCH /api/me', { body: { name: 'Bea Lund' } }).then(() => (renamed = true));
+    await expect.poll(async () => renamed || (await lockWaits(server)) > 0, { timeout: 20_000 }).toBe(true);
+    return { renaming };
+  });
+  await renaming;
+  expect(await found(admin, 'staff', 'lund')).toEqual(['Bea Lund', 'Bea Lund']);
 });
 
 test('a district admin who is barred from a child finds them in no way', async () => {

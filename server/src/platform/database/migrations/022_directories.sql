@@ -47,7 +47,8 @@ create index on memberships (user_id) where sort_name is not null;
 
 create function take_holder_keys() returns trigger language plpgsql as $$
 begin
-  select sort_name, search_text into new.sort_name, new.search_text from users where id = new.user_id;
+  -- Locked, or a change of name would miss a position that is not yet committed.
+  select sort_name, search_text into new.sort_name, new.search_text from users where id = new.user_id for no key update;
   return new;
 end $$;
 create trigger take_holder_keys before insert or update of user_id on memberships
