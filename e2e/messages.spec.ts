@@ -277,7 +277,7 @@ test('a thread opens at its first unread message or at a search result, and is r
 });
 
 // Sending 10,000 takes minutes, so that length is asked for with THREAD_LENGTH.
-const threadLength = Number(process.env.THREAD_LENGTH ?? 400);
+const threadLength = Number(process.env.THREAD_LENGTH ?? 600);
 
 test(`scrolling back through ${threadLength} messages keeps the place, with a flat number of nodes`, async ({
   school,

@@ -1,6 +1,7 @@
 import type { Message } from '@classroom/contract/messages';
 import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { type Account, useAccount } from './account';
 import { api } from './api';
 import { inBackground } from './failures';
@@ -23,7 +24,6 @@ export interface ThreadMessages {
   error: unknown;
   /** Nothing up to this `seq` is missing, so it is safe to mark as read. */
   completeThrough: number;
-  isLoadingOlder: boolean;
   olderError: unknown;
   loadOlder(): void;
   /** `messages` is a stretch from further back, which `loadNewer` extends and `reachLatest` leaves. */
@@ -99,15 +99,22 @@ export function useThreadReader(threadId: string): ThreadReader {
   return reader;
 }
 
+/** Apart from the messages, because it changes in the middle of a scroll. */
+export function useIsLoadingOlder(reader: ThreadReader): boolean {
+  return useStore(reader.state, ({ isLoadingOlder }) => isLoadingOlder);
+}
+
 /** A thread's messages, each once however it arrived. */
 export function useThreadMessages(reader: ThreadReader): ThreadMessages {
-  const { log, error, isLoadingOlder, olderError, lookingBack } = useStore(reader.state);
+  const { log, error, olderError, lookingBack } = useStore(
+    reader.state,
+    useShallow(({ isLoadingOlder, ...rest }) => rest),
+  );
   return {
     messages: log.messages,
     isLoading: log.through === null && !error,
     error,
     completeThrough: log.through ?? 0,
-    isLoadingOlder,
     olderError,
     loadOlder: () => inBackground(reader.loadOlder()),
     hasNewer: lookingBack,

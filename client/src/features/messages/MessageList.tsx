@@ -7,8 +7,9 @@ import { formatDay } from '@/i18n/format';
 import { api } from '@/sync/api';
 import { useOnline } from '@/sync/network';
 import { useMe } from '@/sync/session';
+import type { ThreadReader } from '@/sync/threads/ThreadReader';
 import { refresh } from '@/sync/useQuery';
-import { type ThreadMessages, useUnsentMessages } from '@/sync/useThreadMessages';
+import { type ThreadMessages, useIsLoadingOlder, useUnsentMessages } from '@/sync/useThreadMessages';
 import { Tag } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
@@ -40,15 +41,15 @@ function useMarkRead({ id: threadId, readSeq }: Thread, seq: number, atEnd: bool
   }, [due, threadId, seq]);
 }
 
-type Props = { thread: Thread; log: ThreadMessages; opening: Opening | undefined };
+type Props = { thread: Thread; reader: ThreadReader; log: ThreadMessages; opening: Opening | undefined };
 
-export function MessageList({ thread, log, opening }: Props) {
+export function MessageList({ thread, reader, log, opening }: Props) {
   const { t } = useLingui();
   const colors = useColors();
   const isParent = useMe().role === 'parent';
   const list = useRef<LegendListRef>(null);
   const isReady = useRef(false);
-  const { messages, isLoadingOlder, hasNewer, olderError, loadOlder } = log;
+  const { messages, hasNewer, olderError, loadOlder } = log;
   const [startIndex] = useState(() => messages.findIndex(({ seq }) => seq >= (opening?.startSeq ?? Infinity)));
   // Unknown until a list that starts further up has been laid out.
   const [atEnd, setAtEnd] = useState(startIndex < 0 ? true : undefined);
@@ -110,7 +111,7 @@ export function MessageList({ thread, log, opening }: Props) {
   const older = olderError ? (
     <Button label={t`Load earlier messages`} variant="text" compact onPress={loadOlder} />
   ) : (
-    isLoadingOlder && <Spinner />
+    <OlderSpinner reader={reader} />
   );
   return (
     <>
@@ -154,6 +155,10 @@ export function MessageList({ thread, log, opening }: Props) {
       )}
     </>
   );
+}
+
+function OlderSpinner({ reader }: { reader: ThreadReader }) {
+  return useIsLoadingOlder(reader) && <Spinner />;
 }
 
 type UnsentProps = { threadId: string; log: ThreadMessages; onWritten: () => void };

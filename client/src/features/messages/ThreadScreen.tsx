@@ -36,7 +36,7 @@ function Conversation({ thread, reader, opening, waiting }: ConversationProps) {
   const log = useThreadMessages(reader);
   const isEmpty = useIsEmpty(thread.id, log.messages);
   if (waiting) return <Skeleton />;
-  if (!isEmpty) return <MessageList key={opening?.startSeq} {...{ thread, log, opening }} />;
+  if (!isEmpty) return <MessageList key={opening?.startSeq} {...{ thread, reader, log, opening }} />;
   if (log.isLoading) return <Skeleton />;
   if (log.error && thread.lastSeq > 0) return <Failure error={log.error} onRetry={log.refresh} />;
   return (

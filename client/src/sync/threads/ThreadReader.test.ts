@@ -67,6 +67,19 @@ test('a message far back is reached with one page, read on from, and left for th
   expect(seqs()).toEqual(range(99_952, 100_001));
 });
 
+test('scrolling far back lets the newest messages go, and scrolling on brings them back', async () => {
+  const thread = aThread(1_000);
+  const { reader, seqs } = await thread.open();
+  for (const _ of range(1, 11)) await reader.loadOlder();
+  reader.receive(++thread.lastSeq, { id: 'new', seq: thread.lastSeq } as Message);
+  await reader.catchUp();
+  expect(seqs()).toEqual(range(401, 900));
+
+  for (const _ of range(1, 3)) await reader.loadNewer();
+  reader.receive(++thread.lastSeq, { id: 'newer', seq: thread.lastSeq } as Message);
+  expect(seqs()).toEqual(range(401, 1_002));
+});
+
 test('reading on to the end makes the thread live again', async () => {
   const { reader, seqs } = await aThread(120).open();
   await reader.reach(60);

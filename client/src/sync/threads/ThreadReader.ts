@@ -5,6 +5,7 @@ import type { Storage } from '../../device/storage/types';
 import { coalesce } from '../coalesce';
 import { inBackground, isRefusal } from '../failures';
 import {
+  earliestOf,
   emptyLog,
   isBehind,
   type Log,
@@ -38,6 +39,9 @@ export interface ThreadState {
 
 /** How many earlier messages come with one that is reached for. */
 const LEAD_IN = 20;
+
+/** Scrolling back past this many lets the newest go, since the list places all that follow each row it measures. */
+const MOST_HELD = 500;
 
 const blank: ThreadState = {
   log: emptyLog,
@@ -125,11 +129,18 @@ export class ThreadReader {
     if (before === 1 || isLoadingOlder || reachedStart || this.log.through === null) return;
     this.state.setState({ isLoadingOlder: true, olderError: undefined });
     try {
+      const page = await this.ports.readPage({ before });
       // Meanwhile `reach` may have moved the log, and the page would then lie beyond a gap.
-      const { items } = await this.read({ before }, (log, page) =>
-        before > (log.through ?? 0) + 1 ? log : withPageBefore(log, before, page),
-      );
-      this.state.setState({ isLoadingOlder: false, reachedStart: items.length === 0 });
+      const longer = before > (this.log.through ?? 0) + 1 ? this.log : withPageBefore(this.log, before, page);
+      const kept = earliestOf(longer, MOST_HELD);
+      // Not saved, since the disk holds only the latest page.
+      this.state.setState({
+        log: withoutUnsent(kept, page),
+        lookingBack: this.lookingBack || kept !== longer,
+        isLoadingOlder: false,
+        reachedStart: page.items.length === 0,
+      });
+      this.ports.onMessages(page.items);
     } catch (olderError) {
       this.state.setState({ isLoadingOlder: false, olderError });
     }

@@ -86,6 +86,13 @@ export function latestOf(log: Log, count: number): Log {
   return { ...log, messages: log.messages.slice(-count) };
 }
 
+/** The start of the log, which is behind if anything had to go. */
+export function earliestOf(log: Log, count: number): Log {
+  const firstDropped = log.messages[count];
+  if (!firstDropped || log.through === null) return log;
+  return { ...log, messages: log.messages.slice(0, count), through: Math.min(log.through, firstDropped.seq - 1) };
+}
+
 /** The outbox items that need a bubble of their own, because the log does not hold them yet. */
 export function notYetIn<T extends { id: string }>(log: Pick<Log, 'messages'>, unsent: T[]): T[] {
   return unsent.filter(({ id }) => !log.messages.some((message) => message.id === id));
