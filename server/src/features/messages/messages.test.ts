@@ -165,13 +165,14 @@ test('an unsent message is hidden everywhere, with its photo and its notificatio
 
 test("search covers one's own threads, whatever the case, accents or script", async () => {
   const { teacher, parents, threadId } = await aConversation();
-  for (const body of ['La excursión es mañana', '明天有考试', "Ana's coat", 'Đi học muộn'])
+  for (const body of ['La excursión es mañana', '明天有考试', "Ana's coat", 'Đi học muộn', 'أَحمد في المدرسة'])
     await send(teacher, threadId, body);
   const found = async (by, search) =>
     (await by.api('GET /api/messages', { query: { search } })).items.map(({ body }) => body);
 
   expect(await found(parents[0], 'MANANA excur')).toEqual(['La excursión es mañana']);
   expect(await found(parents[0], '考试')).toEqual(['明天有考试']);
+  expect(await found(teacher, 'احمد المدرسه')).toEqual(['أَحمد في المدرسة']);
   expect(await found(teacher, 'di hoc')).toEqual(['Đi học muộn']);
   expect(await found(teacher, "ana's & !(coat \\")).toEqual(["Ana's coat"]);
   expect([await found(teacher, '?!'), await found(parents[1], 'mañana')]).toEqual([[], []]);

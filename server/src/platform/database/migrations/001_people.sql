@@ -1,5 +1,12 @@
 create extension if not exists unaccent;
 
+-- unaccent leaves Arabic alone. There, letters that are typed for each other become one, and vowel marks go.
+-- Plain ASCII skips both steps, which cost far more than the rest.
+create function folded(words text) returns text language sql stable parallel safe
+return case when octet_length(words) = length(words) then lower(words) else translate(lower(unaccent('unaccent', words)),
+  U&'\0622\0623\0625\0649\0629\0640\064B\064C\064D\064E\064F\0650\0651\0652',
+  U&'\0627\0627\0627\064A\0647') end;
+
 create table districts (
   id uuid primary key default gen_random_uuid(),
   name text not null

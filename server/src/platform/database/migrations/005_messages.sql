@@ -37,7 +37,7 @@ create index on messages (thread_id, seq) where unsent_at is not null;
 
 -- Words without case or accents, in any language. Chinese and Japanese have no spaces, so each character is a word.
 create function search_words(body text) returns tsvector language sql immutable parallel safe
-return to_tsvector('simple', regexp_replace(unaccent('unaccent', body), '([\u3040-\u30ff\u3400-\u9fff])', ' \1 ', 'g'));
+return to_tsvector('simple', regexp_replace(folded(body), '([\u3040-\u30ff\u3400-\u9fff])', ' \1 ', 'g'));
 create index on messages using gin (search_words(body));
 
 -- When a teacher usually answers, in the school's time zone.

@@ -1,13 +1,6 @@
 -- Like unaccent, it is trusted: a database's owner may install it.
 create extension if not exists pg_trgm;
 
--- unaccent leaves Arabic alone. There, letters that are typed for each other become one, and vowel marks go.
--- Plain ASCII skips both steps, which cost far more than the rest.
-create function folded(words text) returns text language sql stable parallel safe
-return case when octet_length(words) = length(words) then lower(words) else translate(lower(unaccent('unaccent', words)),
-  U&'\0622\0623\0625\0649\0629\0640\064B\064C\064D\064E\064F\0650\0651\0652',
-  U&'\0627\0627\0627\064A\0647') end;
-
 -- Numbers are padded, so 2 precedes 10.
 create function alphabetical(name text) returns text language sql stable parallel safe
 return regexp_replace(regexp_replace(folded(name), '[0-9]+', '000000000\&', 'g'), '0*([0-9]{10})', '\1', 'g');
