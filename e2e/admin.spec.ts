@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { aStory, button, expect, expectAccessible, School, shown, storedOnDevice, test } from './support';
 
@@ -194,4 +195,22 @@ test('a district admin adds a school, and invites its principal', async ({ start
   const invited = await open(admin.server, await page.getByLabel('Invitation link').inputValue());
   await expect(invited.getByText(/Your role: Principal/)).toBeVisible();
   await expect(invited.getByRole('heading', { name: 'Join Birch Hill' })).toBeVisible();
+});
+
+test("a table turns back when its last page's only row goes", async ({ startServer, open }) => {
+  const school = await School.setUp(await startServer());
+  const { teacher, classId } = await school.aClass({ parents: 0 });
+  const names = [...Array.from({ length: 49 }, (_, at) => `Child${at}`), 'Zoe', 'Zoe'];
+  const students = names.map((firstName) => ({ id: randomUUID(), firstName, lastInitial: 'R' }));
+  await teacher.api('POST /api/classes/:classId/students', { params: { classId }, body: { students } });
+  const page = await open(school.admin, '/students', { size: 'tablet' });
+  await expect(page.getByText('1–50 of many')).toBeVisible();
+  await button(page, 'Next page').click();
+  await expect(page.getByText('51–51 of 51')).toBeVisible();
+
+  await button(page, 'Zoe R.').click();
+  await button(page, 'Merge a duplicate').click();
+  await button(page.getByRole('dialog'), /^Zoe R\./).click();
+  await button(page, 'Merge').click();
+  await expect(button(page, 'Child0 R.')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { pageSizes } from '@classroom/contract/limits';
 import { useLingui } from '@lingui/react/macro';
+import { useEffect, useEffectEvent } from 'react';
 import { formatNumber } from '@/i18n/format';
 import { IconButton } from './Button';
 import { Inline } from './layout';
@@ -20,7 +21,12 @@ export function Pager({
 }) {
   const { t } = useLingui();
   const isLast = total !== null && offset + size >= total;
-  if (offset === 0 && isLast) return null;
+  const isEmptied = offset > 0 && total !== null && offset >= total;
+  const turnBack = useEffectEvent(() => onChange(offset - size));
+  useEffect(() => {
+    if (isEmptied) turnBack();
+  }, [isEmptied]);
+  if (isEmptied || (offset === 0 && isLast)) return null;
   const first = formatNumber(offset + 1);
   const last = formatNumber(isLast ? total : offset + size);
   const all = total === null ? undefined : formatNumber(total);
