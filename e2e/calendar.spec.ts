@@ -207,3 +207,21 @@ test("a teacher opens conferences for two classes, and a parent is warned of a c
   await expect(shown(desk, 'Rosa Reyes (Leo R.)')).toBeVisible();
   await expectAccessible(phone);
 });
+
+test('booked conferences cannot become a party, and the form says why', async ({ school, open }) => {
+  const room = await school.aClass();
+  const { api } = room.parents[0]!;
+  const hours = { starts: '15:00', ends: '16:00' };
+  const { id, slots } = await anEvent(room, { type: 'conference', title: 'Talks', hours, slotMinutes: 30 });
+  const { children } = await api('GET /api/events/:eventId', { params: { eventId: id } });
+  await api('PUT /api/slots/:slotId/signup', { params: { slotId: slots[0].id }, body: { studentId: children[0].id } });
+  const page = await open(room.teacher, `/calendar/${id}/edit`);
+  await page.getByRole('radio', { name: 'Party' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, /a family has booked/)).toBeVisible();
+});
+
+test('a teacher with no class is not given an event form that cannot be saved', async ({ school, open }) => {
+  const page = await open(await school.aStaffMember('teacher'), '/calendar/new');
+  await expect(page).toHaveURL('/calendar');
+});

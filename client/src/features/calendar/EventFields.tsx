@@ -107,6 +107,7 @@ function When({ form }: Props) {
           onChange={(minutes) => slotMinutes.onChange(Number(minutes))}
         />
       )}
+      {!slotMinutes.value && slotMinutes.error && <Note tone="error" text={slotMinutes.error} />}
       <Select
         label={t`Reminder`}
         hint={tooLateToRemind ? t`That time has already passed. Choose a later one to remind families.` : undefined}

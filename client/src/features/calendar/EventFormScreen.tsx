@@ -2,10 +2,11 @@ import type { Body } from '@classroom/contract/api';
 import type { CalendarEvent, EventContent } from '@classroom/contract/calendar';
 import { addDays, isRealDay } from '@classroom/contract/days';
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { newId } from '@/device/ids';
 import { today } from '@/i18n/format';
+import { useMe } from '@/sync/session';
 import { useDraft } from '@/sync/useDraft';
 import { updateCached, useQuery } from '@/sync/useQuery';
 import { type Form, useForm } from '@/ui/form/useForm';
@@ -75,9 +76,10 @@ function EditEvent({ event }: { event: CalendarEvent }) {
 
 export function EventFormScreen() {
   const { t } = useLingui();
+  const { can } = useMe();
   const asked = useLocalSearchParams<Asked>();
   const query = useQuery('GET /api/events/:eventId', asked.id ? { params: { eventId: asked.id } } : null);
-  if (!asked.id) return <NewEvent asked={asked} />;
+  if (!asked.id) return can.post ? <NewEvent asked={asked} /> : <Redirect href="/calendar" />;
   if (query.data) return <EditEvent event={query.data} />;
   return (
     <Screen title={t`Edit event`} back="/calendar">
