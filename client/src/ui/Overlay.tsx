@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import { AvoidKeyboard } from './keyboard/keyboard';
 import { Modal } from './modal';
 import { floatingShadow, radius, space, useIsWide } from './theme/metrics';
 import { Ground, makeStyles } from './theme/theme';
+import { ToastOverModal } from './toast';
 import { useSideInset } from './useSideInset';
 
 type Props = {
@@ -21,9 +23,11 @@ type Props = {
 
 /** Paper over the screen: a bottom sheet on phones. It traps the focus, and Escape and Android's Back close it. */
 export function Overlay({ label, open, onClosed, ...props }: Props) {
+  // It waits with its screen while another one is opened over that.
+  const isOnTop = useIsFocused();
   return (
     <Modal
-      visible={open}
+      visible={open && isOnTop}
       aria-label={label}
       transparent
       statusBarTranslucent
@@ -34,6 +38,7 @@ export function Overlay({ label, open, onClosed, ...props }: Props) {
     >
       <Ground is="paper">
         <Paper {...props} />
+        <ToastOverModal />
       </Ground>
     </Modal>
   );

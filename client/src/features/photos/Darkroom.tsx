@@ -8,6 +8,7 @@ import { Inline } from '@/ui/layout';
 import { Modal } from '@/ui/modal';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme/metrics';
+import { ToastOverModal } from '@/ui/toast';
 import { useSideInset } from '@/ui/useSideInset';
 
 type Props = { title: string; onClose: () => void; actions?: ReactNode; footer?: ReactNode; children: ReactNode };
@@ -36,6 +37,7 @@ export function Darkroom({ title, onClose, actions, footer, children }: Props) {
         <View style={[styles.fill, styles.stage]}>{children}</View>
         <Inline style={[styles.bar, styles.footer]}>{footer}</Inline>
       </Board>
+      <ToastOverModal />
     </Modal>
   );
 }

@@ -58,7 +58,7 @@ export function SkillsDialog({ skills, ...props }: Props & { skills: Skill[] }) 
   const { t } = useLingui();
   const { classId, onChange, onClose } = props;
   const [editing, setEditing] = useState<Skill>();
-  // A toast would lie under this dialog, so a deleted skill keeps its row, and Undo is there.
+  // A toast's button would lie under this dialog, so a deleted skill keeps its row, and Undo is there.
   const [kept, setKept] = useState<Skill[]>([]);
   const rows = [...new Map([...kept, ...skills].map((skill) => [skill.id, skill])).values()];
   if (editing) return <SkillForm {...props} skill={editing} onClose={() => setEditing(undefined)} />;
