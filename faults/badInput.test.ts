@@ -97,6 +97,8 @@ test('no job that followed from all that failed', async () => {
 
 test('a bad frame is answered, or closes its own socket and no other', async () => {
   const { teacher, parent } = await aClass(server);
+  // Or the notification of the parent's approval could be taken for an answer.
+  await server.settle();
   const open = async () => {
     const socket = new WebSocket(server.url + LIVE_PATH, { headers: { authorization: `Bearer ${parent.token}` } });
     await once(socket, 'message');
