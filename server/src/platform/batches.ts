@@ -1,6 +1,6 @@
 const MOST_AT_ONCE = 200;
 /** Fewer are not worth a statement of their own while another is running. */
-const FEWEST = 4;
+const FEWEST = 5;
 
 interface Waiting<Item, Result> {
   item: Item;

@@ -50,7 +50,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Driver> {
   };
 
   return {
-    width: 4,
+    width: 3,
     listen,
     async connect() {
       const client = await pool.connect();
