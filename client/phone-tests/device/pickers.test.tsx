@@ -1,6 +1,8 @@
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DaySelect } from '@/ui/DaySelect';
@@ -26,16 +28,20 @@ const system = {
 
 function open(Select, value) {
   const onChange = jest.fn();
-  const field = () => (
-    <I18nProvider i18n={i18n}>
-      <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
-        <Select label="When" value={value} onChange={onChange} />
-      </SafeAreaInsetsContext>
-    </I18nProvider>
-  );
-  render(field());
+  let redraw;
+  function Field() {
+    [, redraw] = useState();
+    return (
+      <I18nProvider i18n={i18n}>
+        <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
+          <Select label="When" value={value} onChange={onChange} />
+        </SafeAreaInsetsContext>
+      </I18nProvider>
+    );
+  }
+  renderRouter({ index: Field });
   fireEvent.press(screen.getByRole('button', { name: /^When/ }));
-  screen.rerender(field());
+  act(() => redraw({}));
   expect(phone.dialogs).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   return onChange;
 }
